@@ -1,0 +1,20 @@
+import type {Network} from './network';
+
+const CLOSED_ABNORMALLY = 1006;
+
+/** A socket on the standard WebSocket, which phones and browsers both have. */
+export const openWebSocket: Network['openSocket'] = (url, listener) => {
+  const socket = new WebSocket(url);
+  socket.onopen = () => listener.onOpen();
+  socket.onmessage = event => listener.onMessage(String(event.data));
+  socket.onclose = event => listener.onClose(event.code ?? CLOSED_ABNORMALLY);
+  return {
+    send: text => socket.send(text),
+    close() {
+      socket.onopen = null;
+      socket.onmessage = null;
+      socket.onclose = null;
+      socket.close();
+    },
+  };
+};
