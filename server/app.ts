@@ -1,0 +1,60 @@
+import path from 'node:path';
+import autoload from '@fastify/autoload';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import Fastify, {type FastifyInstance} from 'fastify';
+import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {openDatabase} from './db/database';
+import {migrate} from './db/migrate';
+import {answerErrors} from './http/errors';
+import {loggerOptions} from './http/logging';
+import {describeRoutes} from './http/openApi';
+import {Jobs} from './jobs/Jobs';
+import type {Services} from './services';
+import type {ServerSettings} from './settings';
+
+// Each such file under features/ is a plugin: routes.ts, inviteRoutes.ts, jobs.ts.
+const FEATURE_PLUGIN = /(routes|jobs)\.ts$/i;
+
+export async function buildApp(
+  settings: ServerSettings,
+  services: Services,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: loggerOptions(settings, services),
+    trustProxy: settings.trustedProxies,
+  });
+
+  const {pool, db} = await openDatabase(settings.databaseUrl, app.log);
+  await migrate(db, pool);
+  const jobs = new Jobs(pool, app.log);
+  app.addHook('onClose', async () => {
+    await jobs.stop();
+    await db.destroy();
+  });
+
+  app.decorate('settings', settings);
+  app.decorate('services', services);
+  app.decorate('pool', pool);
+  app.decorate('db', db);
+  app.decorate('jobs', jobs);
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  answerErrors(app);
+  await describeRoutes(app);
+  await app.register(helmet);
+  await app.register(multipart);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    globalDecompression: false,
+  });
+  await app.register(autoload, {
+    dir: path.join(__dirname, 'features'),
+    dirNameRoutePrefix: false,
+    matchFilter: FEATURE_PLUGIN,
+  });
+  return app;
+}

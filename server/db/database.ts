@@ -1,0 +1,75 @@
+import {userInfo} from 'node:os';
+import type {FastifyBaseLogger} from 'fastify';
+import {CamelCasePlugin, Kysely, PostgresDialect, sql} from 'kysely';
+import pg from 'pg';
+import {StartupError} from '../StartupError';
+import type {Tables} from './tables';
+
+/** The database, or a transaction on it. */
+export type Database = Kysely<Tables>;
+
+const {DATE, INT8, NUMERIC, TIMESTAMPTZ} = pg.types.builtins;
+const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+
+// Left alone, pg shifts a DATE into the local zone and returns sums as text.
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, text => text);
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+
+function reasonOf(error: unknown): string {
+  const {message, code} = error as NodeJS.ErrnoException;
+  return message || code || 'no answer';
+}
+
+export async function openPool(
+  databaseUrl: string,
+  log: Pick<FastifyBaseLogger, 'warn'> = console,
+): Promise<pg.Pool> {
+  // As psql does. pg looks only at $USER, which may be unset.
+  pg.defaults.user ??= userInfo().username;
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    types,
+  });
+  // A connection that breaks unheard would end the process.
+  const report = (err: Error) => log.warn({err}, 'database connection lost');
+  pool.on('error', report);
+  pool.on('connect', client => client.on('error', report));
+  try {
+    await pool.query('select 1');
+    return pool;
+  } catch (error) {
+    await pool.end();
+    throw new StartupError(
+      `Cannot reach the database (${reasonOf(error)}), so start PostgreSQL or correct DATABASE_URL.`,
+    );
+  }
+}
+
+export async function openDatabase(
+  databaseUrl: string,
+  log?: FastifyBaseLogger,
+) {
+  const pool = await openPool(databaseUrl, log);
+  const db: Database = new Kysely({
+    dialect: new PostgresDialect({pool}),
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });
+  return {pool, db};
+}
+
+/** Runs `work` in a transaction, one at a time per key across all instances. */
+export function withLock<Result>(
+  db: Database,
+  key: string,
+  work: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async transaction => {
+    const lock = sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`;
+    await lock.execute(transaction);
+    return work(transaction);
+  });
+}

@@ -1,0 +1,13 @@
+import {changeSettings, getAccount} from '@stridekin/core/api/account';
+import type {FastifyInstance} from 'fastify';
+import {route} from '../../http/route';
+import {saveSettings} from './users';
+
+export default async function accountRoutes(app: FastifyInstance) {
+  route(app, getAccount, async ({user}) => user);
+
+  route(app, changeSettings, async ({user, body}) => {
+    await saveSettings(app.db, user.id, body);
+    return {...user, ...body};
+  });
+}

@@ -1,0 +1,18 @@
+import {systemClock} from '@stridekin/core/clock';
+import {buildApp} from './app';
+import {createSmtpMailer} from './mail/smtpMailer';
+import {closeOnSignal, serve} from './serve';
+import {readSettings} from './settings';
+import {exitOnStartupError} from './StartupError';
+
+async function main() {
+  const settings = readSettings(process.env);
+  const app = await buildApp(settings, {
+    clock: systemClock,
+    mailer: createSmtpMailer(settings),
+  });
+  closeOnSignal(() => app.close());
+  await serve(app);
+}
+
+main().catch(exitOnStartupError);
