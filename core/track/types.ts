@@ -42,3 +42,6 @@ export interface RoutePoint {
 
 /** Stretches of points in time order; a manual pause lies between two. */
 export type Route = RoutePoint[][];
+
+/** Takes a route's points one at a time, in order. */
+export type PointListener = (point: RoutePoint, startsStretch: boolean) => void;

@@ -1,0 +1,181 @@
+import {z} from 'zod';
+import {sum} from '../numbers';
+import {HEART_RATE_RANGE} from './HeartRateLog';
+import {
+  MAX_PACKED_LENGTH,
+  packIntegers,
+  unpackIntegers,
+} from './packedIntegers';
+import {thin} from './points';
+import type {Route, RoutePoint} from './types';
+
+/** Nearly three days at a point a second. */
+export const MAX_ROUTE_POINTS = 250_000;
+const MAX_STRETCHES = 10_000;
+
+interface Column {
+  /** Values are stored as whole multiples of 1 / scale. */
+  scale: number;
+  min: number;
+  max: number;
+  /** Changes at a steady rate, so the change of each delta is stored. */
+  steady?: boolean;
+  /** Always known, and never falls. */
+  rising?: boolean;
+}
+
+const TOTAL = {min: 0, steady: true, rising: true};
+
+const COLUMNS: Record<keyof RoutePoint, Column> = {
+  t: {...TOTAL, scale: 1, max: Date.UTC(2200, 0)},
+  distanceM: {...TOTAL, scale: 10, max: 10_000_000},
+  movingS: {...TOTAL, scale: 10, max: 10_000_000},
+  lat: {scale: 1e6, min: -90, max: 90, steady: true},
+  lon: {scale: 1e6, min: -180, max: 180, steady: true},
+  altM: {scale: 10, min: -1000, max: 10_000},
+  accuracyM: {scale: 1, min: 0, max: 10_000},
+  hr: {scale: 1, ...HEART_RATE_RANGE},
+};
+
+const columnField = z.string().max(MAX_ROUTE_POINTS * MAX_PACKED_LENGTH);
+
+/** Checks the shape only; `decodeRoute` checks what the columns hold. */
+export const encodedRouteSchema = z.object({
+  version: z.literal(1),
+  /** The number of points in each stretch. */
+  stretches: z.array(z.int().min(1).max(MAX_ROUTE_POINTS)).max(MAX_STRETCHES),
+  t: columnField,
+  distanceM: columnField,
+  movingS: columnField,
+  lat: columnField.optional(),
+  lon: columnField.optional(),
+  altM: columnField.optional(),
+  accuracyM: columnField.optional(),
+  hr: columnField.optional(),
+});
+
+export type EncodedRoute = z.infer<typeof encodedRouteSchema>;
+
+/** Its message can be shown to whoever sent the route. */
+export class MalformedRouteError extends Error {}
+
+function encodeColumn(points: RoutePoint[], name: keyof RoutePoint): string {
+  const {scale, min, max, steady, rising} = COLUMNS[name];
+  let previous = 0;
+  let expectedDelta = 0;
+  const deltas = points.map(({[name]: value}) => {
+    const isKnown = value !== null && value >= min && value <= max;
+    if (!isKnown && !rising) {
+      return null;
+    }
+    const scaled = isKnown ? Math.round(value * scale) : previous;
+    const delta = rising ? Math.max(0, scaled - previous) : scaled - previous;
+    const surprise = delta - expectedDelta;
+    previous += delta;
+    expectedDelta = steady ? delta : 0;
+    return surprise;
+  });
+  return packIntegers(deltas);
+}
+
+function decodeColumn(text: string, name: keyof RoutePoint, count: number) {
+  const {scale, min, max, steady, rising} = COLUMNS[name];
+  const refusal = (fault: string) =>
+    new MalformedRouteError(`The route's ${name} column ${fault}.`);
+  const surprises = unpackIntegers(text, count);
+  if (!surprises || (rising && surprises.includes(null))) {
+    throw refusal('does not hold one value for each point');
+  }
+  let previous = 0;
+  let expectedDelta = 0;
+  return surprises.map(surprise => {
+    if (surprise === null) {
+      return null;
+    }
+    const delta = expectedDelta + surprise;
+    previous += delta;
+    expectedDelta = steady ? delta : 0;
+    const value = previous / scale;
+    if (value < min || value > max) {
+      throw refusal('holds an impossible value');
+    }
+    if (rising && delta < 0) {
+      throw refusal('runs backwards');
+    }
+    return value;
+  });
+}
+
+/** Drops points evenly from a route that has too many, keeping every pause. */
+function withinLimit(route: Route): Route {
+  const count = sum(route.map(stretch => stretch.length));
+  if (count <= MAX_ROUTE_POINTS) {
+    return route;
+  }
+  const every = Math.ceil(count / (MAX_ROUTE_POINTS - 2 * MAX_STRETCHES));
+  return route.map(stretch => thin(stretch, every));
+}
+
+/**
+ * A faulty sensor must not cost a workout, so an impossible reading is stored
+ * as unknown, and a total that falls is held level.
+ */
+export function encodeRoute(route: Route): EncodedRoute {
+  const stretches = withinLimit(route.filter(stretch => stretch.length > 0));
+  const points = stretches.flat();
+  const encoded: EncodedRoute = {
+    version: 1,
+    stretches: stretches.map(stretch => stretch.length),
+    t: encodeColumn(points, 't'),
+    distanceM: encodeColumn(points, 'distanceM'),
+    movingS: encodeColumn(points, 'movingS'),
+  };
+  for (const name of ['lat', 'lon', 'altM', 'accuracyM', 'hr'] as const) {
+    if (points.some(point => point[name] !== null)) {
+      encoded[name] = encodeColumn(points, name);
+    }
+  }
+  return encoded;
+}
+
+/** Takes a value that passed the schema. Throws `MalformedRouteError`. */
+export function decodeRoute(encoded: EncodedRoute): Route {
+  const count = sum(encoded.stretches);
+  if (count > MAX_ROUTE_POINTS) {
+    throw new MalformedRouteError(
+      `A route can have up to ${MAX_ROUTE_POINTS} points.`,
+    );
+  }
+  const column = (name: keyof RoutePoint) => {
+    const text = encoded[name];
+    return text === undefined ? [] : decodeColumn(text, name, count);
+  };
+  const t = column('t');
+  const lat = column('lat');
+  const lon = column('lon');
+  const altM = column('altM');
+  const accuracyM = column('accuracyM');
+  const hr = column('hr');
+  const distanceM = column('distanceM');
+  const movingS = column('movingS');
+
+  const points = t.map((time, at) => ({
+    t: time ?? 0,
+    lat: lat[at] ?? null,
+    lon: lon[at] ?? null,
+    altM: altM[at] ?? null,
+    accuracyM: accuracyM[at] ?? null,
+    hr: hr[at] ?? null,
+    distanceM: distanceM[at] ?? 0,
+    movingS: movingS[at] ?? 0,
+  }));
+  if (points.some(point => (point.lat === null) !== (point.lon === null))) {
+    throw new MalformedRouteError('The route has half of a position.');
+  }
+
+  let end = 0;
+  return encoded.stretches.map(length => {
+    end += length;
+    return points.slice(end - length, end);
+  });
+}
