@@ -1,0 +1,108 @@
+import {daysBetween, type LocalDate} from '../calendar';
+import type {Plan, PlanWorkout, TimedDistance} from '../plan/types';
+import {speedAt, vdotOf} from './vdot';
+
+/** From this rating out of 10, a run counts as close to a race. */
+export const RACE_EFFORT = 8;
+export const EFFORT_COUNTS_DAYS = 90;
+export const RACE_COUNTS_DAYS = 365;
+export const SHORTEST_EVIDENCE_M = 1500;
+/** From a stroll to just past the world records. */
+export const VDOT_RANGE = {lowest: 8, highest: 87};
+
+const FRESH_DAYS = 42;
+const FADE_PER_WEEK = 0.002;
+
+const ZONE_SHARES = {
+  easy: [0.59, 0.74],
+  marathon: [0.75, 0.84],
+  threshold: [0.83, 0.88],
+  interval: [0.95, 1],
+} as const;
+
+export type PaceZone = keyof typeof ZONE_SHARES;
+
+export interface SpeedRange {
+  slowMps: number;
+  fastMps: number;
+}
+
+export type Paces = Record<PaceZone, SpeedRange>;
+
+interface Evidence extends TimedDistance {
+  source: 'race' | 'workout';
+  date: LocalDate;
+}
+
+export interface Fitness {
+  vdot: number;
+  paces: Paces;
+  evidence: Evidence;
+}
+
+function pacesAt(vdot: number): Paces {
+  const range = (zone: PaceZone) => ({
+    slowMps: speedAt(vdot, ZONE_SHARES[zone][0]),
+    fastMps: speedAt(vdot, ZONE_SHARES[zone][1]),
+  });
+  return {
+    easy: range('easy'),
+    marathon: range('marathon'),
+    threshold: range('threshold'),
+    interval: range('interval'),
+  };
+}
+
+function evidenceIn({date, bestEfforts = []}: PlanWorkout): Evidence[] {
+  return bestEfforts
+    .filter(({distanceM, durationS}) => {
+      const vdot = vdotOf(distanceM, durationS);
+      const human = vdot >= VDOT_RANGE.lowest && vdot <= VDOT_RANGE.highest;
+      return human && distanceM >= SHORTEST_EVIDENCE_M;
+    })
+    .map(effort => ({...effort, source: 'workout', date}));
+}
+
+/** Repeats hold slow recoveries, and a long run feels hard at an easy pace. */
+function wasRaceEffort(plan: Plan, run: PlanWorkout): boolean {
+  const kind = plan.sessions.find(({workoutId}) => workoutId === run.id)?.kind;
+  const steady = kind !== 'intervals' && kind !== 'run_walk' && kind !== 'long';
+  return steady && (run.effort ?? 0) >= RACE_EFFORT;
+}
+
+/**
+ * The athlete's fitness, or null until a race or a race-like run shows it.
+ * After that any run can raise it, since nobody outruns their own fitness.
+ */
+export function fitnessOf(plan: Plan, today: LocalDate): Fitness | null {
+  const ageOf = ({date}: {date: LocalDate}) => daysBetween(date, today);
+  const race =
+    plan.race && ageOf(plan.race) <= RACE_COUNTS_DAYS ? plan.race : null;
+  const runs = plan.workouts.filter(
+    run =>
+      run.type === 'run' &&
+      ageOf(run) <= EFFORT_COUNTS_DAYS &&
+      (!race || run.date > race.date),
+  );
+  const tested = runs.some(
+    run => wasRaceEffort(plan, run) && evidenceIn(run).length > 0,
+  );
+  if (!race && !tested) {
+    return null;
+  }
+
+  const candidates = runs.flatMap(evidenceIn);
+  if (race) {
+    candidates.push({...race, source: 'race'});
+  }
+  const vdotToday = (shown: Evidence) => {
+    const staleWeeks = Math.max(0, ageOf(shown) - FRESH_DAYS) / 7;
+    const kept = 1 - staleWeeks * FADE_PER_WEEK;
+    return vdotOf(shown.distanceM, shown.durationS) * kept;
+  };
+  const evidence = candidates.reduce((a, b) =>
+    vdotToday(b) > vdotToday(a) ? b : a,
+  );
+  const vdot = vdotToday(evidence);
+  return {vdot, paces: pacesAt(vdot), evidence};
+}

@@ -1,0 +1,193 @@
+import type {LocalDate} from '../calendar';
+import {sum} from '../numbers';
+import type {
+  ChangeCause,
+  PlannedSession,
+  Prescription,
+  SessionKind,
+} from './types';
+
+type KindDetails = Pick<PlannedSession, 'type' | 'intensity'> & {
+  title: string;
+  purpose: string;
+};
+
+export const SESSION_KINDS: Record<SessionKind, KindDetails> = {
+  easy: {
+    type: 'run',
+    intensity: 'easy',
+    title: 'Easy run',
+    purpose: 'Builds your aerobic base while leaving you fresh for tomorrow.',
+  },
+  long: {
+    type: 'run',
+    intensity: 'moderate',
+    title: 'Long run',
+    purpose: 'Time on your feet builds the endurance to finish strongly.',
+  },
+  tempo: {
+    type: 'run',
+    intensity: 'hard',
+    title: 'Tempo run',
+    purpose: 'Raises the pace that you can hold before your legs turn heavy.',
+  },
+  intervals: {
+    type: 'run',
+    intensity: 'hard',
+    title: 'Intervals',
+    purpose:
+      'Short, fast repeats lift your top gear, so race pace feels easier.',
+  },
+  strides: {
+    type: 'run',
+    intensity: 'moderate',
+    title: 'Run with strides',
+    purpose: 'A few relaxed bursts keep your legs quick without tiring them.',
+  },
+  run_walk: {
+    type: 'run',
+    intensity: 'easy',
+    title: 'Run/walk',
+    purpose:
+      'Walk breaks give your bones and tendons time to get used to running.',
+  },
+  walk: {
+    type: 'walk',
+    intensity: 'easy',
+    title: 'Easy walk',
+    purpose: 'Getting out of the door is what makes the habit stick.',
+  },
+  brisk_walk: {
+    type: 'walk',
+    intensity: 'moderate',
+    title: 'Brisk walk',
+    purpose: 'Faster stretches work your heart and are gentle on your joints.',
+  },
+  long_walk: {
+    type: 'walk',
+    intensity: 'easy',
+    title: 'Long walk',
+    purpose: 'The longest outing of the week builds stamina. Try a new route.',
+  },
+  strength: {
+    type: 'strength',
+    intensity: 'moderate',
+    title: 'Strength',
+    purpose: 'Strong hips, legs and trunk hold your form when you tire.',
+  },
+  mobility: {
+    type: 'yoga',
+    intensity: 'easy',
+    title: 'Mobility',
+    purpose: 'Loosens the calves, hips and back after the work of the week.',
+  },
+  rest: {
+    type: 'rest',
+    intensity: 'easy',
+    title: 'Rest',
+    purpose: 'Your body repairs itself and grows stronger on days off.',
+  },
+};
+
+export const REST: Prescription = {kind: 'rest', targetMin: 0};
+
+export const isCardio = ({type}: PlannedSession) =>
+  type === 'run' || type === 'walk';
+
+export const isHard = ({intensity}: PlannedSession) => intensity === 'hard';
+
+/** Still to be done: neither done, skipped, missed nor turned into rest. */
+export const isOpen = ({status, kind}: PlannedSession) =>
+  (status === 'planned' || status === 'adapted') && kind !== 'rest';
+
+export function cardioMinutes(sessions: readonly PlannedSession[]): number {
+  return sum(sessions.filter(isCardio).map(session => session.targetMin));
+}
+
+/** The sessions or workouts from one date to another, both included. */
+export function between<Dated extends {date: LocalDate}>(
+  items: readonly Dated[],
+  first: LocalDate,
+  last: LocalDate = first,
+): Dated[] {
+  return items.filter(({date}) => date >= first && date <= last);
+}
+
+/** Sorts by date, with a day's cardio before its strength or mobility. */
+export function inPlanOrder(sessions: PlannedSession[]): PlannedSession[] {
+  return [...sessions].sort((a, b) => {
+    if (a.date === b.date) {
+      return Number(isCardio(b)) - Number(isCardio(a));
+    }
+    return a.date < b.date ? -1 : 1;
+  });
+}
+
+/** What the session was when it was first planned. */
+export function originalOf(session: PlannedSession): Prescription {
+  const {kind, targetMin, repeats} = session.changes?.[0]?.was ?? session;
+  return {kind, targetMin, repeats};
+}
+
+/** Phone and server must arrive at the same id without talking. */
+export function newSession(
+  planId: string,
+  date: LocalDate,
+  {kind, targetMin, repeats}: Prescription,
+): PlannedSession {
+  const {type, intensity} = SESSION_KINDS[kind];
+  const slot = kind === 'strength' || kind === 'mobility' ? kind : 'cardio';
+  return {
+    id: `${planId.slice(0, 8)}-${date}-${slot}`,
+    planId,
+    date,
+    type,
+    kind,
+    targetMin,
+    repeats,
+    intensity,
+    status: 'planned',
+    workoutId: null,
+  };
+}
+
+function prescribed(
+  session: PlannedSession,
+  {kind, targetMin, repeats}: Prescription,
+): PlannedSession {
+  const {type, intensity} = SESSION_KINDS[kind];
+  return {...session, type, kind, targetMin, repeats, intensity};
+}
+
+/** Replaces what the session asks for, and remembers what it was and why. */
+export function changed(
+  session: PlannedSession,
+  to: Prescription,
+  cause: ChangeCause,
+  on: LocalDate,
+): PlannedSession {
+  const {kind, targetMin, repeats, changes = []} = session;
+  const change = {cause, on, was: {kind, targetMin, repeats}};
+  return {...prescribed(session, to), changes: [...changes, change]};
+}
+
+export function lastChangeOf({changes}: PlannedSession) {
+  return changes?.[changes.length - 1];
+}
+
+export function withLastChangeUndone(session: PlannedSession): PlannedSession {
+  const earlier = session.changes?.slice(0, -1);
+  return {
+    ...prescribed(session, lastChangeOf(session)?.was ?? session),
+    changes: earlier?.length ? earlier : undefined,
+  };
+}
+
+export function madeEasy(
+  session: PlannedSession,
+  cause: ChangeCause,
+  on: LocalDate,
+): PlannedSession {
+  const easy: Prescription = {kind: 'easy', targetMin: session.targetMin};
+  return changed(session, easy, cause, on);
+}

@@ -1,0 +1,19 @@
+import type {LocalDate} from '../calendar';
+import type {Plan, PlanWeek} from './types';
+
+/** Undefined before the plan began, and from race day on. */
+export function weekOn(plan: Plan, date: LocalDate): PlanWeek | undefined {
+  return plan.outline.find(
+    week => week.startDate <= date && date <= week.endDate,
+  );
+}
+
+/** The plan's first day, lead-in included. */
+export function firstDayOf(plan: Plan): LocalDate {
+  const first = plan.outline[0];
+  return first?.phase === 'lead_in' ? first.startDate : plan.startDate;
+}
+
+export function lastDayOf({outline, startDate}: Plan): LocalDate {
+  return outline[outline.length - 1]?.endDate ?? startDate;
+}
