@@ -17,15 +17,14 @@ import {pageOf, pageQuery} from './paging';
 
 export const TITLE_LIMIT = 100;
 export const NOTES_LIMIT = 2000;
-export const LONGEST_WORKOUT_S = 14 * 24 * 3600;
+// Generous, because a recording may lie paused and forgotten for weeks.
+export const LONGEST_WORKOUT_S = 366 * 24 * 3600;
+export const TOO_LONG = 'A workout must finish within a year of its start.';
 export const FARTHEST_WORKOUT_M = 5_000_000;
 const LONGEST_RANGE_DAYS = 400;
 
 const typeField = z.enum(ACTIVITIES);
-const secondsField = z
-  .number()
-  .min(0)
-  .max(LONGEST_WORKOUT_S, 'A workout can last up to 14 days.');
+const secondsField = z.number().min(0).max(LONGEST_WORKOUT_S, TOO_LONG);
 const metresField = z
   .number()
   .min(0)
@@ -37,10 +36,7 @@ export const titleField = textField('The title', TITLE_LIMIT);
 export const notesField = textField('The notes', NOTES_LIMIT);
 
 const exerciseSchema = z.object({name: z.string(), done: z.boolean()});
-const stepsSchema = z.object({
-  walking: stepCountField,
-  running: stepCountField,
-});
+const stepsSchema = z.object({walk: stepCountField, run: stepCountField});
 
 export const bestEffortSchema = z.object({
   effort: z.enum(EFFORTS),
@@ -51,7 +47,7 @@ export const bestEffortSchema = z.object({
 export type Exercise = z.output<typeof exerciseSchema>;
 
 /** What lists, totals and plans need of a workout. */
-const summarySchema = z.object({
+export const summarySchema = z.object({
   id: z.string(),
   type: typeField,
   title: z.string(),
@@ -143,6 +139,8 @@ export const uploadSchema = z.object({
     .optional(),
   steps: stepsSchema.nullish(),
   route: encodedRouteSchema.nullish(),
+  /** Typed in, not recorded, so it is wanted even if its like was deleted. */
+  byHand: z.boolean().optional(),
 });
 
 export type WorkoutUpload = z.output<typeof uploadSchema>;

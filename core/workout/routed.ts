@@ -1,0 +1,92 @@
+import type {Workout} from '../api/workouts';
+import {SECOND_MS} from '../clock';
+import {bestEfforts} from '../track/bestEfforts';
+import {barePoint, endsOf} from '../track/points';
+import {rescaleRoute} from '../track/rescale';
+import type {Route} from '../track/types';
+import {localDateAt} from '../timeZone';
+import {defaultTitle} from './title';
+
+/** A workout with its route as it was sensed, which is empty if it has none. */
+export interface RoutedWorkout {
+  workout: Workout;
+  route: Route;
+}
+
+/** A mapped route further than this from the total covers only part of it. */
+const LARGEST_CORRECTION = 0.05;
+
+/** Nobody has run a kilometre this fast. */
+const IMPOSSIBLE_RUNNING_MPS = 7.7;
+
+export const hasPositions = (route: Route) =>
+  route.some(stretch => stretch.some(point => point.lat !== null));
+
+/**
+ * The route stretched to the workout's distance, for splits and charts. The
+ * stored route stays as sensed, so a mistyped console figure spoils nothing.
+ */
+export function fittedRoute({workout, route}: RoutedWorkout): Route {
+  const {distanceM, consoleDistanceM} = workout;
+  const sensedM = endsOf(route)?.last.distanceM ?? 0;
+  if (!distanceM || distanceM === sensedM) {
+    return route;
+  }
+  const coversOnlyPart =
+    consoleDistanceM === null &&
+    Math.abs(sensedM / distanceM - 1) > LARGEST_CORRECTION &&
+    hasPositions(route);
+  return coversOnlyPart ? route : rescaleRoute(route, distanceM);
+}
+
+function bestEffortsOf({workout, route}: RoutedWorkout) {
+  const {type, distanceM, durationS} = workout;
+  if (type !== 'run' || !distanceM) {
+    return [];
+  }
+  const atEvenPace = [
+    [barePoint(0), barePoint(durationS * SECOND_MS, distanceM)],
+  ];
+  const run = route.length > 0 ? fittedRoute({workout, route}) : atEvenPace;
+  return bestEfforts(run).filter(
+    effort => effort.distanceM / effort.elapsedS < IMPOSSIBLE_RUNNING_MPS,
+  );
+}
+
+/** Made from what a trim or a merge changes, so phone and server agree on it. */
+function routeIdOf({workout, route}: RoutedWorkout): string | null {
+  const ends = endsOf(route);
+  if (!ends) {
+    return null;
+  }
+  const points = route.flat();
+  const marks = [
+    Math.round(ends.first.t),
+    Math.round(ends.last.t),
+    points.filter(point => point.lat !== null).length,
+    points.filter(point => point.hr !== null).length,
+  ];
+  return [workout.id, ...marks.map(mark => mark.toString(36))].join('.');
+}
+
+/** Changes some fields, and brings those that follow from them up to date. */
+export function revise(
+  before: RoutedWorkout,
+  changes: Partial<Workout>,
+  route = before.route,
+): RoutedWorkout {
+  const workout = {...before.workout, ...changes};
+  const isUnnamed =
+    workout.title === '' ||
+    (!workout.titleEdited && workout.title === defaultTitle(before.workout));
+  return {
+    route,
+    workout: {
+      ...workout,
+      title: isUnnamed ? defaultTitle(workout) : workout.title,
+      date: localDateAt(Date.parse(workout.startAt), workout.timeZone),
+      bestEfforts: bestEffortsOf({workout, route}),
+      routeId: routeIdOf({workout, route}),
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import type {Workout} from '@stridekin/core/api/workouts';
+import {isoAt} from '@stridekin/core/clock';
+import {
+  SAME_START_MS,
+  type KnownRecording,
+} from '@stridekin/core/workout/duplicates';
+import type {Database} from '../../db/database';
+import {idTaken} from './rows';
+
+// A match's own partner may have started as far again from the newcomer.
+const NEARBY_MS = 2 * SAME_START_MS;
+
+/** Every recording that could bear on whether a newcomer is a duplicate. */
+export function recordingsLike(
+  db: Database,
+  {id, userId, externalId, startAt}: Workout,
+): Promise<KnownRecording[]> {
+  const start = Date.parse(startAt);
+  return db
+    .selectFrom('recordings')
+    .leftJoin('workouts', 'workouts.id', 'recordings.workoutId')
+    .selectAll('recordings')
+    .select('workouts.type as presentType')
+    .where('recordings.userId', '=', userId)
+    .where(({eb, or, between}) =>
+      or([
+        eb('recordings.id', '=', id),
+        eb('recordings.externalId', '=', externalId),
+        between(
+          'recordings.startAt',
+          isoAt(start - NEARBY_MS),
+          isoAt(start + NEARBY_MS),
+        ),
+      ]),
+    )
+    .execute();
+}
+
+export function findRecording(db: Database, userId: string, id: string) {
+  return db
+    .selectFrom('recordings')
+    .selectAll()
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
+export function longestRecordingOf(db: Database, workoutId: string) {
+  return db
+    .selectFrom('recordings')
+    .select('durationS')
+    .where('workoutId', '=', workoutId)
+    .orderBy('durationS', 'desc')
+    .executeTakeFirstOrThrow();
+}
+
+export async function rememberRecording(
+  db: Database,
+  newcomer: Workout,
+  workoutId: string | null,
+): Promise<void> {
+  const {id, userId, externalId, deviceId, type, startAt, durationS} = newcomer;
+  const asRecorded = {externalId, deviceId, type, startAt, durationS};
+  await db
+    .insertInto('recordings')
+    .values({id, userId, workoutId, ...asRecorded})
+    .onConflict(known => known.doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(idTaken);
+}
+
+/** Turns one recording, or all of a workout's, into tombstones. */
+export async function buryRecordings(
+  db: Database,
+  which: {id: string} | {workoutId: string},
+  now: number,
+): Promise<void> {
+  await db
+    .updateTable('recordings')
+    .set({workoutId: null, deletedAt: isoAt(now)})
+    .where(({and}) => and(which))
+    .execute();
+}

@@ -1,0 +1,53 @@
+import {deflateRawSync, inflateRawSync} from 'node:zlib';
+import {
+  decodeRoute,
+  encodeRoute,
+  type EncodedRoute,
+} from '@stridekin/core/track/routeCodec';
+import type {Route} from '@stridekin/core/track/types';
+import type {Database} from '../../db/database';
+
+export function deflateRoute(route: Route): Uint8Array | null {
+  return route.length > 0
+    ? deflateRawSync(JSON.stringify(encodeRoute(route)))
+    : null;
+}
+
+const inflate = (deflated: Uint8Array): EncodedRoute =>
+  JSON.parse(inflateRawSync(deflated).toString());
+
+export const inflateRoute = (deflated: Uint8Array): Route =>
+  decodeRoute(inflate(deflated));
+
+export async function findEncodedRoute(db: Database, workoutId: string) {
+  const row = await db
+    .selectFrom('routes')
+    .select('deflated')
+    .where('workoutId', '=', workoutId)
+    .executeTakeFirst();
+  return row ? inflate(row.deflated) : null;
+}
+
+/** Empty when the workout has none. */
+export async function findRoute(db: Database, workoutId: string) {
+  const encoded = await findEncodedRoute(db, workoutId);
+  return encoded ? decodeRoute(encoded) : [];
+}
+
+export async function saveRoute(
+  db: Database,
+  workoutId: string,
+  deflated: Uint8Array | null,
+): Promise<void> {
+  if (deflated) {
+    await db
+      .insertInto('routes')
+      .values({workoutId, deflated})
+      .onConflict(known =>
+        known
+          .column('workoutId')
+          .doUpdateSet(({ref}) => ({deflated: ref('excluded.deflated')})),
+      )
+      .execute();
+  }
+}
