@@ -15,6 +15,7 @@ const NATIVE_ONLY_LIBRARIES = [
   '@sayem314/react-native-keep-awake',
   'react-native-background-actions',
   'react-native-blob-util',
+  'react-native-config',
   'react-native-device-info',
   'react-native-get-random-values',
   'react-native-iap',

@@ -27,7 +27,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       transformIgnorePatterns: [
-        'node_modules/(?!.*(react-native|@react-navigation))',
+        'node_modules/(?!.*(react-native|@react-navigation|@notifee|uuid))',
       ],
     },
   ],

@@ -3,6 +3,7 @@ import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
+import websocket from '@fastify/websocket';
 import Fastify, {type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {openDatabase} from './db/database';
@@ -16,6 +17,9 @@ import type {ServerSettings} from './settings';
 
 // Each such file under features/ is a plugin: routes.ts, inviteRoutes.ts, jobs.ts.
 const FEATURE_PLUGIN = /(routes|jobs)\.ts$/i;
+
+// A frame is a few hundred bytes, and a dead phone must not hold up a shutdown.
+const SOCKET_OPTIONS = {maxPayload: 4096, closeTimeout: 2000};
 
 export async function buildApp(
   settings: ServerSettings,
@@ -46,6 +50,7 @@ export async function buildApp(
   await describeRoutes(app);
   await app.register(helmet);
   await app.register(multipart);
+  await app.register(websocket, {options: SOCKET_OPTIONS});
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,

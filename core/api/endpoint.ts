@@ -31,6 +31,16 @@ export function defineEndpoint<const E extends Endpoint>(endpoint: E): E {
 
 type Part = 'params' | 'query' | 'body';
 
+/** A request to any endpoint. */
+export type RequestParts = Partial<Record<Part, unknown>>;
+
+export function fillPath(path: string, params: unknown = {}): string {
+  const values = params as Record<string, string>;
+  return path.replace(/:(\w+)/g, (_, name) =>
+    encodeURIComponent(values[name] ?? ''),
+  );
+}
+
 /** What a caller passes: only the parts that the endpoint declares. */
 export type RequestOf<E extends Endpoint> = {
   [P in Part & keyof E]: z.input<E[P]>;

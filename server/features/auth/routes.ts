@@ -9,14 +9,20 @@ import {route} from '../../http/route';
 import {sendOrRefuse} from '../../mail/sendOrRefuse';
 import {findOrCreateUser} from '../account/users';
 import {issueToken, revokeToken} from './accessTokens';
-import {createLink, redeemCode, redeemToken} from './signInLinks';
+import {
+  createLink,
+  enforceLinkLimits,
+  redeemCode,
+  redeemToken,
+} from './signInLinks';
 import {openAppPage, signInMail} from './signInMessages';
 
 export default async function authRoutes(app: FastifyInstance) {
   const {db, settings} = app;
 
   route(app, requestLink, async ({body: {email}, request, now}) => {
-    const link = await createLink(db, {email, ip: request.ip}, now);
+    await enforceLinkLimits(db, {email, ip: request.ip}, now);
+    const link = await createLink(db, email, now);
     await sendOrRefuse(request, signInMail(email, link, settings.publicUrl));
     return {expiresAt: link.expiresAt};
   });

@@ -39,13 +39,20 @@ const expired = (thing: string) =>
     'link_expired',
   );
 
-export async function createLink(
+export async function enforceLinkLimits(
   db: Database,
   {email, ip}: {email: string; ip: string},
   now: number,
-): Promise<SignInLink> {
+): Promise<void> {
   await enforceLimit(db, LINKS_PER_NETWORK, ip, now);
   await enforceLimit(db, LINKS_PER_ADDRESS, email, now);
+}
+
+export async function createLink(
+  db: Database,
+  email: string,
+  now: number,
+): Promise<SignInLink> {
   const token = randomToken();
   const code = randomCode(CODE_LENGTH);
   const expiresAt = isoAt(now + LINK_LIFETIME_MIN * MINUTE_MS);
