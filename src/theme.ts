@@ -6,6 +6,7 @@ export const colors = {
   white: '#FFFFFF',
   text: '#14171A',
   muted: '#4A555C',
+  hint: '#6B757B',
   row: '#EAF8FF',
   tabBar: '#A1C6D0',
   segmentTrack: '#B8E0E7',
@@ -72,6 +73,23 @@ export const radius = {small: 6, card: 10, input: 15, round: 999} as const;
 
 export const shadow = {boxShadow: '0 2px 5px rgba(0, 0, 0, 0.14)'} as const;
 
+export const cardSurface = {
+  backgroundColor: colors.white,
+  borderRadius: radius.card,
+  ...shadow,
+} as const;
+
+export const rowSurface = {
+  ...cardSurface,
+  backgroundColor: colors.row,
+} as const;
+
+export const inputSurface = {
+  ...cardSurface,
+  minHeight: 52,
+  borderRadius: radius.input,
+} as const;
+
 /** The smallest side of anything that can be tapped. */
 export const TOUCH_SIZE = 44;
 
@@ -89,3 +107,5 @@ export const typography = {
   caption: {fontSize: 14, lineHeight: 19},
   small: {fontSize: 12},
 } satisfies Record<string, TextStyle>;
+
+export type ColorName = keyof typeof colors;

@@ -1,6 +1,6 @@
 import type {Network} from './network';
 
-const CLOSED_ABNORMALLY = 1006;
+export const CLOSED_ABNORMALLY = 1006;
 
 /** A socket on the standard WebSocket, which phones and browsers both have. */
 export const openWebSocket: Network['openSocket'] = (url, listener) => {

@@ -1,0 +1,54 @@
+import {Component, type PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {CrashReports} from '../device/info';
+import {Failure} from '../tasks/Failure';
+import {EmptyState} from './EmptyState';
+
+interface CrashBoundaryProps extends PropsWithChildren {
+  crashReports: CrashReports;
+  /** Leads away from what broke, before it is drawn again. */
+  onRecover?(): void;
+}
+
+const SURPRISE =
+  'Your workouts are safe, and so is anything that has not synced yet.';
+
+export class CrashBoundary extends Component<
+  CrashBoundaryProps,
+  {message: string | null}
+> {
+  state = {message: null};
+
+  static getDerivedStateFromError(error: unknown) {
+    return {message: error instanceof Failure ? error.message : SURPRISE};
+  }
+
+  componentDidCatch(error: unknown) {
+    this.props.crashReports.record(error);
+  }
+
+  private recover = () => {
+    this.props.onRecover?.();
+    this.setState({message: null});
+  };
+
+  render() {
+    if (this.state.message === null) {
+      return this.props.children;
+    }
+    return (
+      <View style={styles.page}>
+        <EmptyState
+          icon="exclamation-triangle"
+          title="Something went wrong"
+          message={this.state.message}
+          action={{label: 'Try again', onPress: this.recover}}
+        />
+      </View>
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1, justifyContent: 'center'},
+});

@@ -1,0 +1,10 @@
+import {useContext, type Context} from 'react';
+
+/** The value of a context that has no sensible default. */
+export function useProvided<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error('This hook was called outside its provider.');
+  }
+  return value;
+}

@@ -1,0 +1,31 @@
+import {AthleteProvider, useAthlete} from '../contexts/AthleteContext';
+import {SessionProvider, useSession} from '../contexts/SessionContext';
+import {useObservable} from '../hooks/useObservable';
+import {firstRunScreens} from '../screens/onboarding/screens';
+import {SignInFlow} from '../screens/signIn/SignInFlow';
+import type {SignedIn} from '../tasks/Account';
+import {LinkedScreens} from './LinkedScreens';
+import {MAIN_SCREENS} from './mainScreens';
+import {NavigationRoot} from './NavigationRoot';
+
+function CurrentScreens() {
+  const token = useObservable(useSession().token);
+  const {onboarded} = useAthlete();
+  if (token === null) {
+    return <SignInFlow />;
+  }
+  return <LinkedScreens screens={onboarded ? MAIN_SCREENS : firstRunScreens} />;
+}
+
+/** Tasks sit above the screens, so they go on while a sign-in is renewed. */
+export function SignedInApp({session, user}: SignedIn) {
+  return (
+    <SessionProvider session={session}>
+      <AthleteProvider lastKnown={user}>
+        <NavigationRoot>
+          <CurrentScreens />
+        </NavigationRoot>
+      </AthleteProvider>
+    </SessionProvider>
+  );
+}
