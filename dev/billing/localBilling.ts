@@ -1,0 +1,12 @@
+import type {Billing} from '../../src/device/billing';
+
+/** A store that sells nothing. */
+export function createLocalBilling(_serverUrl: string): Billing {
+  return {
+    getProducts: async () => [],
+    buy: async () => ({status: 'cancelled'}),
+    restore: async () => [],
+    cancel: async () => {},
+    onPurchase: () => () => {},
+  };
+}
