@@ -1,0 +1,89 @@
+import {LONGEST_WORKOUT_S} from '@stridekin/core/api/workouts';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@stridekin/core/clock';
+import type {Recording, Sample} from '../formats/recording';
+import {damaged, notAWorkout, Refusal, routeWithoutTimes} from '../Refusal';
+import {settlePauses} from './pauses';
+import {tidySamples} from './samples';
+
+// A clock that was never set counts from 1970, 1980 or 1989.
+const EARLIEST_START = Date.UTC(1995, 0);
+const LATEST_START = Date.UTC(2100, 0);
+
+export interface Timing {
+  startAt: number;
+  durationS: number;
+  /** The device's time without pauses, where it can be believed. */
+  timerS: number | undefined;
+  /** From start to finish, split at every pause. Empty without samples. */
+  stretches: Sample[][];
+}
+
+/** A device may wait a while for its first fix, but not for hours. */
+function chooseStart(stated = NaN, firstSampleAt = stated): number {
+  const waitMs = firstSampleAt - stated;
+  const startAt =
+    waitMs > -MINUTE_MS && waitMs < HOUR_MS ? stated : firstSampleAt;
+  if (Number.isNaN(startAt)) {
+    throw routeWithoutTimes();
+  }
+  if (startAt < EARLIEST_START || startAt > LATEST_START) {
+    throw new Refusal(
+      'damaged_file',
+      `This workout is dated ${new Date(startAt).getUTCFullYear()}, so the clock of its device was not set.`,
+    );
+  }
+  return startAt;
+}
+
+function chooseDurations({totals}: Recording, sampledS: number) {
+  const believed = (seconds = 0) =>
+    seconds > sampledS / 100 && seconds <= LONGEST_WORKOUT_S
+      ? seconds
+      : undefined;
+  const timerS = believed(totals.timerS);
+  const elapsedS = believed(totals.elapsedS) ?? 0;
+  const leastS = Math.max(sampledS, timerS ?? 0);
+  const agrees = Math.abs(elapsedS - leastS) <= leastS / 10;
+  const durationS = Math.max(agrees ? elapsedS : leastS, timerS ?? 0);
+  return {timerS, durationS: durationS || elapsedS};
+}
+
+/** Adds the start and the finish where no sample marks them. */
+function fromStartToFinish(
+  stretches: Sample[][],
+  startAt: number,
+  durationS: number,
+): Sample[][] {
+  const kept = stretches
+    .map(stretch => stretch.filter(sample => sample.t >= startAt))
+    .filter(stretch => stretch.length > 0);
+  const finishAt = startAt + Math.floor(durationS) * SECOND_MS;
+  if (Number(kept[0]?.[0]?.t) > startAt) {
+    kept[0]?.unshift({t: startAt});
+  }
+  if (Number(kept.at(-1)?.at(-1)?.t) < finishAt - MINUTE_MS) {
+    kept.at(-1)?.push({t: finishAt});
+  }
+  return kept;
+}
+
+export function timingOf(recording: Recording): Timing {
+  const tidy = tidySamples(recording.stretches);
+  const startAt = chooseStart(recording.startAt, tidy[0]?.[0]?.t);
+  const lastSampleAt = tidy.at(-1)?.at(-1)?.t ?? startAt;
+  const sampledS = (lastSampleAt - startAt) / SECOND_MS;
+  const {timerS, durationS} = chooseDurations(recording, sampledS);
+  if (durationS < 1) {
+    throw notAWorkout(
+      'This recording is empty: it stops as soon as it starts.',
+    );
+  }
+  if (durationS > LONGEST_WORKOUT_S) {
+    throw damaged('has times more than 14 days apart in one workout');
+  }
+  const marked = fromStartToFinish(tidy, startAt, durationS);
+  const stretches = recording.isOwnExport
+    ? marked
+    : settlePauses(marked, timerS);
+  return {startAt, durationS, timerS, stretches};
+}

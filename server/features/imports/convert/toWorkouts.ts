@@ -1,0 +1,157 @@
+import {IMPORT_LIMITS} from '@stridekin/core/api/imports';
+import {
+  FARTHEST_WORKOUT_M,
+  NOTES_LIMIT,
+  TITLE_LIMIT,
+} from '@stridekin/core/api/workouts';
+import {isoAt} from '@stridekin/core/clock';
+import {listInWords} from '@stridekin/core/text';
+import {rescaleRoute} from '@stridekin/core/track/rescale';
+import {routeTotals} from '@stridekin/core/track/totals';
+import type {Route} from '@stridekin/core/track/types';
+import {
+  coversDistance,
+  usesGps,
+  type Activity,
+} from '@stridekin/core/workout/activity';
+import {hasPosition, type Recording, type Sample} from '../formats/recording';
+import {asRefusal, damaged, Refusal} from '../Refusal';
+import {shortened} from '../shortened';
+import {measureDistance} from './distance';
+import {localZoneOf} from './localZone';
+import {spreadTimer} from './movingTime';
+import {forgetPosition, realHeartRate} from './samples';
+import {activityNamed, activityOf, isIndoors, otherSportOf} from './sport';
+import {timingOf, type Timing} from './timing';
+
+const FASTEST_CLIMB_MPS = 1;
+
+/** Such as "Untitled", "Route 2026-05-17 7:30am" or "Activity" and an id. */
+const MACHINE_WORDING =
+  /^(untitled|(\w+ )?([\d/.-]{6,10}[ T_]\d\d?[:.]\d\d.{0,13}|[\da-f]{32}))$/i;
+
+export interface FileWorkout {
+  type: Activity;
+  startAt: string;
+  timeZone: string;
+  durationS: number;
+  movingS: number;
+  distanceM: number | null;
+  elevGainM: number | null;
+  avgHr: number | null;
+  maxHr: number | null;
+  effort: number | null;
+  title: string;
+  notes: string;
+  /** Empty when the file has totals but no samples. */
+  route: Route;
+}
+
+function athletesWords(limit: number, text = ''): string {
+  const words = shortened(text, limit);
+  return MACHINE_WORDING.test(words) ? '' : words;
+}
+
+/** Indoors, a barometer measures only the weather. */
+function forgetPlace(sample: Sample) {
+  forgetPosition(sample);
+  sample.altM = undefined;
+}
+
+/** The speed may decide the sport, and the sport decides how GPS is filtered. */
+function identify(recording: Recording, timing: Timing, hasGps: boolean) {
+  const measureAs = (activity: Activity) =>
+    measureDistance(
+      timing,
+      usesGps(activity) ? activity : 'run',
+      recording.totals.distanceM,
+    );
+  const assumed = activityNamed(recording.sport) ?? 'cycle';
+  const first = measureAs(assumed);
+  const gpsMovingS = first.byGps ? routeTotals(first.route).movingS : undefined;
+  const type = activityOf(recording, {
+    distanceM: first.distanceM,
+    movingS: gpsMovingS ?? timing.timerS ?? timing.durationS,
+    withoutGps: !hasGps && timing.stretches.length > 0,
+  });
+  return {type, ...(first.byGps && type !== assumed ? measureAs(type) : first)};
+}
+
+function toWorkout(recording: Recording, homeZone: string): FileWorkout {
+  const timing = timingOf(recording);
+  const {startAt, durationS, timerS, stretches} = timing;
+  const hasGps =
+    !isIndoors(recording) &&
+    stretches.some(stretch => stretch.some(hasPosition));
+  if (!hasGps) {
+    stretches.flat().forEach(forgetPlace);
+  }
+  const {type, byGps, ...measured} = identify(recording, timing, hasGps);
+  if (measured.distanceM > FARTHEST_WORKOUT_M) {
+    throw damaged('has a workout of more than 5,000 km');
+  }
+  const hasDistance = coversDistance(type) && measured.distanceM > 0;
+  const route = hasDistance ? measured.route : rescaleRoute(measured.route, 0);
+  if (!recording.isOwnExport && (timerS || !byGps)) {
+    spreadTimer(route, timerS);
+  }
+
+  const sampled = routeTotals(route);
+  const {effort = 0, totals: stated} = recording;
+  const {ascentM = NaN} = stated;
+  const isSaneAscent = ascentM >= 0 && ascentM <= FASTEST_CLIMB_MPS * durationS;
+  const elevGainM = isSaneAscent ? ascentM : sampled.elevGainM;
+  const movingS = timerS ?? (sampled.movingS || durationS);
+  return {
+    type,
+    startAt: isoAt(startAt),
+    timeZone: localZoneOf(recording, startAt, homeZone),
+    durationS: Math.round(durationS),
+    movingS: Math.round(Math.min(movingS, durationS)),
+    distanceM: hasDistance ? measured.distanceM : null,
+    elevGainM: hasGps || route.length === 0 ? elevGainM : null,
+    avgHr: realHeartRate(stated.avgHr) ?? sampled.avgHr,
+    maxHr: realHeartRate(stated.maxHr) ?? sampled.maxHr,
+    effort: effort >= 1 && effort <= 10 ? Math.round(effort) : null,
+    title: athletesWords(TITLE_LIMIT, recording.title),
+    notes: athletesWords(NOTES_LIMIT, recording.notes),
+    route,
+  };
+}
+
+function unsupported(sports: string[]): Refusal {
+  const named = listInWords([...new Set(sports)].slice(0, 3));
+  return new Refusal(
+    'unsupported_sport',
+    `Stridekin does not track ${named}. It imports runs, walks, rides, treks, strength and yoga.`,
+  );
+}
+
+/** A workout for each recording that makes one. If none does, says why. */
+export function toWorkouts(
+  recordings: Recording[],
+  homeZone: string,
+): FileWorkout[] {
+  if (recordings.length > IMPORT_LIMITS.fileWorkouts) {
+    throw new Refusal(
+      'too_large',
+      `The file holds more than ${IMPORT_LIMITS.fileWorkouts} workouts. Export them in parts.`,
+    );
+  }
+  const workouts: FileWorkout[] = [];
+  let refusal: Refusal | undefined;
+  for (const recording of recordings.filter(each => !otherSportOf(each))) {
+    try {
+      workouts.push(toWorkout(recording, homeZone));
+    } catch (error) {
+      refusal = asRefusal(error);
+    }
+  }
+  if (workouts.length === 0) {
+    throw (
+      refusal ??
+      unsupported(recordings.flatMap(each => otherSportOf(each) ?? []))
+    );
+  }
+  return workouts;
+}

@@ -1,0 +1,92 @@
+import {readAll, readOne} from './readFiles';
+import {
+  gpxDocument,
+  gpxTrack,
+  later,
+  run,
+  START,
+  toFit,
+  toGpx,
+  toTcx,
+  without,
+  withRest,
+} from './workoutFiles';
+
+it.each([
+  ['running', 'trail', 'run'],
+  ['running', 'treadmill', 'treadmill'],
+  ['running', 'virtual_activity', 'treadmill'],
+  ['walking', 'indoor_walking', 'treadmill'],
+  ['fitness_equipment', 'treadmill', 'treadmill'],
+  ['walking', 'generic', 'walk'],
+  ['hiking', 'generic', 'trek'],
+  ['cycling', 'mountain', 'cycle'],
+  ['cycling', 'virtual_activity', 'cycle'],
+  ['e_biking', 'generic', 'cycle'],
+  ['training', 'strength_training', 'strength'],
+  ['training', 'cardio_training', 'strength'],
+  ['training', 'yoga', 'yoga'],
+])('a FIT session of %s, %s is a %s', async (sport, subSport, type) => {
+  const file = toFit(run(), {sessions: [{sport, subSport}]});
+  expect((await readOne(file)).type).toBe(type);
+});
+
+it.each([
+  [{type: 'TrailRun'}, 2000, 'run'],
+  [{type: '10'}, 3500, 'walk'],
+  [{type: 'Laufen'}, 5000, 'run'],
+  [{name: 'Sunday hike'}, 2000, 'trek'],
+  [{name: 'School run'}, 12_000, 'cycle'],
+  [{}, 2000, 'walk'],
+  [{}, 5000, 'run'],
+  [{}, 12_000, 'cycle'],
+])('a GPX track with %j over %d m is a %s', async (labels, distanceM, type) => {
+  expect((await readOne(toGpx([run({distanceM})], labels))).type).toBe(type);
+});
+
+it('takes a run with no positions for a treadmill run', async () => {
+  const file = toTcx([without(run(), 'lat', 'lon')]);
+  expect(await readOne(file)).toMatchObject({
+    type: 'treadmill',
+    elevGainM: null,
+  });
+});
+
+it('draws no map of a virtual world', async () => {
+  const sessions = [{sport: 'cycling', subSport: 'virtual_activity'}];
+  const {route, distanceM} = await readOne(toFit(run(), {sessions}));
+  expect(route.flat().filter(point => point.lat !== null)).toEqual([]);
+  expect(distanceM).toBeCloseTo(5000);
+});
+
+it('gives a workout for each sport of a triathlon that we support', async () => {
+  const legs = ['swimming', 'transition', 'cycling', 'transition', 'running'];
+  const sessions = legs.map((sport, index) => ({
+    sport,
+    startAt: START + index * 300_000,
+    timerS: 300,
+    distanceM: 1000,
+  }));
+  const workouts = await readAll(toFit(run(), {sessions}));
+  expect(workouts).toMatchObject([
+    {type: 'cycle', startAt: '2027-02-27T07:10:00.000Z', distanceM: 1000},
+    {type: 'run', startAt: '2027-02-27T07:20:00.000Z', distanceM: 1000},
+  ]);
+  expect(workouts[1].route[0][0].distanceM).toBe(0);
+});
+
+it('reads every file of a chained FIT file', async () => {
+  const files = [toFit(run()), toFit([]), toFit(later(run(), 86_400))];
+  expect(await readAll(Buffer.concat(files))).toHaveLength(2);
+});
+
+it('joins the tracks of one outing, and keeps those of two days apart', async () => {
+  const tracks = restS =>
+    gpxDocument(
+      withRest(run(), restS)
+        .map(half => gpxTrack([half]))
+        .join(''),
+    );
+  expect(await readAll(tracks(120))).toHaveLength(1);
+  expect(await readAll(tracks(86_400))).toHaveLength(2);
+});
