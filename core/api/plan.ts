@@ -90,14 +90,15 @@ export const raceBody = z
     id: idField,
     date: dateField,
     distanceM: raceDistanceField,
-    durationS: z.int().min(1).max(1_000_000),
+    elapsedS: z.int().min(1).max(1_000_000),
+    madeAt,
   })
   .refine(
-    race => vdotOf(race.distanceM, race.durationS) <= VDOT_RANGE.highest,
+    race => vdotOf(race.distanceM, race.elapsedS) <= VDOT_RANGE.highest,
     'That would be a world record. Check the distance and the time.',
   )
   .refine(
-    race => vdotOf(race.distanceM, race.durationS) >= VDOT_RANGE.lowest,
+    race => vdotOf(race.distanceM, race.elapsedS) >= VDOT_RANGE.lowest,
     'That is slower than a walk. Check the distance and the time.',
   );
 

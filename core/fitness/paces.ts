@@ -55,8 +55,8 @@ function pacesAt(vdot: number): Paces {
 
 function evidenceIn({date, bestEfforts = []}: PlanWorkout): Evidence[] {
   return bestEfforts
-    .filter(({distanceM, durationS}) => {
-      const vdot = vdotOf(distanceM, durationS);
+    .filter(({distanceM, elapsedS}) => {
+      const vdot = vdotOf(distanceM, elapsedS);
       const human = vdot >= VDOT_RANGE.lowest && vdot <= VDOT_RANGE.highest;
       return human && distanceM >= SHORTEST_EVIDENCE_M;
     })
@@ -98,7 +98,7 @@ export function fitnessOf(plan: Plan, today: LocalDate): Fitness | null {
   const vdotToday = (shown: Evidence) => {
     const staleWeeks = Math.max(0, ageOf(shown) - FRESH_DAYS) / 7;
     const kept = 1 - staleWeeks * FADE_PER_WEEK;
-    return vdotOf(shown.distanceM, shown.durationS) * kept;
+    return vdotOf(shown.distanceM, shown.elapsedS) * kept;
   };
   const evidence = candidates.reduce((a, b) =>
     vdotToday(b) > vdotToday(a) ? b : a,

@@ -16,8 +16,8 @@ function sustainableShare(minutes: number): number {
 }
 
 /** The fitness that an all-out run of this distance and time shows. */
-export function vdotOf(distanceM: number, durationS: number): number {
-  const minutes = durationS / 60;
+export function vdotOf(distanceM: number, elapsedS: number): number {
+  const minutes = elapsedS / 60;
   return oxygenCost(distanceM / minutes) / sustainableShare(minutes);
 }
 

@@ -20,7 +20,7 @@ import {
 } from './sessions';
 import type {Plan, PlannedSession, SessionKind} from './types';
 import {lastDayOf, weekOn} from './weeks';
-import {titleOf} from './wording';
+import {nameWithDay} from './wording';
 
 /** `restore` takes back a skip and an easing. A swap trades two whole days. */
 export type PlanEdit =
@@ -134,9 +134,6 @@ export function applyEdit(plan: Plan, edit: PlanEdit, today: LocalDate): Plan {
 const isDemanding = (session: PlannedSession) =>
   session.status !== 'skipped' && (isHard(session) || session.kind === 'long');
 
-const named = (session: PlannedSession) =>
-  `${formatDate(session.date, 'weekdayLong')}’s ${titleOf(session).toLowerCase()}`;
-
 function concernsAbout(session: PlannedSession, plan: Plan): string[] {
   const {date} = session;
   const {targetDate, daysAvailable} = plan.goal;
@@ -145,7 +142,7 @@ function concernsAbout(session: PlannedSession, plan: Plan): string[] {
   for (const other of nearby.filter(near => near.date !== date)) {
     const pair = inPlanOrder([session, other]);
     if (pair.every(isDemanding) && pair.some(isHard)) {
-      const both = pair.map(named).join(' and ');
+      const both = pair.map(nameWithDay).join(' and ');
       concerns.push(`${both} would leave no day to recover between them.`);
     }
   }
@@ -154,7 +151,7 @@ function concernsAbout(session: PlannedSession, plan: Plan): string[] {
     (daysToRace <= CALM_DAYS && isHard(session)) ||
     (daysToRace <= SHORT_DAYS && session.targetMin > SHORT_DAY_MIN)
   ) {
-    concerns.push(`${named(session)} could leave you tired on race day.`);
+    concerns.push(`${nameWithDay(session)} could leave you tired on race day.`);
   }
   if (!daysAvailable.includes(weekdayOf(date))) {
     const weekday = formatDate(date, 'weekdayLong');

@@ -8,6 +8,9 @@ export const SHORT_DAY_MIN = 20;
 /** How far after its own day a check-in reaches. */
 export const CHECK_IN_REACH_DAYS = 3;
 
+/** How far ahead a plan without a race is built. */
+export const ROLLING_WEEKS = 12;
+
 /** How far back a plan carries sessions and workouts. */
 export const RECENT_DAYS = 42;
 

@@ -130,15 +130,19 @@ export function originalOf(session: PlannedSession): Prescription {
 }
 
 /** Phone and server must arrive at the same id without talking. */
+export function sessionId(planId: string, date: LocalDate, kind: SessionKind) {
+  const slot = kind === 'strength' || kind === 'mobility' ? kind : 'cardio';
+  return `${planId.slice(-8)}-${date}-${slot}`;
+}
+
 export function newSession(
   planId: string,
   date: LocalDate,
   {kind, targetMin, repeats}: Prescription,
 ): PlannedSession {
   const {type, intensity} = SESSION_KINDS[kind];
-  const slot = kind === 'strength' || kind === 'mobility' ? kind : 'cardio';
   return {
-    id: `${planId.slice(0, 8)}-${date}-${slot}`,
+    id: sessionId(planId, date, kind),
     planId,
     date,
     type,

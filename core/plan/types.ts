@@ -119,7 +119,7 @@ export type CheckIn = z.output<typeof checkInSchema>;
 
 const timedDistanceSchema = z.object({
   distanceM: z.number(),
-  durationS: z.number(),
+  elapsedS: z.number(),
 });
 export type TimedDistance = z.output<typeof timedDistanceSchema>;
 
@@ -168,7 +168,7 @@ export const planSchema = z.object({
   hardFrom: z.string(),
   checkIn: checkInSchema.nullable(),
   injury: z.object({since: z.string(), area: z.string().nullable()}).nullable(),
-  /** The newest race that the athlete entered. */
+  /** The race that the athlete entered last. */
   race: raceSchema.nullable(),
 });
 export type Plan = z.output<typeof planSchema>;

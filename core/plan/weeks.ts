@@ -8,6 +8,15 @@ export function weekOn(plan: Plan, date: LocalDate): PlanWeek | undefined {
   );
 }
 
+/** The week that training has got to: an injury stops the count. */
+export function weekReached(
+  plan: Plan,
+  today: LocalDate,
+): PlanWeek | undefined {
+  const date = plan.injury?.since ?? today;
+  return plan.outline.filter(week => week.startDate <= date).pop();
+}
+
 /** The plan's first day, lead-in included. */
 export function firstDayOf(plan: Plan): LocalDate {
   const first = plan.outline[0];

@@ -63,6 +63,12 @@ export function headlineOf(session: Prescription): string {
     : `${titleOf(session)} · ${formatMinutes(session.targetMin)}`;
 }
 
+/** "Thursday’s intervals". */
+export function nameWithDay(session: PlannedSession): string {
+  const weekday = formatDate(session.date, 'weekdayLong');
+  return `${weekday}’s ${titleOf(session).toLowerCase()}`;
+}
+
 /** "45 s", "90 s", "2 min" or "6:30 min". */
 export function formatStepTime(seconds: number): string {
   if (seconds % 60 === 0) {

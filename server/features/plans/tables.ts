@@ -1,0 +1,22 @@
+import type {LocalDate} from '@stridekin/core/calendar';
+import type {
+  CheckIn,
+  Goal,
+  Plan,
+  PlannedSession,
+  RaceResult,
+} from '@stridekin/core/plan/types';
+import type {Json, Timestamp} from '../../db/tables';
+
+type Owned<Row> = Row & {userId: string};
+
+declare module '../../db/tables' {
+  interface Tables {
+    goals: Owned<Goal & {createdAt: Timestamp}>;
+    plans: Owned<{keptFrom: LocalDate; plan: Json<Omit<Plan, 'workouts'>>}>;
+    pastSessions: Owned<{date: LocalDate; session: Json<PlannedSession>}>;
+    checkIns: Owned<CheckIn>;
+    raceResults: Owned<RaceResult>;
+    planChanges: Owned<{id: string}>;
+  }
+}
