@@ -4,9 +4,9 @@ import {ManualClock} from '../../dev/ManualClock';
 import {buildApp} from '../../server/app';
 import {readSettings} from '../../server/settings';
 import {linkTokenIn, MemoryMailer} from './MemoryMailer';
+import {TEST_START} from './testStart';
 
-/** A Monday morning. */
-export const TEST_START = Date.parse('2027-03-01T08:00:00Z');
+export {TEST_START};
 
 export function testEnvironment(databaseUrl) {
   return {
