@@ -43,7 +43,7 @@ create table sos_alerts (
 
 create index sos_alerts_user on sos_alerts (user_id, created_at);
 
--- A timer that fires raises the alert with its own id.
+-- A cancelled timer keeps its row, so that a late frame cannot set it again.
 create table back_by_timers (
   id uuid primary key,
   user_id uuid not null references users on delete cascade,
@@ -53,7 +53,8 @@ create table back_by_timers (
   revision integer not null,
   due_at timestamptz not null,
   -- Shown to no one unless the timer fires.
-  position jsonb
+  position jsonb,
+  alert_id uuid unique references sos_alerts on delete set null
 );
 
 create index back_by_timers_user on back_by_timers (user_id);

@@ -1,0 +1,114 @@
+import type {AlertReport} from '@stridekin/core/api/alerts';
+import {alertStatus} from '@stridekin/core/circle/alertStatus';
+import {ALERT_OPEN_MS} from '@stridekin/core/circle/limits';
+import {isoAt} from '@stridekin/core/clock';
+import {sql} from 'kysely';
+import type {Database} from '../../db/database';
+import {notFound} from '../../http/errors';
+import {contactName} from '../circle/contacts';
+import {postItems} from '../inbox/items';
+import {signalChange} from '../socket/signals';
+import {isAlarm, listRecipientIds, listRecipients} from './recipients';
+
+const MOST_LISTED = 50;
+
+function selectAlertsVisibleTo(db: Database, userId: string) {
+  const received = db
+    .selectFrom('inboxItems')
+    .select('alertId')
+    .where('userId', '=', userId)
+    .where(isAlarm);
+  const sent = db
+    .selectFrom('sosAlerts')
+    .select('id as alertId')
+    .where('userId', '=', userId);
+  return db
+    .selectFrom('sosAlerts')
+    .innerJoin('users', 'users.id', 'sosAlerts.userId')
+    .selectAll('sosAlerts')
+    .select(contactName.as('name'))
+    .where('sosAlerts.id', 'in', received.unionAll(sent))
+    .where('users.deletedAt', 'is', null);
+}
+
+async function report(
+  db: Database,
+  query: ReturnType<typeof selectAlertsVisibleTo>,
+  viewerId: string,
+  now: number,
+): Promise<AlertReport[]> {
+  const alerts = await query.execute();
+  const everyone = await listRecipients(
+    db,
+    alerts.map(alert => alert.id),
+  );
+  return alerts.map(alert => {
+    const isOwn = alert.userId === viewerId;
+    const recipients = everyone.filter(each => each.alertId === alert.id);
+    return {
+      ...alert,
+      athlete: {id: alert.userId, name: alert.name},
+      status: alertStatus({
+        recipients,
+        cancelled: alert.cancelledAt !== null,
+        ageMs: now - Date.parse(alert.createdAt),
+      }),
+      recipients: recipients.filter(each => isOwn || each.responding),
+      seen: !recipients.some(each => each.id === viewerId && !each.seen),
+    };
+  });
+}
+
+export function reportOpenAlerts(db: Database, userId: string, now: number) {
+  const open = selectAlertsVisibleTo(db, userId)
+    .where('cancelledAt', 'is', null)
+    .where('sosAlerts.createdAt', '>', isoAt(now - ALERT_OPEN_MS))
+    .orderBy('sosAlerts.createdAt', 'desc')
+    .limit(MOST_LISTED);
+  return report(db, open, userId, now);
+}
+
+export async function reportAlert(
+  db: Database,
+  userId: string,
+  id: string,
+  now: number,
+) {
+  const one = selectAlertsVisibleTo(db, userId).where('sosAlerts.id', '=', id);
+  const [alert] = await report(db, one, userId, now);
+  if (!alert) {
+    throw notFound('alert');
+  }
+  return alert;
+}
+
+/** A member has seen the alert, and may also be on their way. */
+export async function recordAnswer(
+  db: Database,
+  memberId: string,
+  {id, responding}: {id: string; responding: boolean},
+  now: number,
+): Promise<void> {
+  const at = isoAt(now);
+  const {senderId: athleteId} = await db
+    .updateTable('inboxItems')
+    .set({readAt: at, acknowledgedAt: sql`coalesce(acknowledged_at, ${at})`})
+    .where('alertId', '=', id)
+    .where('userId', '=', memberId)
+    .where(isAlarm)
+    .returning('senderId')
+    .executeTakeFirstOrThrow(() => notFound('alert'));
+  if (responding) {
+    await postItems(db, [
+      {
+        kind: 'responding',
+        userId: athleteId,
+        senderId: memberId,
+        alertId: id,
+        createdAt: at,
+      },
+    ]);
+  }
+  const memberIds = await listRecipientIds(db, id);
+  await signalChange(db, 'alerts', [athleteId, ...memberIds]);
+}

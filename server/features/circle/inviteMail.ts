@@ -1,0 +1,42 @@
+import {INVITE_LIFETIME_DAYS} from '@stridekin/core/circle/limits';
+import {
+  headlineOf,
+  NO_EMERGENCY_SERVICES,
+} from '@stridekin/core/circle/wording';
+import type {Database} from '../../db/database';
+import type {Job} from '../../jobs/enqueue';
+import type {Mailer} from '../../mail/Mailer';
+import {sendCircleMail} from './circleMail';
+import {contactName} from './contacts';
+
+export const INVITE_MAIL: Job<{linkId: string; userId: string}> = {
+  name: 'send_invite_mail',
+  maxAttempts: 10,
+};
+
+export async function sendInviteMail(
+  db: Database,
+  mailer: Mailer,
+  linkId: string,
+) {
+  const invite = await db
+    .selectFrom('circleLinks')
+    .innerJoin('users', 'users.id', 'circleLinks.ownerId')
+    .select(['inviteEmail', 'users.email', contactName.as('name')])
+    .where('circleLinks.id', '=', linkId)
+    .where('status', '=', 'pending')
+    .where('users.deletedAt', 'is', null)
+    .executeTakeFirst();
+  if (!invite) {
+    return;
+  }
+  await sendCircleMail(mailer, {
+    to: invite.inviteEmail,
+    subject: headlineOf('invite', invite.name),
+    paragraphs: [
+      `${invite.email} would like you to watch over their runs and walks. In their trusted circle you see where they are while they share it, and get their SOS alerts. ${NO_EMERGENCY_SERVICES}`,
+      `To join, sign in to the Stridekin app as ${invite.inviteEmail} and open Circle. It is free, and you need not set a goal.`,
+      `The invite lasts ${INVITE_LIFETIME_DAYS} days. If you do not know the sender, you can ignore this email.`,
+    ],
+  });
+}

@@ -1,0 +1,106 @@
+import type {User} from '@stridekin/core/api/account';
+import type {Circle} from '@stridekin/core/api/circle';
+import type {Database} from '../../db/database';
+import {selectWatched} from '../live/liveViews';
+import {findRunningShare} from '../live/shares';
+import {presenceOfUser} from '../socket/presence';
+import {signalChange} from '../socket/signals';
+import {contactName} from './contacts';
+import {selectInvitesTo, toSentInvite, withdrawNotices} from './invites';
+import {withCircleLock} from './lock';
+
+type Account = Pick<User, 'id' | 'email'>;
+
+function listMembers(db: Database, ownerId: string, now: number) {
+  return db
+    .selectFrom('circleLinks')
+    .innerJoin('users', 'users.id', 'circleLinks.memberId')
+    .crossJoinLateral(presenceOfUser(now).as('presence'))
+    .select(['users.id', contactName.as('name'), 'circleLinks.id as linkId'])
+    .selectAll('presence')
+    .where('ownerId', '=', ownerId)
+    .where('status', '=', 'active')
+    .where('users.deletedAt', 'is', null)
+    .orderBy('name')
+    .execute();
+}
+
+export async function readCircle(
+  db: Database,
+  user: Account,
+  now: number,
+): Promise<Circle> {
+  const watched = await selectWatched(db, user.id).orderBy('name').execute();
+  const sent = await db
+    .selectFrom('circleLinks')
+    .selectAll()
+    .where('ownerId', '=', user.id)
+    .where('status', '=', 'pending')
+    .orderBy('inviteEmail')
+    .execute();
+  const received = await selectInvitesTo(db, user.email, now)
+    .orderBy('invitedAt', 'desc')
+    .execute();
+  return {
+    members: await listMembers(db, user.id, now),
+    watching: watched.map(({id, name, linkId, shareId}) => ({
+      id,
+      name,
+      linkId,
+      sharing: shareId !== null,
+    })),
+    sentInvites: sent.map(link => toSentInvite(link, now)),
+    receivedInvites: received.map(({id, ownerId, name, email}) => ({
+      id,
+      from: {id: ownerId, name, email},
+    })),
+    shareId: (await findRunningShare(db, user.id))?.id ?? null,
+  };
+}
+
+/** Either side may end a link. The member loses the athlete's alerts with it. */
+export async function endLink(db: Database, user: Account, linkId: string) {
+  const link = await db
+    .selectFrom('circleLinks')
+    .select('ownerId')
+    .where('id', '=', linkId)
+    .where(side => side.or({ownerId: user.id, inviteEmail: user.email}))
+    .executeTakeFirst();
+  if (!link) {
+    return;
+  }
+  await withCircleLock(db, link.ownerId, async transaction => {
+    const ended = await transaction
+      .updateTable('circleLinks')
+      .set({status: 'removed'})
+      .where('id', '=', linkId)
+      .where('status', '!=', 'removed')
+      .returning('memberId')
+      .executeTakeFirst();
+    const noticed = await withdrawNotices(transaction, linkId);
+    const affected = new Set([
+      link.ownerId,
+      ...noticed.map(item => item.userId),
+    ]);
+    if (ended?.memberId) {
+      affected.add(ended.memberId);
+      await transaction
+        .deleteFrom('inboxItems')
+        .where('senderId', '=', link.ownerId)
+        .where('userId', '=', ended.memberId)
+        .where('alertId', 'is not', null)
+        .execute();
+    }
+    await signalChange(transaction, 'circle', [...affected]);
+    await signalChange(transaction, 'alerts', [...affected]);
+  });
+}
+
+/** What deleting the account's row leaves behind: invites to its address. */
+export async function forgetInvitesTo(db: Database, email: string) {
+  await db
+    .deleteFrom('circleLinks')
+    .where('inviteEmail', '=', email)
+    .where('memberId', 'is', null)
+    .execute();
+}

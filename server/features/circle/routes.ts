@@ -1,0 +1,27 @@
+import {
+  acceptInvite,
+  endCircleLink,
+  getCircle,
+  inviteToCircle,
+} from '@stridekin/core/api/circle';
+import type {FastifyInstance} from 'fastify';
+import {route} from '../../http/route';
+import {accept, invite} from './invites';
+import {endLink, readCircle} from './links';
+
+export default async function circleRoutes(app: FastifyInstance) {
+  const {db} = app;
+
+  route(app, getCircle, ({user, now}) => readCircle(db, user, now));
+
+  route(app, inviteToCircle, ({user, body: {email}, request, now}) =>
+    invite(db, user, {email, ip: request.ip}, now),
+  );
+
+  route(app, acceptInvite, async ({user, params: {id}, now}) => {
+    await accept(db, user, id, now);
+    return {id, status: 'active' as const};
+  });
+
+  route(app, endCircleLink, ({user, params}) => endLink(db, user, params.id));
+}

@@ -1,0 +1,113 @@
+import {
+  clientFrameSchema,
+  readFrame,
+  type ClientFrame,
+} from '@stridekin/core/api/socket';
+import type {Clock} from '@stridekin/core/clock';
+import type {FastifyBaseLogger} from 'fastify';
+import {z} from 'zod';
+import type {Database} from '../../db/database';
+import {HttpError} from '../../http/errors';
+import {findCaller} from '../auth/accessTokens';
+import {announceInvites} from '../circle/invites';
+import {positionsSharedWith} from '../live/liveViews';
+import {answerFrame} from './answerFrame';
+import type {Connection, Sender} from './Connection';
+import type {Hub} from './Hub';
+
+/** After a database restart, the pool may hand out dead connections first. */
+const TRIES = 3;
+
+const SERVER_ERROR = {
+  code: 'server_error',
+  message: 'Something went wrong on our side. Send the frame again.',
+};
+
+async function withRetries<Result>(work: () => Promise<Result>) {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await work();
+    } catch (error) {
+      if (error instanceof HttpError || tries === TRIES) {
+        throw error;
+      }
+    }
+  }
+}
+
+/** Signs a socket in by its first frame, and answers the ones that follow. */
+export class FrameReader {
+  constructor(
+    private readonly db: Database,
+    private readonly hub: Hub,
+    private readonly clock: Clock,
+    private readonly log: FastifyBaseLogger,
+  ) {}
+
+  async read(connection: Connection, text: string): Promise<void> {
+    if (connection.isSignedOut) {
+      return;
+    }
+    const {data: frame, error} = readFrame(clientFrameSchema, text);
+    if (!connection.sender) {
+      await this.signIn(connection, frame).catch(err => {
+        this.log.error({err}, 'socket could not be signed in');
+        connection.askToReconnect();
+      });
+    } else if (frame) {
+      await this.answer(connection, connection.sender, frame);
+    } else {
+      const message = z.prettifyError(error);
+      connection.send({type: 'error', code: 'invalid_frame', message});
+    }
+  }
+
+  private async signIn(connection: Connection, frame?: ClientFrame) {
+    const {db, hub, clock} = this;
+    const caller =
+      frame?.type === 'auth' &&
+      (await withRetries(() =>
+        findCaller(db, frame.sessionToken, clock.now()),
+      ));
+    if (!caller || caller.tokenKind !== 'app') {
+      return connection.signOut();
+    }
+    const {user, tokenId} = caller;
+    // Even if the socket has closed since: an SOS may be next in its queue.
+    connection.sender = {userId: user.id, tokenId};
+    if (connection.isOpen) {
+      hub.join(connection, connection.sender);
+      connection.send({type: 'ready', now: clock.now()});
+      await hub.confirm([connection], clock.now());
+      await hub.sendUnacknowledged([user.id]);
+      await announceInvites(db, user.email, clock.now());
+      const positions = await positionsSharedWith(db, user.id);
+      positions.forEach(position => connection.send(position));
+    }
+  }
+
+  private async answer(
+    connection: Connection,
+    sender: Sender,
+    frame: ClientFrame,
+  ) {
+    try {
+      const answer = await withRetries(() =>
+        answerFrame(this.db, sender, frame, this.clock.now()),
+      );
+      if (answer) {
+        connection.send(answer);
+      }
+    } catch (err) {
+      const {code, message} = err instanceof HttpError ? err : SERVER_ERROR;
+      if (code === SERVER_ERROR.code) {
+        this.log.error({err, frame: frame.type}, 'frame failed');
+      }
+      connection.send({type: 'error', code, message});
+    }
+    // If it could not be stored, the next sweep asks for it again.
+    if (frame.type === 'inbox:ack') {
+      connection.awaitingAck?.delete(frame.id);
+    }
+  }
+}

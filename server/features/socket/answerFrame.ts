@@ -1,0 +1,38 @@
+import type {ClientFrame, ServerFrame} from '@stridekin/core/api/socket';
+import type {Database} from '../../db/database';
+import {cancelSos, sendSos} from '../alerts/alerts';
+import {cancelTimer, setTimer} from '../alerts/backByTimers';
+import {acknowledge} from '../inbox/deliveries';
+import {sharePosition, startShare, stopShare} from '../live/shares';
+import type {Sender} from './Connection';
+
+/** Acts on a signed-in socket's frame. Every frame is safe to repeat. */
+export async function answerFrame(
+  db: Database,
+  sender: Sender,
+  frame: ClientFrame,
+  now: number,
+): Promise<ServerFrame | void> {
+  switch (frame.type) {
+    case 'auth':
+      return {type: 'ready', now};
+    case 'ping':
+      return {type: 'pong', now};
+    case 'inbox:ack':
+      return acknowledge(db, sender.userId, frame.id, now);
+    case 'sos:send':
+      return sendSos(db, sender.userId, frame, now);
+    case 'sos:cancel':
+      return cancelSos(db, sender.userId, frame.id, now);
+    case 'live:start':
+      return startShare(db, sender, frame.shareId, now);
+    case 'live:stop':
+      return stopShare(db, sender, frame.shareId, now);
+    case 'live:position':
+      return sharePosition(db, sender, frame, now);
+    case 'timer:set':
+      return setTimer(db, sender, frame, now);
+    case 'timer:cancel':
+      return cancelTimer(db, sender, frame.id, now);
+  }
+}
