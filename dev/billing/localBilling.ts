@@ -1,8 +1,11 @@
 import type {Billing} from '../../src/device/billing';
 
 /** A store that sells nothing. */
-export function createLocalBilling(_serverUrl: string): Billing {
+export function createLocalBilling(
+  _serverUrl: string,
+): Billing & {store: string} {
   return {
+    store: 'local',
     getProducts: async () => [],
     buy: async () => ({status: 'cancelled'}),
     restore: async () => [],
