@@ -12,7 +12,7 @@ export interface Recording {
   workoutId: string | null;
   externalId: string | null;
   deviceId: string | null;
-  type: Activity;
+  type: Activity | null;
   startAt: string;
   durationS: number;
 }

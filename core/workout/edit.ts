@@ -6,7 +6,7 @@ import {routeTotals} from '../track/totals';
 import {trimRoute} from '../track/trim';
 import type {Route} from '../track/types';
 import {coversDistance, type Activity} from './activity';
-import {fittedRoute, revise, type RoutedWorkout} from './routed';
+import {revise, timelineOf, type RoutedWorkout} from './routed';
 
 type Trim = NonNullable<WorkoutEdit['trim']>;
 
@@ -26,7 +26,7 @@ function withType(before: RoutedWorkout, type: Activity): RoutedWorkout {
 /** A device's totals may differ from its points', so each shrinks by its share. */
 function totalsAfterTrim(before: RoutedWorkout, trim: Trim) {
   const {workout} = before;
-  const route = fittedRoute(before);
+  const route = timelineOf(before);
   const whole = routeTotals(route);
   const kept = routeTotals(keptPart(route, trim));
   const share = (total: 'distanceM' | 'movingS' | 'elapsedS') =>
@@ -48,9 +48,9 @@ function totalsAfterTrim(before: RoutedWorkout, trim: Trim) {
 }
 
 function withTrim(before: RoutedWorkout, trim: Trim): RoutedWorkout {
-  const route = keptPart(before.route, trim);
-  const whole = endsOf(before.route);
-  const kept = endsOf(route);
+  const timeline = timelineOf(before);
+  const whole = endsOf(timeline);
+  const kept = endsOf(keptPart(timeline, trim));
   const cutsNothing =
     kept?.first.t === whole?.first.t && kept?.last.t === whole?.last.t;
   if (!kept || cutsNothing) {
@@ -62,7 +62,7 @@ function withTrim(before: RoutedWorkout, trim: Trim): RoutedWorkout {
     // Steps are counted for the whole recording only.
     steps: null,
   };
-  return revise(before, changes, route);
+  return revise(before, changes, keptPart(before.route, trim));
 }
 
 function withConsoleDistance(before: RoutedWorkout, distanceM: number) {
@@ -105,13 +105,13 @@ export function applyEdit(
 
 /** Why an edit makes no sense for this workout, or null if it does. */
 export function editRefusal(
-  {workout, route}: RoutedWorkout,
-  {type = workout.type, consoleDistanceM, trim}: WorkoutEdit,
+  before: RoutedWorkout,
+  {type = before.workout.type, consoleDistanceM, trim}: WorkoutEdit,
 ): string | null {
   if (consoleDistanceM && type !== 'treadmill') {
     return 'Only a treadmill workout has a console distance.';
   }
-  if (trim && keptPart(route, trim).length === 0) {
+  if (trim && keptPart(timelineOf(before), trim).length === 0) {
     return 'Nothing was recorded in the part to keep.';
   }
   return null;

@@ -39,16 +39,22 @@ export function fittedRoute({workout, route}: RoutedWorkout): Route {
   return coversOnlyPart ? route : rescaleRoute(route, distanceM);
 }
 
-function bestEffortsOf({workout, route}: RoutedWorkout) {
-  const {type, distanceM, durationS} = workout;
-  if (type !== 'run' || !distanceM) {
+/** How the workout went: its fitted route, or without one an even pace. */
+export function timelineOf(routed: RoutedWorkout): Route {
+  if (routed.route.length > 0) {
+    return fittedRoute(routed);
+  }
+  const {startAt, durationS, distanceM, movingS} = routed.workout;
+  const start = Date.parse(startAt);
+  const end = start + durationS * SECOND_MS;
+  return [[barePoint(start), barePoint(end, distanceM ?? 0, movingS)]];
+}
+
+function bestEffortsOf(routed: RoutedWorkout) {
+  if (routed.workout.type !== 'run') {
     return [];
   }
-  const atEvenPace = [
-    [barePoint(0), barePoint(durationS * SECOND_MS, distanceM)],
-  ];
-  const run = route.length > 0 ? fittedRoute({workout, route}) : atEvenPace;
-  return bestEfforts(run).filter(
+  return bestEfforts(timelineOf(routed)).filter(
     effort => effort.distanceM / effort.elapsedS < IMPOSSIBLE_RUNNING_MPS,
   );
 }

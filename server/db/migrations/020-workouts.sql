@@ -48,7 +48,8 @@ create table recordings (
   workout_id uuid references workouts on delete set null,
   external_id text,
   device_id text,
-  type text not null,
+  -- Null when the deletion came first, and the recording was never seen.
+  type text,
   start_at timestamptz not null,
   duration_s integer not null,
   deleted_at timestamptz

@@ -5,7 +5,12 @@ import {sql} from 'kysely';
 import type {Database} from '../../db/database';
 import {badRequest, notFound} from '../../http/errors';
 import {findWorkout, withRoute} from './queries';
-import {buryRecordings, findRecording, longestRecordingOf} from './recordings';
+import {
+  buryRecordings,
+  buryUnseen,
+  findRecording,
+  longestRecordingOf,
+} from './recordings';
 import {removeWorkout, updateWorkout, withWorkoutsLocked} from './rows';
 
 const EDITS_REMEMBERED = 50;
@@ -60,6 +65,7 @@ export function discardWorkout(
     const recording = await findRecording(db, userId, id);
     const workout = await findWorkout(db, userId, id);
     if (!recording || !workout) {
+      await buryUnseen(db, userId, id, now);
       return;
     }
     // A false start deleted offline must not take the watch's whole run along.

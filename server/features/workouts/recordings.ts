@@ -81,3 +81,18 @@ export async function buryRecordings(
     .where(({and}) => and(which))
     .execute();
 }
+
+/** A tombstone for an id alone, in case its upload is still on the way. */
+export async function buryUnseen(
+  db: Database,
+  userId: string,
+  id: string,
+  now: number,
+): Promise<void> {
+  const deletedAt = isoAt(now);
+  await db
+    .insertInto('recordings')
+    .values({id, userId, startAt: deletedAt, durationS: 0, deletedAt})
+    .onConflict(known => known.doNothing())
+    .execute();
+}

@@ -1,3 +1,27 @@
 import type {Screens} from '../../navigation/routes';
+import {AddWorkoutScreen} from './AddWorkoutScreen';
+import {EditWorkoutScreen} from './EditWorkoutScreen';
+import {HistoryScreen} from './HistoryScreen';
+import {ProgressScreen} from './ProgressScreen';
+import {TrimWorkoutScreen} from './TrimWorkoutScreen';
+import {WorkoutScreen} from './WorkoutScreen';
 
-export const workoutScreens: Screens = {};
+declare module '../../navigation/routes' {
+  interface ScreenParams {
+    Workout: {id: string; justFinished?: boolean};
+    EditWorkout: {id: string};
+    TrimWorkout: {id: string};
+    AddWorkout: undefined;
+    History: undefined;
+    Progress: undefined;
+  }
+}
+
+export const workoutScreens: Screens = {
+  Workout: {component: WorkoutScreen, link: 'workout/:id'},
+  EditWorkout: {component: EditWorkoutScreen},
+  TrimWorkout: {component: TrimWorkoutScreen},
+  AddWorkout: {component: AddWorkoutScreen},
+  History: {component: HistoryScreen, link: 'history'},
+  Progress: {component: ProgressScreen, link: 'progress'},
+};

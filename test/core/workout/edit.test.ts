@@ -99,6 +99,14 @@ describe('a trim', () => {
     });
     expect(workout.routeId).not.toBe(before.workout.routeId);
   });
+
+  it('shortens a timer that was left running, which has no route', () => {
+    const before = aWorkout({type: 'yoga', route: []});
+    expect(applyEdit(before, {trim: keep(0, 600)})).toMatchObject({
+      workout: {durationS: 600, movingS: 600, routeId: null},
+      route: [],
+    });
+  });
 });
 
 describe('best efforts', () => {

@@ -156,6 +156,12 @@ describe('a deleted workout', () => {
     expect(await history()).toEqual([]);
   });
 
+  it('stays gone when the deletion overtook the upload', async () => {
+    const upload = anUpload();
+    await ana.delete(`/workouts/${upload.id}`);
+    expect((await ana.post('/workouts', upload)).body.outcome).toBe('deleted');
+  });
+
   it('blocks nothing when it was a false start', async () => {
     await ana.delete(`/workouts/${await addWorkout(ana, FALSE_START)}`);
     expect(await importRun()).toBe('imported');

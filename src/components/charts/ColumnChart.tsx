@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {BarChart} from 'react-native-chart-kit/v2';
+import {useSize} from '../../hooks/useSize';
+import {CHART_HEIGHT, chartTheme} from './chartTheme';
+
+interface ColumnChartProps {
+  /** What a screen reader says in place of the picture. */
+  label: string;
+  /** Each needs a label of its own. */
+  columns: {label: string; value: number}[];
+  selected?: number;
+  onSelect(index: number): void;
+}
+
+const THEME = chartTheme('navy');
+
+export function ColumnChart({
+  label,
+  columns,
+  selected,
+  onSelect,
+}: ColumnChartProps) {
+  const {width, onLayout} = useSize();
+  const highest = Math.max(1, ...columns.map(column => column.value));
+  return (
+    <View onLayout={onLayout} style={styles.frame}>
+      {width > 0 && (
+        <BarChart
+          accessibilityLabel={label}
+          data={columns}
+          xKey="label"
+          yKey="value"
+          yDomain={{min: 0, max: highest, nice: true}}
+          yTickCount={3}
+          formatYLabel={String}
+          selectedBar={{dataIndex: selected ?? -1, seriesKey: 'value'}}
+          interaction={{
+            mode: 'tap',
+            onSelect: ({dataIndex}) => onSelect(dataIndex),
+          }}
+          selectionAnimation={false}
+          barRadius={3}
+          theme={THEME}
+          width={width}
+          height={CHART_HEIGHT}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {height: CHART_HEIGHT},
+});

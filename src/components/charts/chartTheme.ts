@@ -1,0 +1,14 @@
+import {colors, SVG_FONT, typography, type ColorName} from '../../theme';
+
+export const CHART_HEIGHT = 180;
+
+export const chartTheme = (color: ColorName) => ({
+  background: colors.white,
+  plotBackground: colors.white,
+  grid: colors.track,
+  axis: colors.outline,
+  text: colors.text,
+  mutedText: colors.muted,
+  series: [colors[color]],
+  typography: {fontFamily: SVG_FONT, axisLabelSize: typography.small.fontSize},
+});

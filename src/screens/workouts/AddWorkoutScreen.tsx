@@ -1,0 +1,121 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {HOUR_MS} from '@stridekin/core/clock';
+import {wallTimeAt} from '@stridekin/core/timeZone';
+import {coversDistance} from '@stridekin/core/workout/activity';
+import {typedWorkoutSchema} from '@stridekin/core/workout/typed';
+import {useState} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {saveWorkout} from '../../api/workoutWrites';
+import {Button} from '../../components/Button';
+import {DateField, TimeField} from '../../components/forms/DateField';
+import {FormText} from '../../components/forms/TextField';
+import {Inline} from '../../components/Inline';
+import {Screen} from '../../components/Screen';
+import {useAthlete} from '../../contexts/AthleteContext';
+import {useDevice} from '../../contexts/DeviceContext';
+import {useSession} from '../../contexts/SessionContext';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useToday} from '../../hooks/useTime';
+import type {ScreenProps} from '../../navigation/routes';
+import {newId} from '../../tasks/newId';
+import {TypeField} from './typeChoices';
+
+const DURATION_FIELDS = [
+  {name: 'hours', label: 'Hours'},
+  {name: 'minutes', label: 'Minutes'},
+  {name: 'seconds', label: 'Seconds'},
+] as const;
+
+const blankForm = (wallTime: string) => ({
+  type: 'run' as const,
+  date: wallTime.slice(0, 10),
+  time: wallTime.slice(11, 16),
+  hours: '',
+  minutes: '',
+  seconds: '',
+  distance: '',
+  title: '',
+});
+
+export function AddWorkoutScreen({navigation}: ScreenProps<'AddWorkout'>) {
+  const {clock, info} = useDevice();
+  const {outbox} = useSession();
+  const {units} = useAthlete();
+  const today = useToday();
+  const timeZone = info.timeZone();
+  const [defaultValues] = useState(() =>
+    blankForm(wallTimeAt(clock.now() - HOUR_MS, timeZone)),
+  );
+  const {control, handleSubmit, resetField, formState} = useForm({
+    resolver: zodResolver(typedWorkoutSchema({units, timeZone, clock})),
+    defaultValues,
+  });
+  const type = useController({control, name: 'type'}).field;
+  const date = useController({control, name: 'date'}).field;
+  const time = useController({control, name: 'time'}).field;
+  const allowLeaving = useLeaveGuard(formState.isDirty);
+
+  const save = handleSubmit(async fields => {
+    const id = newId();
+    await saveWorkout(outbox, {...fields, id, deviceId: info.id});
+    allowLeaving();
+    navigation.replace('Workout', {id, justFinished: true});
+  });
+
+  return (
+    <Screen
+      title="Add a workout"
+      footer={<Button label="Save workout" onPress={save} />}>
+      <TypeField
+        value={type.value}
+        onChange={chosen => {
+          if (!coversDistance(chosen)) {
+            resetField('distance');
+          }
+          type.onChange(chosen);
+        }}
+      />
+      <DateField
+        label="Date"
+        value={date.value}
+        onChange={date.onChange}
+        latest={today}
+        error={formState.errors.date?.message}
+      />
+      <TimeField
+        label="Start time"
+        value={time.value}
+        onChange={time.onChange}
+        error={formState.errors.time?.message}
+      />
+      <Inline style={styles.duration}>
+        {DURATION_FIELDS.map(field => (
+          <View key={field.name} style={styles.part}>
+            <FormText
+              {...field}
+              control={control}
+              placeholder="0"
+              inputMode="numeric"
+            />
+          </View>
+        ))}
+      </Inline>
+      {coversDistance(type.value) && (
+        <FormText
+          control={control}
+          name="distance"
+          label={`Distance (${units})`}
+          hint="Leave it empty if you do not know."
+          inputMode="decimal"
+        />
+      )}
+      <FormText control={control} name="title" label="Title (optional)" />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  duration: {alignItems: 'flex-start'},
+  part: {flex: 1},
+});

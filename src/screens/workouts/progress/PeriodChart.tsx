@@ -1,0 +1,64 @@
+import {formatDate} from '@stridekin/core/dateText';
+import {capitalise} from '@stridekin/core/text';
+import {toUnits, UNIT_NAMES, type Units} from '@stridekin/core/units';
+import {describeTotals} from '@stridekin/core/workout/figures';
+import {barsOf, type Period} from '@stridekin/core/workout/periods';
+import type {Tally, Totals} from '@stridekin/core/workout/totals';
+import {useState} from 'react';
+import {AppText} from '../../../components/AppText';
+import {ColumnChart} from '../../../components/charts/ColumnChart';
+import {useAthlete} from '../../../contexts/AthleteContext';
+
+export type Measure = 'distance' | 'time';
+
+const BARS = {
+  week: {each: 'day', label: 'weekday', name: 'medium'},
+  month: {each: 'day', label: 'day', name: 'medium'},
+  year: {each: 'month', label: 'monthShort', name: 'month'},
+} as const;
+
+function scaleOf(measure: Measure, {span}: Period, units: Units) {
+  if (measure === 'distance') {
+    const read = ({distanceM}: Totals) => toUnits(distanceM, units);
+    return {unit: UNIT_NAMES[units].many, read};
+  }
+  return span === 'year'
+    ? {unit: 'active hours', read: ({movingS}: Totals) => movingS / 3600}
+    : {unit: 'active minutes', read: ({movingS}: Totals) => movingS / 60};
+}
+
+interface PeriodChartProps {
+  period: Period;
+  tallies: Tally[];
+  measure: Measure;
+}
+
+/** A bar for each day or month, which tells its totals when tapped. */
+export function PeriodChart({period, tallies, measure}: PeriodChartProps) {
+  const {units} = useAthlete();
+  const [selected, setSelected] = useState<number>();
+  const bars = barsOf(period, tallies);
+  const words = BARS[period.span];
+  const scale = scaleOf(measure, period, units);
+  const title = `${capitalise(scale.unit)} each ${words.each}`;
+  const readings = bars.map(
+    bar => `${formatDate(bar.date, words.name)}: ${describeTotals(bar, units)}`,
+  );
+  const activeReadings = readings.filter((_, at) => bars[at]?.count);
+  return (
+    <>
+      <ColumnChart
+        label={[title, ...activeReadings].join('. ')}
+        columns={bars.map(bar => ({
+          label: formatDate(bar.date, words.label),
+          value: scale.read(bar),
+        }))}
+        selected={selected}
+        onSelect={setSelected}
+      />
+      <AppText variant="caption" center>
+        {selected === undefined ? title : readings[selected]}
+      </AppText>
+    </>
+  );
+}
