@@ -77,7 +77,7 @@ const ownClock = [
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'test-results/', '!.*.js'],
+  ignorePatterns: ['/build/', '/android/', '/ios/', 'test-results/', '!.*.js'],
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
     curly: 'error',
