@@ -1,0 +1,121 @@
+import type {LiveView} from '@stridekin/core/api/circle';
+import {ACTIVITY_NAMES} from '@stridekin/core/workout/activity';
+import {useLiveView} from '../../../api/circle';
+import {useSendMessage} from '../../../api/inbox';
+import {Banner} from '../../../components/Banner';
+import {Chip} from '../../../components/Chips';
+import {EmptyState} from '../../../components/EmptyState';
+import {IconButton} from '../../../components/IconButton';
+import {Inline} from '../../../components/Inline';
+import {Loaded} from '../../../components/Loaded';
+import {Screen} from '../../../components/Screen';
+import {useIsConnected} from '../../../contexts/CircleContext';
+import {useNotice} from '../../../contexts/NoticeContext';
+import type {ScreenProps} from '../../../navigation/routes';
+import {OpenAlertRows} from '../alerts/OpenAlertRows';
+import {PositionMap} from '../PositionMap';
+
+const CHEERS = [
+  {label: 'Keep going!', icon: 'fire'},
+  {label: 'Nearly there!', icon: 'flag-checkered'},
+] as const;
+
+function Whereabouts({view: {athlete, sharing, position}}: {view: LiveView}) {
+  const sendMessage = useSendMessage();
+  const showNotice = useNotice();
+
+  async function cheer(text: string) {
+    await sendMessage(athlete, text);
+    showNotice(`Your cheer is on its way to ${athlete.name}.`);
+  }
+
+  if (!sharing) {
+    return (
+      <EmptyState
+        icon="eye-slash"
+        title="Not sharing now"
+        message={`The map appears here when ${athlete.name} shares their location.`}
+      />
+    );
+  }
+  if (!position) {
+    return (
+      <EmptyState
+        icon="satellite-dish"
+        title="Waiting for a position"
+        message="Sharing is on, but their phone has not sent one yet."
+      />
+    );
+  }
+  return (
+    <>
+      <PositionMap name={athlete.name} position={position} />
+      <Inline wrap role="group" aria-label="Send a cheer">
+        {CHEERS.map(({label, icon}) => (
+          <Chip
+            key={label}
+            label={label}
+            icon={icon}
+            onPress={() => cheer(label)}
+          />
+        ))}
+      </Inline>
+    </>
+  );
+}
+
+function activityLine({sharing, activity}: LiveView) {
+  if (activity) {
+    return `${ACTIVITY_NAMES[activity]} in progress`;
+  }
+  return sharing ? 'Not in a workout' : undefined;
+}
+
+export function LiveViewScreen({route, navigation}: ScreenProps<'LiveView'>) {
+  const {athleteId} = route.params;
+  const live = useLiveView(athleteId);
+  const isConnected = useIsConnected();
+
+  if (live.error?.status === 404) {
+    return (
+      <Screen title="Live View">
+        <EmptyState
+          icon="user-slash"
+          title="You are no longer in this circle"
+          message="Ask for a new invite to see their location again."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={live.data?.athlete.name ?? 'Live View'}
+      subtitle={live.data && activityLine(live.data)}
+      onRefresh={live.refresh}
+      actions={
+        <IconButton
+          icon="comment"
+          label="Send a message"
+          onPress={() =>
+            navigation.navigate('Conversation', {contactId: athleteId})
+          }
+        />
+      }>
+      <Loaded query={live}>
+        {view => (
+          <>
+            <OpenAlertRows athletes={[view.athlete]} />
+            {!isConnected && (
+              <Banner
+                tone="warning"
+                icon="wifi"
+                message="You have no connection, so there may be a newer position."
+              />
+            )}
+            <Whereabouts view={view} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

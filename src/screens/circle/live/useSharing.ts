@@ -1,0 +1,53 @@
+import {STALE_AFTER_MS} from '@stridekin/core/circle/limits';
+import {listInWords, plural} from '@stridekin/core/text';
+import {useCircle} from '../../../api/circle';
+import {useCircleTasks, useIsConnected} from '../../../contexts/CircleContext';
+import {useObservable} from '../../../hooks/useObservable';
+import {useNow} from '../../../hooks/useTime';
+
+const NAMES_SHOWN = 3;
+
+function audienceInWords(names: string[] | undefined): string {
+  if (!names?.length) {
+    return names ? 'no one yet' : 'your circle';
+  }
+  if (names.length <= NAMES_SHOWN) {
+    return listInWords(names);
+  }
+  const named = names.slice(0, NAMES_SHOWN - 1);
+  return listInWords([...named, plural(names.length - named.length, 'other')]);
+}
+
+/** Whether the circle can see the athlete, and what stands in the way. */
+export function useSharing() {
+  const {sharing} = useCircleTasks();
+  const {share, stopping} = useObservable(sharing.state);
+  const endedIds = useObservable(sharing.endedIds);
+  const fix = useObservable(sharing.reportedFix);
+  const circle = useCircle().data;
+  const isConnected = useIsConnected();
+  const now = useNow();
+
+  const onServer = circle?.shareId;
+  const isElsewhere =
+    onServer && ![...stopping, ...endedIds].includes(onServer);
+  const shareId = share?.id ?? (isElsewhere ? onServer : undefined);
+
+  function findHitch() {
+    if (!share) {
+      return 'from another device';
+    }
+    if (!isConnected) {
+      return 'no connection';
+    }
+    return fix && now - fix.t <= STALE_AFTER_MS ? null : 'waiting for GPS';
+  }
+
+  return {
+    shareId,
+    isStopping: !shareId && stopping.length > 0,
+    hitch: shareId ? findHitch() : null,
+    memberCount: circle?.members.length,
+    audience: audienceInWords(circle?.members.map(member => member.name)),
+  };
+}

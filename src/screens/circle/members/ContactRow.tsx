@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Contact} from '@stridekin/core/api/circle';
+import {useCircleChanges} from '../../../api/circle';
+import {Avatar} from '../../../components/Avatar';
+import {IconButton} from '../../../components/IconButton';
+import {ListRow, type ListRowProps} from '../../../components/ListRow';
+import {useDialogs} from '../../../contexts/DialogContext';
+
+interface ContactRowProps extends Pick<
+  ListRowProps,
+  'detail' | 'trailing' | 'onPress'
+> {
+  contact: Contact & {linkId: string};
+  /** The question asked before the link is ended. */
+  parting: {title: string; message: string; confirmLabel: string};
+}
+
+export function ContactRow({contact, parting, ...row}: ContactRowProps) {
+  const navigation = useNavigation();
+  const {confirm, showMenu} = useDialogs();
+  const {endLink} = useCircleChanges();
+
+  async function part() {
+    if (await confirm({...parting, destructive: true})) {
+      await endLink(contact.linkId);
+    }
+  }
+
+  const openMenu = () =>
+    showMenu({
+      title: contact.name,
+      items: [
+        {
+          label: 'Send a message',
+          icon: 'comment',
+          onPress: () =>
+            navigation.navigate('Conversation', {contactId: contact.id}),
+        },
+        {
+          label: parting.confirmLabel,
+          icon: 'user-minus',
+          destructive: true,
+          onPress: part,
+        },
+      ],
+    });
+
+  return (
+    <ListRow
+      {...row}
+      title={contact.name}
+      leading={<Avatar name={contact.name} />}
+      controls={
+        <IconButton
+          icon="ellipsis-h"
+          color="text"
+          label={`Options for ${contact.name}`}
+          onPress={openMenu}
+        />
+      }
+    />
+  );
+}

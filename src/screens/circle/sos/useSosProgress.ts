@@ -1,0 +1,14 @@
+import {useAlertReport} from '../../../api/alerts';
+import {useCircleTasks} from '../../../contexts/CircleContext';
+import {useObservable} from '../../../hooks/useObservable';
+import {describeSos, type LocalStage} from './describeSos';
+
+/** How far one of the athlete's own alerts has got. */
+export function useSosProgress(id: string, {poll = false} = {}) {
+  const {sos, cancelling} = useObservable(useCircleTasks().sos.state);
+  const ownStage = sos?.id === id ? sos.stage : undefined;
+  const stage: LocalStage = cancelling.includes(id) ? 'cancelling' : ownStage;
+  const enabled = stage === undefined || stage === 'stored';
+  const report = useAlertReport(id, {enabled, poll});
+  return {stage, report, description: describeSos(stage, report.data)};
+}
