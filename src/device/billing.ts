@@ -20,6 +20,8 @@ export type BuyOutcome =
   | {status: 'cancelled'};
 
 export interface Billing {
+  /** The store's name as the server knows it. */
+  store: string;
   /** Empty when the store sells nothing here. */
   getProducts(): Promise<Product[]>;
   buy(tier: PaidTier, userId: string): Promise<BuyOutcome>;

@@ -37,7 +37,10 @@ export function createBrowserDevice(simulator: Simulator): Device {
       initial: async () => launchLink,
       onOpen: listener =>
         simulator.incomingLink.subscribe(link => link && listener(link.url)),
-      openExternal: async url => simulator.report('link', url),
+      openExternal: async url =>
+        url.startsWith('stridekin://')
+          ? simulator.openLink(url)
+          : simulator.report('link', url),
     },
     photos: {
       async pick() {
