@@ -1,7 +1,9 @@
 import {addDays, daysBetween, type LocalDate} from '../calendar';
-import {buildPlan} from '../plan/build/buildPlan';
+import {clamp} from '../numbers';
+import {buildPlan} from '../plan/schedule/buildPlan';
 import {
   FEWEST_RACE_WEEKS,
+  FEWEST_WEEKLY_MIN,
   MOST_DAILY_MIN,
   MOST_RACE_WEEKS,
   RACE_CLASSES,
@@ -9,21 +11,30 @@ import {
   raceDateProblem,
   usableDayCount,
 } from '../plan/goals';
+import {percentOf} from '../plan/limits';
 import type {Goal, Plan} from '../plan/types';
 import {weekReached} from '../plan/weeks';
 import {longestRunsBefore} from './outlook';
 
-/** The weekly minutes that a plan made today should start from. */
-export function presentWeeklyMin(plan: Plan, today: LocalDate): number {
+/** After a race the legs need a lighter start than the peak before it. */
+const AFTER_RACE_PERCENT = 70;
+
+/** The plan's goal as if it were set anew, from the minutes reached by now. */
+export function goalFromToday(plan: Plan, today: LocalDate): Goal {
   const {goal} = plan;
-  const raced = goal.targetDate !== null && goal.targetDate <= today;
-  const weeklyMin =
+  const reachedMin =
     weekReached(plan, today)?.buildMin ?? goal.baselineWeeklyMin;
-  return Math.min(
-    // After a race the legs need a lighter start than the peak before it.
-    raced ? Math.min(weeklyMin, goal.baselineWeeklyMin) : weeklyMin,
+  const raced = goal.targetDate !== null && goal.targetDate <= today;
+  const baselineWeeklyMin = clamp(
+    raced ? percentOf(reachedMin, AFTER_RACE_PERCENT) : reachedMin,
+    FEWEST_WEEKLY_MIN,
     usableDayCount(goal) * MOST_DAILY_MIN,
   );
+  return {
+    ...goal,
+    baselineWeeklyMin,
+    targetDate: raced ? null : goal.targetDate,
+  };
 }
 
 function wouldPrepare(goal: Goal, today: LocalDate): boolean {

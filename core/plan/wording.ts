@@ -1,4 +1,4 @@
-import type {LocalDate} from '../calendar';
+import type {LocalDate, Weekday} from '../calendar';
 import {formatDate} from '../dateText';
 import type {Paces, SpeedRange} from '../fitness/paces';
 import {capitalise} from '../text';
@@ -30,6 +30,16 @@ export const PHASE_NAMES: Record<Phase, string> = {
   taper: 'Taper',
   race: 'Race week',
   return: 'Easing back',
+};
+
+export const WEEKDAY_NAMES: Record<Weekday, string> = {
+  1: 'Monday',
+  2: 'Tuesday',
+  3: 'Wednesday',
+  4: 'Thursday',
+  5: 'Friday',
+  6: 'Saturday',
+  7: 'Sunday',
 };
 
 const EFFORT_WORDS: Record<StepEffort, string> = {

@@ -1,5 +1,5 @@
 import {addDays, daysBetween, type LocalDate} from '../../calendar';
-import {extended} from '../build/extend';
+import {extended} from '../schedule/extend';
 import {RECENT_DAYS, ROLLING_WEEKS} from '../limits';
 import {withProgress} from '../progress';
 import {between, isCardio} from '../sessions';

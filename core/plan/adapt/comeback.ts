@@ -1,6 +1,6 @@
 import {addDays, daysBetween, type LocalDate} from '../../calendar';
 import {plural} from '../../text';
-import {taperPhase, type Load} from '../build/load';
+import {taperPhase, type Load} from '../schedule/load';
 import {STARTER_WEEKLY_MIN} from '../goals';
 import {percentOf} from '../limits';
 import {countsToward} from '../progress';

@@ -1,5 +1,5 @@
 import {addDays, type LocalDate} from '../../calendar';
-import {buildPlan} from '../build/buildPlan';
+import {buildPlan} from '../schedule/buildPlan';
 import {daysProblem, raceDateProblem} from '../goals';
 import {
   between,

@@ -1,6 +1,6 @@
 import type {LocalDate} from '../../calendar';
-import {extended} from '../build/extend';
-import type {Load} from '../build/load';
+import {extended} from '../schedule/extend';
+import type {Load} from '../schedule/load';
 import {
   inPlanOrder,
   newSession,

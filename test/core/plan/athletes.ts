@@ -1,6 +1,6 @@
 import {addDays, WEEKDAYS} from '@stridekin/core/calendar';
 import {planOn} from '@stridekin/core/plan/adapt/advance';
-import {buildPlan} from '@stridekin/core/plan/build/buildPlan';
+import {buildPlan} from '@stridekin/core/plan/schedule/buildPlan';
 import {applyChange} from '@stridekin/core/plan/changes';
 import {daysProblem, toGoal} from '@stridekin/core/plan/goals';
 import {between, isCardio} from '@stridekin/core/plan/sessions';

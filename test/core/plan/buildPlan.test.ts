@@ -1,7 +1,7 @@
 import {addDays, daysBetween, WEEKDAYS} from '@stridekin/core/calendar';
 import {sum} from '@stridekin/core/numbers';
 import {goalProblem} from '@stridekin/core/plan/adapt/newGoal';
-import {buildPlan} from '@stridekin/core/plan/build/buildPlan';
+import {buildPlan} from '@stridekin/core/plan/schedule/buildPlan';
 import {between, isCardio, isHard} from '@stridekin/core/plan/sessions';
 import {stepsOf} from '@stridekin/core/plan/steps';
 import {lastDayOf} from '@stridekin/core/plan/weeks';

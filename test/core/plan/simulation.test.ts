@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {addDays, daysBetween} from '@stridekin/core/calendar';
 import {planOn} from '@stridekin/core/plan/adapt/advance';
-import {buildPlan} from '@stridekin/core/plan/build/buildPlan';
+import {buildPlan} from '@stridekin/core/plan/schedule/buildPlan';
 import {between, isCardio, isHard, isOpen} from '@stridekin/core/plan/sessions';
 import fc from 'fast-check';
 import {anyStart, checkIn, nextId, withWorkouts, workoutFor} from './athletes';

@@ -1,0 +1,82 @@
+import {addDays, daysBetween, type LocalDate} from '../../calendar';
+import {RECENT_DAYS, ROLLING_WEEKS} from '../limits';
+import {between, cardioMinutes, isCardio, newSession} from '../sessions';
+import type {Goal, Plan, PlanWeek, Prescription} from '../types';
+import {extended} from './extend';
+import {runWalk} from './prescriptions';
+
+/** What a new plan takes over from the one before it. */
+interface Inheritance {
+  level?: number;
+  hardFrom?: LocalDate;
+  /** The first day of a break that has not ended. */
+  offSince?: LocalDate;
+}
+
+/** Fills the days before week 1 with its shortest run, on its usual days. */
+function withLeadIn(plan: Plan, leadIn: PlanWeek): Plan {
+  const {startDate} = plan;
+  const runs = between(plan.sessions, startDate, addDays(startDate, 6)).filter(
+    isCardio,
+  );
+  const shortestMin = Math.min(...runs.map(run => run.targetMin));
+  const easy: Prescription = runs.some(run => run.kind === 'run_walk')
+    ? runWalk(shortestMin, leadIn.level)
+    : {kind: 'easy', targetMin: shortestMin};
+  const sessions = runs
+    .map(run => newSession(plan.id, addDays(run.date, -7), easy))
+    .filter(session => session.date >= leadIn.startDate);
+  const targetMin = cardioMinutes(sessions);
+  const longestMin = Math.min(shortestMin, targetMin);
+  return {
+    ...plan,
+    outline: [{...leadIn, targetMin, longestMin}, ...plan.outline.slice(1)],
+    sessions: [...sessions, ...plan.sessions],
+  };
+}
+
+/** A race plan ends on race eve. Any other starts today and rolls on. */
+export function buildPlan(
+  goal: Goal,
+  today: LocalDate,
+  {level = 0, hardFrom = today, offSince = today}: Inheritance = {},
+): Plan {
+  const days = goal.targetDate
+    ? daysBetween(today, goal.targetDate)
+    : ROLLING_WEEKS * 7;
+  const startDate = addDays(today, days % 7);
+  const buildMin = goal.baselineWeeklyMin;
+  const leadIn: PlanWeek = {
+    number: 0,
+    startDate: today,
+    endDate: addDays(startDate, -1),
+    phase: 'lead_in',
+    targetMin: 0,
+    longestMin: 0,
+    buildMin,
+    level,
+  };
+  const hasLeadIn = startDate > today;
+  const empty: Plan = {
+    id: goal.id,
+    goalId: goal.id,
+    goal,
+    startDate,
+    weeks: Math.floor(days / 7),
+    version: 1,
+    lastAdaptedAt: null,
+    adaptReason: null,
+    outline: hasLeadIn ? [leadIn] : [],
+    sessions: [],
+    workouts: [],
+    keptFrom: addDays(today, -RECENT_DAYS),
+    asOf: today,
+    lastTrained: {date: addDays(offSince, -1), buildMin, level},
+    hardFrom,
+    checkIn: null,
+    injury: null,
+    race: null,
+  };
+  const plan = extended(empty, [{phase: 'build', buildMin, level}]);
+  return hasLeadIn ? withLeadIn(plan, leadIn) : plan;
+}

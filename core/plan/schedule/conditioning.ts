@@ -1,0 +1,41 @@
+import {SESSION_KINDS} from '../sessions';
+import type {Placed, WeekBrief} from './cardio';
+
+const MOBILITY_MIN = 10;
+const STRENGTH_ROUND_MIN = 10;
+const TWO_ROUNDS_FROM_WEEKLY_MIN = 100;
+
+/**
+ * Strength and mobility come on top of the cardio: on free days where there
+ * are any, and otherwise after a session. Race week has no strength.
+ */
+export function placeConditioning(week: WeekBrief, cardio: Placed[]): Placed[] {
+  const [longDay = 0, ...otherDays] = week.days.slice(0, week.count);
+  const freeDays = week.days.slice(week.count);
+  const demanding = cardio
+    .filter(
+      ({prescription: {kind}}) =>
+        kind === 'long' || SESSION_KINDS[kind].intensity === 'hard',
+    )
+    .map(({day}) => day);
+
+  // Sore legs would spoil a hard or long run on the next day.
+  const strengthDay =
+    [...freeDays, ...otherDays.reverse()].find(
+      day => !demanding.includes((day + 1) % 7),
+    ) ?? longDay;
+  const mobility: Placed = {
+    day: freeDays.find(day => day !== strengthDay) ?? longDay,
+    prescription: {kind: 'mobility', targetMin: MOBILITY_MIN},
+  };
+  if (week.phase === 'race') {
+    return [mobility];
+  }
+  const twoRounds =
+    week.phase === 'build' && week.buildMin >= TWO_ROUNDS_FROM_WEEKLY_MIN;
+  const targetMin = STRENGTH_ROUND_MIN * (twoRounds ? 2 : 1);
+  return [
+    {day: strengthDay, prescription: {kind: 'strength', targetMin}},
+    mobility,
+  ];
+}

@@ -1,0 +1,74 @@
+import type {Weekday} from '../../calendar';
+import {usableDayCount} from '../goals';
+import type {Goal} from '../types';
+
+/**
+ * Which weekday does what. It holds for a whole plan, so that hard and long
+ * days stay apart across the ends of weeks too.
+ */
+export interface Rhythm {
+  /** A week of n sessions takes the first n. The first is the long day. */
+  days: Weekday[];
+  /** Up to two; neither adjoins the other or the long day. */
+  hardDays: Weekday[];
+}
+
+const SATURDAY = 6;
+
+function daysApart(a: Weekday, b: Weekday): number {
+  const gap = Math.abs(a - b);
+  return Math.min(gap, 7 - gap);
+}
+
+const clearance = (day: Weekday, others: Weekday[]) =>
+  Math.min(...others.map(other => daysApart(day, other)));
+
+/** The item that wins on the first criterion that tells any apart. */
+function best<Item>(items: Item[], criteria: (item: Item) => number[]): Item {
+  return items.reduce((leader, item) => {
+    const toBeat = criteria(leader);
+    const lead = criteria(item)
+      .map((value, index) => value - (toBeat[index] ?? 0))
+      .find(difference => difference !== 0);
+    return lead !== undefined && lead > 0 ? item : leader;
+  });
+}
+
+function rhythmAround(longDay: Weekday, goal: Goal, today: Weekday): Rhythm {
+  const days = [longDay];
+  const hardDays: Weekday[] = [];
+  while (days.length < usableDayCount(goal)) {
+    const next = best(
+      goal.daysAvailable.filter(day => !days.includes(day)),
+      day => [
+        Math.min(clearance(day, days), 2),
+        Number(day === today),
+        -days.filter(other => daysApart(day, other) === 1).length,
+        clearance(day, days),
+        day,
+      ],
+    );
+    if (clearance(next, [longDay, ...hardDays]) > 1) {
+      hardDays.push(next);
+    }
+    days.push(next);
+  }
+  return {days, hardDays};
+}
+
+/**
+ * Spreads sessions as widely as the days allow. It prefers room for a hard
+ * day, then a long day at the weekend, then having something to do today.
+ */
+export function rhythmOf(goal: Goal, today: Weekday): Rhythm {
+  const longDay = best(goal.daysAvailable, day => {
+    const {days, hardDays} = rhythmAround(day, goal, today);
+    return [
+      Math.min(hardDays.length, 1),
+      Number(day >= SATURDAY),
+      Number(days.slice(0, 3).includes(today)),
+      day,
+    ];
+  });
+  return rhythmAround(longDay, goal, today);
+}
