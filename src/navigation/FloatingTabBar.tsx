@@ -4,6 +4,7 @@ import {AppText} from '../components/AppText';
 import {Icon} from '../components/Icon';
 import {Tappable} from '../components/Tappable';
 import {useIsTyping} from '../hooks/useIsTyping';
+import {CircleStrips} from '../screens/circle/CircleStrips';
 import {SyncStrip} from '../screens/sync/SyncStrip';
 import {colors, radius, shadow, space} from '../theme';
 import {TABS} from './tabs';
@@ -15,6 +16,7 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps) {
   }
   return (
     <View style={styles.dock}>
+      <CircleStrips />
       <SyncStrip />
       <View role="tablist" aria-label="Main" style={styles.bar}>
         {TABS.map(({name, icon}, index) => {

@@ -1,6 +1,8 @@
 import {AthleteProvider, useAthlete} from '../contexts/AthleteContext';
+import {CircleProvider} from '../contexts/CircleContext';
 import {SessionProvider, useSession} from '../contexts/SessionContext';
 import {useObservable} from '../hooks/useObservable';
+import {AlarmOverlay} from '../screens/circle/alerts/AlarmOverlay';
 import {firstRunScreens} from '../screens/onboarding/screens';
 import {SignInFlow} from '../screens/signIn/SignInFlow';
 import type {SignedIn} from '../tasks/Account';
@@ -22,9 +24,12 @@ export function SignedInApp({session, user}: SignedIn) {
   return (
     <SessionProvider session={session}>
       <AthleteProvider lastKnown={user}>
-        <NavigationRoot>
-          <CurrentScreens />
-        </NavigationRoot>
+        <CircleProvider>
+          <NavigationRoot>
+            <CurrentScreens />
+            <AlarmOverlay />
+          </NavigationRoot>
+        </CircleProvider>
       </AthleteProvider>
     </SessionProvider>
   );

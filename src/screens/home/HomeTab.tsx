@@ -1,8 +1,12 @@
 import {localHourAt} from '@stridekin/core/timeZone';
+import {Inline} from '../../components/Inline';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
 import {useSession} from '../../contexts/SessionContext';
 import {useNow} from '../../hooks/useTime';
+import {InboxButton} from '../circle/inbox/InboxButton';
+import {ActivityMonth} from '../workouts/progress/ActivityMonth';
+import {StreakTile} from '../workouts/progress/StreakTile';
 import {greeting} from './greeting';
 
 export function HomeTab() {
@@ -14,6 +18,11 @@ export function HomeTab() {
       title={greeting(displayName, hour)}
       alignLeft
       onRefresh={() => session.refresh()}
-    />
+      actions={<InboxButton />}>
+      <Inline gap="m">
+        <StreakTile />
+      </Inline>
+      <ActivityMonth />
+    </Screen>
   );
 }
