@@ -1,0 +1,4 @@
+import {adsCommand} from '../features/ads/adsCommand';
+import {runCommand} from './runCommand';
+
+runCommand(adsCommand);
