@@ -6,6 +6,7 @@ import {useObservable} from '../hooks/useObservable';
 import {useOnForeground} from '../hooks/useOnForeground';
 import {useNow} from '../hooks/useTime';
 import {CircleTasks} from '../tasks/circle/CircleTasks';
+import {createRecorder} from '../tasks/recording/Recorder';
 import type {Session} from '../tasks/Session';
 import {useAthlete} from './AthleteContext';
 import {useDevice} from './DeviceContext';
@@ -16,15 +17,17 @@ const CircleContext = createContext<CircleTasks | null>(null);
 
 // Only the phone has a circle, so its session holds the whole device.
 const createTasks = (session: Session) =>
-  new CircleTasks(session, session.device as Device);
+  new CircleTasks(
+    session,
+    session.device as Device,
+    session.task(createRecorder).live,
+  );
 
 export function CircleProvider({children}: PropsWithChildren) {
   const tasks = useSession().task(createTasks);
-  const {notifyCircle} = useAthlete();
+  const athlete = useAthlete();
 
-  useEffect(() => {
-    tasks.notifier.notifyCircle = notifyCircle;
-  }, [notifyCircle, tasks]);
+  useEffect(() => tasks.applySettings(athlete), [athlete, tasks]);
   useOnForeground(tasks.socket.hurry);
 
   if (!useObservable(tasks.isLoaded)) {

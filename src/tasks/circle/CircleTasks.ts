@@ -1,9 +1,11 @@
+import type {Settings} from '@stridekin/core/api/account';
 import {
   readFrame,
   serverFrameSchema,
   type ServerFrame,
 } from '@stridekin/core/api/socket';
 import type {Cancel} from '@stridekin/core/clock';
+import {workoutEntity} from '../../api/workoutWrites';
 import type {Device} from '../../device/Device';
 import {Observable} from '../Observable';
 import type {Session, Task} from '../Session';
@@ -15,6 +17,8 @@ import {Notifier} from './Notifier';
 import {SosSender} from './SosSender';
 import {updateReads} from './updateReads';
 
+type CircleSettings = Pick<Settings, 'notifyCircle' | 'shareDuringWorkouts'>;
+
 /** Everything that the circle keeps going for one signed-in user. */
 export class CircleTasks implements Task {
   readonly isLoaded = new Observable(false);
@@ -24,12 +28,17 @@ export class CircleTasks implements Task {
   readonly sharing: LiveSharing;
   readonly notifier: Notifier;
   private readonly tasks: CircleTask[];
-  private stopPush?: Cancel;
+  private stops: (Cancel | undefined)[] = [];
   private isStopped = false;
 
   constructor(
     private readonly session: Session,
     private readonly device: Pick<Device, 'notifications' | 'push'>,
+    /** The workout being recorded; undefined until that is known. */
+    private readonly workout: Pick<
+      Observable<RunningWorkout | null | undefined>,
+      'get' | 'subscribe'
+    >,
   ) {
     const {notifications} = device;
     this.socket = new CircleSocket(session, frame => this.receive(frame));
@@ -47,17 +56,14 @@ export class CircleTasks implements Task {
     this.isStopped = true;
     this.sharing.stop();
     this.backBy.finish();
-    this.stopPush?.();
+    this.stops.forEach(stop => stop?.());
     this.socket.stop();
     this.tasks.forEach(task => task.suspend?.());
   }
 
-  /** Call with the workout being recorded, and with null once it has ended. */
-  followWorkout(workout: RunningWorkout | null, sharesByItself: boolean): void {
-    if (!workout && this.sharing.state.get().workout) {
-      this.backBy.finish();
-    }
-    this.sharing.followWorkout(workout, sharesByItself);
+  applySettings(settings: CircleSettings): void {
+    this.notifier.notifyCircle = settings.notifyCircle;
+    this.sharing.shareDuringWorkouts = settings.shareDuringWorkouts;
   }
 
   private async start(): Promise<void> {
@@ -68,10 +74,32 @@ export class CircleTasks implements Task {
     this.isLoaded.set(true);
     this.socket.run();
     const {push} = this.device;
-    this.stopPush = push?.onMessage(text => this.receivePush(text));
+    this.stops = [
+      this.workout.subscribe(() => this.followWorkout()),
+      push?.onMessage(text => this.receivePush(text)),
+    ];
+    this.followWorkout();
     push
       ?.register()
       .catch(error => this.session.device.crashReports.record(error));
+  }
+
+  private followWorkout(): void {
+    const workout = this.workout.get();
+    const previous = this.sharing.state.get().workout;
+    if (workout === undefined || workout?.id === previous?.id) {
+      return;
+    }
+    // Discarding a false start does not mean that the athlete is back.
+    const wasSaved = this.session.outbox.writes
+      .get()
+      .some(write => previous && write.entity === workoutEntity(previous.id));
+    if (wasSaved) {
+      this.backBy.finish();
+    }
+    this.sharing.changeWorkout(
+      workout && {id: workout.id, activity: workout.activity},
+    );
   }
 
   private receivePush(text: string): void {

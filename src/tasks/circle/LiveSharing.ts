@@ -40,6 +40,7 @@ export class LiveSharing implements CircleTask {
   readonly reportedFix = new Observable<Fix | null>(null);
   /** Shares known to be over, which an older read may still list as running. */
   readonly endedIds = new Observable<string[]>([]);
+  shareDuringWorkouts = false;
   private readonly duty: Duty;
   private newestFix: Fix | null = null;
 
@@ -87,17 +88,13 @@ export class LiveSharing implements CircleTask {
     }
   }
 
-  followWorkout(workout: RunningWorkout | null, sharesByItself: boolean): void {
-    const {share, workout: known} = this.state.get();
-    if (workout?.id === known?.id) {
-      return;
-    }
+  changeWorkout(workout: RunningWorkout | null): void {
     this.state.change({workout});
-    if (share?.endsWithWorkout) {
+    if (this.state.get().share?.endsWithWorkout) {
       this.stop();
     }
     this.report();
-    if (workout && sharesByItself && usesGps(workout.activity)) {
+    if (workout && this.shareDuringWorkouts && usesGps(workout.activity)) {
       this.start({endsWithWorkout: true});
     }
   }
