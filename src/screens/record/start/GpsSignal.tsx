@@ -1,0 +1,34 @@
+import {SECOND_MS} from '@stridekin/core/clock';
+import {signalQuality} from '@stridekin/core/track/signal';
+import type {Fix} from '@stridekin/core/track/types';
+import {useEffect, useState, useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
+import {useSession} from '../../../contexts/SessionContext';
+import {useIsOnScreen} from '../../../hooks/useIsOnScreen';
+import {useNow} from '../../../hooks/useTime';
+import {SignalPill} from '../SignalPill';
+
+function onAppStateChange(onChange: () => void) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+const isInForeground = () => AppState.currentState === 'active';
+
+/** Warms the receiver up before Start, but only while the athlete is looking. */
+export function GpsSignal() {
+  const {location} = useSession();
+  const isOnScreen = useIsOnScreen();
+  const isAppInFront = useSyncExternalStore(onAppStateChange, isInForeground);
+  const [fix, setFix] = useState<Fix | null>(null);
+  const now = useNow(5 * SECOND_MS);
+
+  useEffect(() => {
+    if (isOnScreen && isAppInFront) {
+      return location.watch(setFix);
+    }
+    setFix(null);
+  }, [isAppInFront, isOnScreen, location]);
+
+  return <SignalPill signal={signalQuality(fix, now)} />;
+}
