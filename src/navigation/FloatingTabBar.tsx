@@ -5,6 +5,7 @@ import {Icon} from '../components/Icon';
 import {Tappable} from '../components/Tappable';
 import {useIsTyping} from '../hooks/useIsTyping';
 import {CircleStrips} from '../screens/circle/CircleStrips';
+import {RecordingStrip} from '../screens/record/RecordingStrip';
 import {SyncStrip} from '../screens/sync/SyncStrip';
 import {colors, radius, shadow, space} from '../theme';
 import {TABS} from './tabs';
@@ -18,6 +19,7 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps) {
     <View style={styles.dock}>
       <CircleStrips />
       <SyncStrip />
+      <RecordingStrip />
       <View role="tablist" aria-label="Main" style={styles.bar}>
         {TABS.map(({name, icon}, index) => {
           const isActive = index === state.index;

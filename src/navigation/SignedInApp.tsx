@@ -1,5 +1,6 @@
 import {AthleteProvider, useAthlete} from '../contexts/AthleteContext';
 import {CircleProvider} from '../contexts/CircleContext';
+import {RecordingProvider} from '../contexts/RecordingContext';
 import {SessionProvider, useSession} from '../contexts/SessionContext';
 import {useObservable} from '../hooks/useObservable';
 import {AlarmOverlay} from '../screens/circle/alerts/AlarmOverlay';
@@ -24,12 +25,14 @@ export function SignedInApp({session, user}: SignedIn) {
   return (
     <SessionProvider session={session}>
       <AthleteProvider lastKnown={user}>
-        <CircleProvider>
-          <NavigationRoot>
-            <CurrentScreens />
-            <AlarmOverlay />
-          </NavigationRoot>
-        </CircleProvider>
+        <RecordingProvider>
+          <CircleProvider>
+            <NavigationRoot>
+              <CurrentScreens />
+              <AlarmOverlay />
+            </NavigationRoot>
+          </CircleProvider>
+        </RecordingProvider>
       </AthleteProvider>
     </SessionProvider>
   );

@@ -14,6 +14,7 @@ import {useAccount} from '../../contexts/AccountContext';
 import type {ScreenProps} from '../../navigation/routes';
 import {messageOf} from '../../tasks/Failure';
 import {space} from '../../theme';
+import {StillRecording} from '../record/StillRecording';
 
 const PROMISES: {icon: IconName; text: string}[] = [
   {icon: 'calendar-check', text: 'A plan that adapts to you'},
@@ -83,6 +84,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
           message="Everything on this phone is safe, and syncs once you are back in."
         />
       )}
+      {hasExpired && <StillRecording />}
     </Screen>
   );
 }
