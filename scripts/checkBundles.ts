@@ -37,6 +37,7 @@ function check(bundle: Bundle): string[] {
     `--entry-file=${bundle.entry}`,
     `--bundle-output=${script}`,
     `--sourcemap-output=${sourceMap}`,
+    `--assets-dest=${join(OUTPUT, bundle.name)}`,
     '--dev=false',
     '--minify=false',
     '--max-workers=2',

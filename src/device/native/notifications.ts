@@ -1,0 +1,74 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidStyle,
+  TriggerType,
+  type Notification,
+} from '@notifee/react-native';
+import {SECOND_MS, type Clock} from '@stridekin/core/clock';
+import {Platform} from 'react-native';
+import type {Notifications, SystemNotification} from '../notifications';
+import {STATUS_BAR_ICON} from './statusBarIcon';
+
+/** Android freezes a channel's importance and sound once it has been created. */
+const CHANNELS = {
+  alerts: {name: 'SOS alerts', importance: AndroidImportance.HIGH},
+  circle: {name: 'Your circle', importance: AndroidImportance.DEFAULT},
+  reminders: {name: 'Reminders', importance: AndroidImportance.DEFAULT},
+};
+
+/** Notifee reads a notification's words as HTML on Android. */
+function asPlainText(text: string) {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+}
+
+async function prepare(
+  notification: SystemNotification,
+): Promise<Notification> {
+  const {id, channel, link} = notification;
+  const title = asPlainText(notification.title);
+  const body = asPlainText(notification.body);
+  await notifee.createChannel({
+    id: channel,
+    sound: 'default',
+    ...CHANNELS[channel],
+  });
+  return {
+    id,
+    title,
+    body,
+    data: link ? {link} : {},
+    android: {
+      channelId: channel,
+      smallIcon: STATUS_BAR_ICON.name,
+      color: STATUS_BAR_ICON.color,
+      pressAction: {id: 'default'},
+      ...(body && {style: {type: AndroidStyle.BIGTEXT, text: body}}),
+    },
+    ios: {
+      sound: 'default',
+      interruptionLevel: channel === 'alerts' ? 'timeSensitive' : 'active',
+    },
+  };
+}
+
+export function createNotifications(clock: Clock): Notifications {
+  return {
+    async show(notification) {
+      await notifee.displayNotification(await prepare(notification));
+    },
+    async schedule(notification, atMs) {
+      await notifee.createTriggerNotification(await prepare(notification), {
+        type: TriggerType.TIMESTAMP,
+        // Notifee refuses a time that has passed.
+        timestamp: Math.max(atMs, clock.now() + SECOND_MS),
+        // Fires in Doze too, and needs no permission for exact alarms.
+        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      });
+    },
+    cancel: id => notifee.cancelNotification(id),
+    cancelAll: () => notifee.cancelAllNotifications(),
+  };
+}

@@ -1,0 +1,58 @@
+import {native, runOn} from '../../../support/nativeModules';
+import notifee, {EventType} from '@notifee/react-native';
+import {Linking} from 'react-native';
+import {systemClock} from '@stridekin/core/clock';
+import {createLinks} from '../../../../src/device/native/links';
+import {createNotifications} from '../../../../src/device/native/notifications';
+
+const system = native.NotifeeApiModule;
+const notifications = createNotifications(systemClock);
+const link = 'stridekin://alerts/1';
+const sos = {
+  id: '1',
+  channel: 'alerts',
+  title: 'SOS',
+  body: 'Ana needs help',
+  link,
+};
+
+test('an SOS breaks through Focus and carries its link', async () => {
+  await notifications.show(sos);
+  expect(system.displayNotification.mock.calls).toMatchObject([
+    [{id: '1', data: {link}, ios: {interruptionLevel: 'timeSensitive'}}],
+  ]);
+});
+
+test("a user's text stays text on Android", async () => {
+  runOn('android');
+  await notifications.show({...sos, title: '<b>Al & Bo'});
+  expect(system.displayNotification.mock.lastCall[0].title).toBe(
+    '&lt;b>Al &amp; Bo',
+  );
+});
+
+test('a reminder whose time has just passed is still shown', async () => {
+  await notifications.schedule({...sos, channel: 'reminders'}, 1);
+  expect(system.createTriggerNotification).toHaveBeenCalledTimes(1);
+});
+
+test('the tap that launched the app is its first link, for all who ask', async () => {
+  system.getInitialNotification.mockResolvedValueOnce({
+    notification: {data: {link}},
+  });
+  const links = createLinks();
+  expect([await links.initial(), await links.initial()]).toEqual([link, link]);
+});
+
+test('addresses and taps open links, and a dismissal does not', async () => {
+  const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
+  const opened = [];
+  createLinks().onOpen(url => opened.push(url));
+  const [notify] = onBackgroundEvent.mock.lastCall;
+  const detail = {notification: {data: {link}}};
+
+  Linking.addEventListener.mock.lastCall[1]({url: 'stridekin://sign-in'});
+  await notify({type: EventType.DISMISSED, detail});
+  await notify({type: EventType.PRESS, detail});
+  expect(opened).toEqual(['stridekin://sign-in', link]);
+});
