@@ -54,7 +54,12 @@ export const unlinkSportsWatch = defineEndpoint({
   access: ['app'],
 });
 
-const FILE_OUTCOMES = ['imported', 'merged', 'duplicate', 'refused'] as const;
+export const FILE_OUTCOMES = [
+  'imported',
+  'merged',
+  'duplicate',
+  'refused',
+] as const;
 export type FileOutcome = (typeof FILE_OUTCOMES)[number];
 
 const progressSchema = z.object({

@@ -1,8 +1,9 @@
+import {SECOND_MS} from '@stridekin/core/clock';
 import {median, sum} from '@stridekin/core/numbers';
 import {metresBetween} from '@stridekin/core/track/geo';
 import {secondsBetween} from '@stridekin/core/track/points';
 import {hasPosition, type Sample} from '../formats/recording';
-import {splitWhere} from './samples';
+import {endOf, joined, splitWhere, startOf} from './samples';
 
 const SHORTEST_PAUSE_S = 10;
 /** With no timer to confirm it, a silence must be longer to count. */
@@ -14,12 +15,17 @@ interface Step {
   seconds: number;
 }
 
-function stepsOf(stretch: Sample[]): Step[] {
+function stepsWithin(stretch: Sample[]): Step[] {
   return stretch.slice(1).map((to, index) => {
     const from = stretch[index] ?? to;
     return {from, to, seconds: secondsBetween(from, to)};
   });
 }
+
+const stepsOf = (stretches: Sample[][]) => joined(stretches.map(stepsWithin));
+
+const usualSeconds = (steps: Step[]) =>
+  median(steps.map(step => step.seconds)) || Infinity;
 
 function speedOf({from, to, seconds}: Step): number {
   if (from.distanceM && to.distanceM) {
@@ -41,13 +47,14 @@ function silencesIn(steps: Step[], longerThanS: number): Step[] {
 }
 
 /** The longest silences that fit into the time that the timer did not count. */
-function silencesOffTheTimer(steps: Step[], timerS: number): Step[] {
-  const seconds = steps.map(step => step.seconds);
-  let uncountedS = sum(seconds) - timerS;
+function silencesOffTheTimer(stretches: Sample[][], timerS: number): Step[] {
+  const sampledMs = sum(stretches.map(each => endOf(each) - startOf(each)));
+  let uncountedS = sampledMs / SECOND_MS - timerS;
   if (uncountedS < SHORTEST_PAUSE_S) {
     return [];
   }
-  const shortestS = Math.max(SHORTEST_PAUSE_S, 3 * median(seconds));
+  const steps = stepsOf(stretches);
+  const shortestS = Math.max(SHORTEST_PAUSE_S, 3 * usualSeconds(steps));
   return silencesIn(steps, shortestS)
     .sort((a, b) => b.seconds - a.seconds)
     .filter(silence => {
@@ -72,16 +79,16 @@ export function settlePauses(
   stretches: Sample[][],
   timerS: number | undefined,
 ): Sample[][] {
-  const steps = stretches.flatMap(stepsOf);
   if (timerS) {
-    return splitAt(stretches, silencesOffTheTimer(steps, timerS));
+    return splitAt(stretches, silencesOffTheTimer(stretches, timerS));
   }
-  const usualS = median(steps.map(step => step.seconds)) || Infinity;
+  const steps = stepsOf(stretches);
+  const usualS = usualSeconds(steps);
   const marked = new Set(stretches.map(([first]) => first));
-  const joined = splitWhere(
-    stretches.flat(),
+  const rejoined = splitWhere(
+    joined(stretches),
     (from, to) => marked.has(to) && secondsBetween(from, to) > 2 * usualS,
   );
   const shortestS = Math.max(SHORTEST_UNCONFIRMED_PAUSE_S, 5 * usualS);
-  return splitAt(joined, silencesIn(steps, shortestS));
+  return splitAt(rejoined, silencesIn(steps, shortestS));
 }

@@ -18,14 +18,22 @@ export function splitWhere<Item>(
   isBreak: (before: Item, after: Item) => boolean,
 ): Item[][] {
   const groups: Item[][] = [];
+  let start = 0;
   items.forEach((item, index) => {
-    const before = items[index - 1];
-    if (before === undefined || isBreak(before, item)) {
-      groups.push([]);
+    const next = items.at(index + 1);
+    if (next === undefined || isBreak(item, next)) {
+      groups.push(items.slice(start, index + 1));
+      start = index + 1;
     }
-    groups.at(-1)?.push(item);
   });
   return groups;
+}
+
+/** As `flat`, which is slow on long arrays. */
+export function joined<Item>(groups: Item[][]): Item[] {
+  const items: Item[] = [];
+  groups.forEach(group => group.forEach(item => items.push(item)));
+  return items;
 }
 
 /** The few items that a leap cuts off from the rest. */
@@ -55,43 +63,59 @@ function forgetImpossibleValues(sample: Sample) {
 
 /** Some devices write one sample for each sensor, all with the same time. */
 function oneForEachMoment(samples: Sample[]): Sample[] {
-  const merged: Sample[] = [];
-  for (const sample of samples) {
-    const twin = merged.at(-1);
-    if (twin?.t === sample.t) {
+  let latest: Sample | undefined;
+  return samples.filter(sample => {
+    if (latest?.t === sample.t) {
       const values = Object.entries(sample);
       const known = values.filter(([, value]) => value !== undefined);
-      Object.assign(twin, Object.fromEntries(known));
+      Object.assign(latest, Object.fromEntries(known));
     } else {
-      merged.push(sample);
+      latest = sample;
     }
-  }
-  return merged;
+    return latest === sample;
+  });
+}
+
+const byTime = (a: Sample, b: Sample) => a.t - b.t;
+export const startOf = (stretch: Sample[]) => stretch[0]?.t ?? NaN;
+export const endOf = (stretch: Sample[]) => stretch.at(-1)?.t ?? NaN;
+
+export function keepSamples(
+  stretches: Sample[][],
+  isKept: (sample: Sample) => boolean,
+): Sample[][] {
+  return stretches
+    .map(stretch => stretch.filter(isKept))
+    .filter(stretch => stretch.length > 0);
+}
+
+/** Stretches that overlap are the logs of several sensors, not parted by pauses. */
+function inTimeOrder(stretches: Sample[][]): Sample[][] {
+  const sorted = keepSamples(stretches, sample => !Number.isNaN(sample.t))
+    .map(stretch => stretch.sort(byTime))
+    .sort((a, b) => startOf(a) - startOf(b));
+  const overlap = sorted.some(
+    (stretch, index) => startOf(stretch) < endOf(sorted[index - 1] ?? []),
+  );
+  return (overlap ? [joined(sorted).sort(byTime)] : sorted).map(
+    oneForEachMoment,
+  );
 }
 
 /** Puts samples in time order and drops what no sensor can have measured. */
 export function tidySamples(stretches: Sample[][]): Sample[][] {
-  const stretchOf = new Map<Sample, Sample[]>();
-  for (const stretch of stretches) {
-    for (const sample of stretch) {
-      if (!Number.isNaN(sample.t)) {
-        forgetImpossibleValues(sample);
-        stretchOf.set(sample, stretch);
-      }
-    }
-  }
-  const inOrder = oneForEachMoment(
-    [...stretchOf.keys()].sort((a, b) => a.t - b.t),
-  );
-
-  // Samples taken before the device had set its clock.
-  const mistimed = new Set(straysAmong(inOrder, (a, b) => b.t - a.t > DAY_MS));
-  const samples = inOrder.filter(sample => !mistimed.has(sample));
+  stretches.forEach(stretch => stretch.forEach(forgetImpossibleValues));
+  const ordered = inTimeOrder(stretches);
+  const samples = joined(ordered);
 
   straysAmong(
     samples.filter(hasPosition),
     (a, b) => metresBetween(a, b) > IMPOSSIBLE_MPS * (secondsBetween(a, b) + 1),
   ).forEach(forgetPosition);
 
-  return splitWhere(samples, (a, b) => stretchOf.get(a) !== stretchOf.get(b));
+  // Samples taken before the device had set its clock.
+  const mistimed = new Set(straysAmong(samples, (a, b) => b.t - a.t > DAY_MS));
+  return mistimed.size > 0
+    ? keepSamples(ordered, sample => !mistimed.has(sample))
+    : ordered;
 }

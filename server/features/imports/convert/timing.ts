@@ -1,9 +1,9 @@
 import {LONGEST_WORKOUT_S} from '@stridekin/core/api/workouts';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@stridekin/core/clock';
-import type {Recording, Sample} from '../formats/recording';
+import {blankSample, type Recording, type Sample} from '../formats/recording';
 import {damaged, notAWorkout, Refusal, routeWithoutTimes} from '../Refusal';
 import {settlePauses} from './pauses';
-import {tidySamples} from './samples';
+import {keepSamples, tidySamples} from './samples';
 
 // A clock that was never set counts from 1970, 1980 or 1989.
 const EARLIEST_START = Date.UTC(1995, 0);
@@ -54,15 +54,13 @@ function fromStartToFinish(
   startAt: number,
   durationS: number,
 ): Sample[][] {
-  const kept = stretches
-    .map(stretch => stretch.filter(sample => sample.t >= startAt))
-    .filter(stretch => stretch.length > 0);
+  const kept = keepSamples(stretches, sample => sample.t >= startAt);
   const finishAt = startAt + Math.floor(durationS) * SECOND_MS;
   if (Number(kept[0]?.[0]?.t) > startAt) {
-    kept[0]?.unshift({t: startAt});
+    kept[0]?.unshift(blankSample(startAt));
   }
   if (Number(kept.at(-1)?.at(-1)?.t) < finishAt - MINUTE_MS) {
-    kept.at(-1)?.push({t: finishAt});
+    kept.at(-1)?.push(blankSample(finishAt));
   }
   return kept;
 }

@@ -20,7 +20,7 @@ import {shortened} from '../shortened';
 import {measureDistance} from './distance';
 import {localZoneOf} from './localZone';
 import {spreadTimer} from './movingTime';
-import {forgetPosition, realHeartRate} from './samples';
+import {forgetPosition, joined, realHeartRate} from './samples';
 import {activityNamed, activityOf, isIndoors, otherSportOf} from './sport';
 import {timingOf, type Timing} from './timing';
 
@@ -84,7 +84,7 @@ function toWorkout(recording: Recording, homeZone: string): FileWorkout {
     !isIndoors(recording) &&
     stretches.some(stretch => stretch.some(hasPosition));
   if (!hasGps) {
-    stretches.flat().forEach(forgetPlace);
+    joined(stretches).forEach(forgetPlace);
   }
   const {type, byGps, ...measured} = identify(recording, timing, hasGps);
   if (measured.distanceM > FARTHEST_WORKOUT_M) {

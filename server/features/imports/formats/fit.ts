@@ -2,30 +2,29 @@ import {IMPORT_LIMITS} from '@stridekin/core/api/imports';
 import FitParser, {type ParsedFit} from 'fit-file-parser';
 import {MEGABYTE} from '../../../http/files';
 import {
-  cutShort,
   damaged,
   notAWorkout,
   plannedCourse,
+  Refusal,
   tooLarge,
 } from '../Refusal';
-import type {Recording, Sample} from './recording';
+import {blankSample, type Recording, type Sample} from './recording';
+import {slimFit} from './slimFit';
 
 type Session = NonNullable<ParsedFit['sessions']>[number];
 
 const UNSPECIFIC_SPORTS = ['generic', 'all', 'navigate', 'track_me'];
 
-export const isFit = (bytes: Buffer) =>
-  bytes.toString('latin1', 8, 12) === '.FIT';
-
 function samplesOf({records = []}: ParsedFit): Sample[] {
-  return records.map(record => ({
-    t: record.timestamp?.getTime() ?? NaN,
-    lat: record.position_lat,
-    lon: record.position_long,
-    altM: record.enhanced_altitude ?? record.altitude,
-    hr: record.heart_rate,
-    distanceM: record.distance,
-  }));
+  return records.map(record => {
+    const sample = blankSample(record.timestamp?.getTime());
+    sample.lat = record.position_lat;
+    sample.lon = record.position_long;
+    sample.altM = record.enhanced_altitude ?? record.altitude;
+    sample.hr = record.heart_rate;
+    sample.distanceM = record.distance;
+    return sample;
+  });
 }
 
 /** From each stop of the timer to its next start. */
@@ -115,22 +114,23 @@ function recordingsOf(file: ParsedFit): Recording[] {
   });
 }
 
+async function decode(bytes: Buffer): Promise<ParsedFit[]> {
+  try {
+    return await new FitParser().parseFilesAsync(slimFit(bytes));
+  } catch (error) {
+    throw error instanceof Refusal
+      ? error
+      : damaged('is damaged: its FIT records cannot be read');
+  }
+}
+
 const kindOf = (file: ParsedFit) => file.file_ids?.[0]?.type ?? 'activity';
 
 export async function readFit(bytes: Buffer): Promise<Recording[]> {
   if (bytes.length > IMPORT_LIMITS.fitMb * MEGABYTE) {
     throw tooLarge('The FIT file', IMPORT_LIMITS.fitMb);
   }
-  const announcedLength = bytes.readUInt8(0) + bytes.readUInt32LE(4);
-  if (bytes.length < announcedLength) {
-    throw cutShort();
-  }
-  // Several files may be chained, such as a chest strap's after the watch's.
-  const files = await new FitParser()
-    .parseFilesAsync(Buffer.from(bytes))
-    .catch(() => {
-      throw damaged('is damaged: its FIT records cannot be read');
-    });
+  const files = await decode(bytes);
   const activities = files.filter(
     file =>
       kindOf(file) === 'activity' &&

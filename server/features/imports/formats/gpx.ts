@@ -1,7 +1,12 @@
 import {MINUTE_MS} from '@stridekin/core/clock';
 import {notAWorkout, routeWithoutTimes} from '../Refusal';
-import type {Recording, Sample, StatedTotals} from './recording';
-import type {XmlFormat} from './xml';
+import {
+  blankSample,
+  type Recording,
+  type Sample,
+  type StatedTotals,
+} from './recording';
+import type {XmlElement, XmlFormat} from './xml';
 import {readNumber, type ReadTime} from './xmlValues';
 
 // GPX itself has only `ele`; the rest are makers' extensions and our own.
@@ -58,12 +63,14 @@ export class Gpx implements XmlFormat {
 
   constructor(private readonly readTime: ReadTime) {}
 
-  open(name: string, {lat, lon}: Record<string, string>): void {
+  open(name: string, attributes: Record<string, string>): void {
     switch (name) {
       // A track point must have a position, so our export has `sample` too.
       case 'trkpt':
       case 'sample':
-        this.sample = {t: NaN, lat: readNumber(lat), lon: readNumber(lon)};
+        this.sample = blankSample();
+        this.sample.lat = readNumber(attributes.lat);
+        this.sample.lon = readNumber(attributes.lon);
         this.recording.stretches.at(-1)?.push(this.sample);
         break;
       case 'trkseg':
@@ -80,7 +87,7 @@ export class Gpx implements XmlFormat {
     }
   }
 
-  close(name: string, text: string, parent: string | undefined): void {
+  close({name, parent, place}: XmlElement, text: string): void {
     if (this.sample) {
       this.closeInSample(this.sample, name, text);
     } else if (parent === 'stridekin') {
@@ -88,7 +95,7 @@ export class Gpx implements XmlFormat {
     } else if (name === 'trk') {
       this.closeTrack();
     } else {
-      this.closeDescription(`${parent}/${name}`, text);
+      this.closeDescription(place, text);
     }
   }
 

@@ -9,9 +9,10 @@ import {
   tooLarge,
   unknownFormat,
 } from '../Refusal';
-import {isFit, readFit} from './fit';
+import {readFit} from './fit';
 import {Gpx} from './gpx';
 import type {Recording} from './recording';
+import {isFit} from './slimFit';
 import {Tcx} from './tcx';
 import {readXml} from './xml';
 import {timeReader} from './xmlValues';

@@ -11,6 +11,20 @@ export interface Sample {
   movingS?: number;
 }
 
+/** With every field in place, since objects of one shape are much faster. */
+export function blankSample(t = NaN): Sample {
+  return {
+    t,
+    lat: undefined,
+    lon: undefined,
+    altM: undefined,
+    accuracyM: undefined,
+    hr: undefined,
+    distanceM: undefined,
+    movingS: undefined,
+  };
+}
+
 /** What a device says of the whole workout. */
 export interface StatedTotals {
   elapsedS?: number;

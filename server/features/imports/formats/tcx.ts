@@ -1,7 +1,12 @@
 import {sum} from '@stridekin/core/numbers';
 import {notAWorkout, plannedCourse} from '../Refusal';
-import type {Recording, Sample, StatedTotals} from './recording';
-import type {XmlFormat} from './xml';
+import {
+  blankSample,
+  type Recording,
+  type Sample,
+  type StatedTotals,
+} from './recording';
+import type {XmlElement, XmlFormat} from './xml';
 import {readNumber, type ReadTime} from './xmlValues';
 
 // Keyed by parent and element, since laps and points use the same names.
@@ -44,7 +49,7 @@ export class Tcx implements XmlFormat {
   private laps: StatedTotals[] = [];
   private lap: StatedTotals = {};
   private lapHasTrack = false;
-  private sample: Sample = {t: NaN};
+  private sample = blankSample();
   private hasCourse = false;
 
   constructor(private readonly readTime: ReadTime) {}
@@ -52,7 +57,7 @@ export class Tcx implements XmlFormat {
   open(name: string, attributes: Record<string, string>): void {
     switch (name) {
       case 'trackpoint':
-        this.sample = {t: NaN};
+        this.sample = blankSample();
         this.recording.stretches.at(-1)?.push(this.sample);
         break;
       case 'track':
@@ -79,8 +84,7 @@ export class Tcx implements XmlFormat {
     }
   }
 
-  close(name: string, text: string, parent: string | undefined): void {
-    const place = `${parent}/${name}`;
+  close({name, place}: XmlElement, text: string): void {
     const sampleField = SAMPLE_FIELDS.get(place);
     const lapField = LAP_FIELDS.get(place);
     if (sampleField) {

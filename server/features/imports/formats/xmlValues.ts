@@ -1,12 +1,13 @@
 import {momentOfWallTime} from '@stridekin/core/timeZone';
 import {damaged} from '../Refusal';
 
-const TIME =
+const STANDARD_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+const LOOSE_TIME =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d)?)([.,]\d+)? ?(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
 
 /** Apps that format by the phone's language write a decimal comma. */
 export function readNumber(text = ''): number | undefined {
-  const value = Number(text.replace(',', '.'));
+  const value = Number(text) || Number(text.replace(',', '.'));
   return text !== '' && Number.isFinite(value) ? value : undefined;
 }
 
@@ -19,10 +20,10 @@ export type ReadTime = (text: string) => number;
 export function timeReader(timeZone: string): ReadTime {
   let shiftMs: number | undefined;
   return text => {
-    if (text === '') {
-      return NaN;
+    if (text === '' || STANDARD_TIME.test(text)) {
+      return Date.parse(text);
     }
-    const [, date, time, fraction = '', zone] = TIME.exec(text) ?? [];
+    const [, date, time, fraction = '', zone] = LOOSE_TIME.exec(text) ?? [];
     const wallMs = Date.parse(`${date}T${time}Z`);
     if (Number.isNaN(wallMs)) {
       throw damaged(
