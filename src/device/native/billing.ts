@@ -7,8 +7,12 @@ import {
 import {Platform} from 'react-native';
 import {getBundleId} from 'react-native-device-info';
 import * as iap from 'react-native-iap';
+import {Failure} from '../../tasks/Failure';
 import type {Billing, BuyOutcome, Purchase} from '../billing';
 import {storeRequest} from './storeRequest';
+
+const ALREADY_OWNED =
+  'You already have this subscription. Tap Restore purchases.';
 
 const OUTCOME_OF_ERROR = new Map<unknown, BuyOutcome>([
   [iap.ErrorCode.UserCancelled, {status: 'cancelled'}],
@@ -16,15 +20,16 @@ const OUTCOME_OF_ERROR = new Map<unknown, BuyOutcome>([
   [iap.ErrorCode.Pending, {status: 'pending'}],
 ]);
 
+const thisStore = (): Store => (Platform.OS === 'ios' ? 'app_store' : 'play');
+
 /** Null for what is not paid for yet, or is not ours. */
 function paidPurchase(purchase: iap.Purchase): Purchase | null {
   const {productId, purchaseState, purchaseToken: receipt} = purchase;
   if (purchaseState !== 'purchased' || !receipt || !tierOfProduct(productId)) {
     return null;
   }
-  const store: Store = Platform.OS === 'ios' ? 'app_store' : 'play';
   return {
-    store,
+    store: thisStore(),
     receipt,
     finish: () => iap.finishTransaction({purchase, isConsumable: false}),
   };
@@ -58,7 +63,13 @@ function showPurchaseSheet(request: iap.RequestSubscriptionPropsByPlatforms) {
     }
     function onError({code, message}: {code?: string; message: string}) {
       const expected = OUTCOME_OF_ERROR.get(code);
-      return expected ? resolve(expected) : reject(new Error(message));
+      if (expected) {
+        resolve(expected);
+      } else if (code === iap.ErrorCode.AlreadyOwned) {
+        reject(new Failure(ALREADY_OWNED));
+      } else {
+        reject(new Error(message));
+      }
     }
     listeners.push(
       // The App Store answers a downgrade with a transaction already seen.
@@ -75,6 +86,8 @@ export function createStoreBilling(): Billing {
   let isBuying = false;
 
   return {
+    store: thisStore(),
+
     async getProducts() {
       if (!(await iap.initConnection().catch(() => false))) {
         return [];

@@ -122,9 +122,12 @@ test.each([
   expect(await billing.buy('pro', USER)).toEqual({status});
 });
 
-test("the store's failure fails the purchase", async () => {
-  onRequest(() => refuse('service-error'));
-  await expect(billing.buy('pro', USER)).rejects.toThrow('service-error');
+test.each([
+  ['service-error', 'service-error'],
+  ['already-owned', 'Tap Restore purchases'],
+])("the store's %s fails the purchase", async (code, message) => {
+  onRequest(() => refuse(code));
+  await expect(billing.buy('pro', USER)).rejects.toThrow(message);
 });
 
 test('listeners hear of missed payments and renewals, but not of what `buy` returns', async () => {
