@@ -5,6 +5,7 @@ import {useAthlete} from '../../contexts/AthleteContext';
 import {useSession} from '../../contexts/SessionContext';
 import {useNow} from '../../hooks/useTime';
 import {InboxButton} from '../circle/inbox/InboxButton';
+import {ReconnectBanner} from '../connections/ReconnectBanner';
 import {ActivityMonth} from '../workouts/progress/ActivityMonth';
 import {StreakTile} from '../workouts/progress/StreakTile';
 import {greeting} from './greeting';
@@ -19,6 +20,7 @@ export function HomeTab() {
       alignLeft
       onRefresh={() => session.refresh()}
       actions={<InboxButton />}>
+      <ReconnectBanner />
       <Inline gap="m">
         <StreakTile />
       </Inline>
