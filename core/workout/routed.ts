@@ -1,5 +1,6 @@
 import type {Workout} from '../api/workouts';
 import {SECOND_MS} from '../clock';
+import {sum} from '../numbers';
 import {bestEfforts} from '../track/bestEfforts';
 import {barePoint, endsOf} from '../track/points';
 import {rescaleRoute} from '../track/rescale';
@@ -65,12 +66,17 @@ function routeIdOf({workout, route}: RoutedWorkout): string | null {
   if (!ends) {
     return null;
   }
-  const points = route.flat();
+  const countKnown = (field: 'lat' | 'hr') =>
+    sum(
+      route.map(
+        stretch => stretch.filter(point => point[field] !== null).length,
+      ),
+    );
   const marks = [
     Math.round(ends.first.t),
     Math.round(ends.last.t),
-    points.filter(point => point.lat !== null).length,
-    points.filter(point => point.hr !== null).length,
+    countKnown('lat'),
+    countKnown('hr'),
   ];
   return [workout.id, ...marks.map(mark => mark.toString(36))].join('.');
 }

@@ -7,19 +7,22 @@ type Day = Pick<Workout, 'userId' | 'date'>;
 
 async function recountMonth(db: Database, {userId, date}: Day) {
   const month = firstOfMonth(date);
-  await db
-    .deleteFrom('monthTotals')
-    .where('userId', '=', userId)
-    .where('month', '=', month)
-    .execute();
   await sql`
-    insert into month_totals (user_id, month, type, count, distance_m, moving_s)
-    select user_id, ${month}, type,
-      count(*), coalesce(sum(distance_m), 0), sum(moving_s)
-    from workouts
-    where user_id = ${userId}
-      and date >= ${month} and date < ${firstOfMonth(date, 1)}
-    group by user_id, type`.execute(db);
+    with counted as (
+      insert into month_totals (user_id, month, type, count, distance_m, moving_s)
+      select user_id, ${month}, type,
+        count(*), coalesce(sum(distance_m), 0), sum(moving_s)
+      from workouts
+      where user_id = ${userId}
+        and date >= ${month} and date < ${firstOfMonth(date, 1)}
+      group by user_id, type
+      on conflict (user_id, month, type) do update
+      set (count, distance_m, moving_s) =
+        (excluded.count, excluded.distance_m, excluded.moving_s)
+      returning type)
+    delete from month_totals
+    where user_id = ${userId} and month = ${month}
+      and type not in (select type from counted)`.execute(db);
 }
 
 async function recheckWeek(db: Database, {userId, date}: Day) {

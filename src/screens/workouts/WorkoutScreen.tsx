@@ -2,7 +2,6 @@ import type {Workout} from '@stridekin/core/api/workouts';
 import type {LocalDate} from '@stridekin/core/calendar';
 import {formatDate, formatMoment} from '@stridekin/core/dateText';
 import {isDateLocked} from '@stridekin/core/tiers';
-import {lockExplanation} from '@stridekin/core/workout/lock';
 import {useWorkout} from '../../api/workouts';
 import {Button} from '../../components/Button';
 import {NotLoaded} from '../../components/Loaded';
@@ -10,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
 import {useToday} from '../../hooks/useTime';
 import type {ScreenProps} from '../../navigation/routes';
-import {LockedWorkout} from './detail/LockedWorkout';
+import {LockedNotice, LockedWorkout} from './detail/LockedWorkout';
 import {WorkoutBanners} from './detail/WorkoutBanners';
 import {WorkoutCards} from './detail/WorkoutCards';
 import {WorkoutMenu} from './detail/WorkoutMenu';
@@ -27,30 +26,36 @@ function startOf({date, startAt, timeZone}: Workout, today: LocalDate) {
   return `${day}, ${formatMoment(Date.parse(startAt), timeZone, 'time')}`;
 }
 
-export function WorkoutScreen({route, navigation}: ScreenProps<'Workout'>) {
-  const {id, justFinished = false} = route.params;
-  const read = useWorkout(id);
+function useIsLocked() {
   const {tier} = useAthlete();
+  const today = useToday();
+  return ({date}: {date: LocalDate}) => isDateLocked(date, tier, today);
+}
+
+function OpenWorkout({route, navigation}: ScreenProps<'Workout'>) {
+  const {id, justFinished = false, listed} = route.params;
+  const read = useWorkout(id);
+  const isLocked = useIsLocked();
   const today = useToday();
 
   if (!read.data) {
-    return read.error?.code === 'upgrade_needed' ? (
-      <LockedWorkout explanation={read.error.message} />
-    ) : (
-      <Screen title="Workout">
-        <NotLoaded {...read} />
+    return (
+      <Screen title={listed?.title ?? 'Workout'}>
+        {read.error?.code === 'upgrade_needed' ? (
+          <LockedNotice message={read.error.message} />
+        ) : (
+          <NotLoaded {...read} />
+        )}
       </Screen>
     );
   }
 
   const {workout} = read.data;
-  if (isDateLocked(workout.date, tier, today)) {
-    const explanation = lockExplanation(workout.date, tier, today);
-    return <LockedWorkout explanation={explanation} />;
+  if (isLocked(workout)) {
+    return <LockedWorkout workout={workout} />;
   }
   return (
     <Screen
-      key={id}
       title={workout.title}
       subtitle={`${startOf(workout, today)} · ${SYNC_WORDS[read.sync]}`}
       actions={<WorkoutMenu workout={workout} />}
@@ -61,5 +66,15 @@ export function WorkoutScreen({route, navigation}: ScreenProps<'Workout'>) {
       <WorkoutBanners {...read} justFinished={justFinished} />
       <WorkoutCards routed={read.data} justFinished={justFinished} />
     </Screen>
+  );
+}
+
+export function WorkoutScreen(props: ScreenProps<'Workout'>) {
+  const {id, listed} = props.route.params;
+  const isLocked = useIsLocked();
+  return listed && isLocked(listed) ? (
+    <LockedWorkout workout={listed} />
+  ) : (
+    <OpenWorkout key={id} {...props} />
   );
 }

@@ -1,3 +1,4 @@
+import type {ListedWorkout} from '@stridekin/core/api/workouts';
 import type {Screens} from '../../navigation/routes';
 import {AddWorkoutScreen} from './AddWorkoutScreen';
 import {EditWorkoutScreen} from './EditWorkoutScreen';
@@ -8,7 +9,8 @@ import {WorkoutScreen} from './WorkoutScreen';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
-    Workout: {id: string; justFinished?: boolean};
+    /** `listed` lets the screen name a workout that it may not read. */
+    Workout: {id: string; justFinished?: boolean; listed?: ListedWorkout};
     EditWorkout: {id: string};
     TrimWorkout: {id: string};
     AddWorkout: undefined;

@@ -2,35 +2,32 @@ import {useNavigation} from '@react-navigation/native';
 import type {Workout} from '@stridekin/core/api/workouts';
 import {IconButton} from '../../../components/IconButton';
 import {useDialogs, type MenuItem} from '../../../contexts/DialogContext';
-import {useDeleteWorkout} from '../useDeleteWorkout';
+import {useDeleteWorkout} from './useDeleteWorkout';
 
 export function WorkoutMenu({workout}: {workout: Workout}) {
   const navigation = useNavigation();
   const {showMenu} = useDialogs();
-  const deleteWorkout = useDeleteWorkout();
+  const deleteWorkout = useDeleteWorkout(workout);
   const {id, title} = workout;
 
-  const edit: MenuItem = {
-    label: 'Edit title, type and notes',
-    icon: 'pen',
-    onPress: () => navigation.navigate('EditWorkout', {id}),
-  };
-  const trim: MenuItem = {
-    label: 'Trim start or end',
-    icon: 'cut',
-    onPress: () => navigation.navigate('TrimWorkout', {id}),
-  };
-  const remove: MenuItem = {
-    label: 'Delete workout',
-    icon: 'trash',
-    destructive: true,
-    async onPress() {
-      if (await deleteWorkout(workout)) {
-        navigation.goBack();
-      }
+  const items: MenuItem[] = [
+    {
+      label: 'Edit title, type and notes',
+      icon: 'pen',
+      onPress: () => navigation.navigate('EditWorkout', {id}),
     },
-  };
-  const items = [edit, trim, remove];
+    {
+      label: 'Trim start or end',
+      icon: 'cut',
+      onPress: () => navigation.navigate('TrimWorkout', {id}),
+    },
+    {
+      label: 'Delete workout',
+      icon: 'trash',
+      destructive: true,
+      onPress: deleteWorkout,
+    },
+  ];
 
   return (
     <IconButton

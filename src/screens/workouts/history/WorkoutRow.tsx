@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import type {LocalDate} from '@stridekin/core/calendar';
 import {formatDate} from '@stridekin/core/dateText';
 import {lowestTierOpening, TIER_BENEFITS} from '@stridekin/core/tiers';
+import type {Units} from '@stridekin/core/units';
 import {ACTIVITY_NAMES} from '@stridekin/core/workout/activity';
 import {describeWorkout} from '@stridekin/core/workout/figures';
-import {lockExplanation} from '@stridekin/core/workout/lock';
 import {StyleSheet, View} from 'react-native';
 import type {WorkoutItem} from '../../../api/workouts';
 import {AppText} from '../../../components/AppText';
@@ -11,9 +12,7 @@ import {ACTIVITY_ICONS, Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {Pill} from '../../../components/Pill';
 import {useAthlete} from '../../../contexts/AthleteContext';
-import {useDialogs} from '../../../contexts/DialogContext';
 import {useToday} from '../../../hooks/useTime';
-import {useDeleteWorkout} from '../useDeleteWorkout';
 
 const SYNC_PILLS = {
   delivered: undefined,
@@ -33,54 +32,27 @@ function TypeAndDay({workout}: {workout: WorkoutItem}) {
   );
 }
 
-function LockedRow({workout}: {workout: WorkoutItem}) {
-  const {tier} = useAthlete();
-  const {showMenu} = useDialogs();
-  const deleteWorkout = useDeleteWorkout();
-  const today = useToday();
-  const {title, type, date} = workout;
-  const needed = TIER_BENEFITS[lowestTierOpening(date, today)].name;
-
-  const explain = () =>
-    showMenu({
-      title: `${title}, ${formatDate(date, 'withYear')}`,
-      message: lockExplanation(date, tier, today),
-      items: [
-        {
-          label: 'Delete workout',
-          icon: 'trash',
-          destructive: true,
-          onPress: () => deleteWorkout(workout),
-        },
-      ],
-    });
-
-  return (
-    <ListRow
-      title={title}
-      detail={`${ACTIVITY_NAMES[type]} · opens with ${needed}`}
-      leading={<TypeAndDay workout={workout} />}
-      trailing={<Pill icon="lock" label="Locked" />}
-      onPress={explain}
-    />
-  );
+function detailOf(workout: WorkoutItem, units: Units, today: LocalDate) {
+  if (workout.locked) {
+    const {name} = TIER_BENEFITS[lowestTierOpening(workout.date, today)];
+    return `${ACTIVITY_NAMES[workout.type]} · opens with ${name}`;
+  }
+  const isEstimated = workout.distanceEstimated && !!workout.distanceM;
+  return `${isEstimated ? 'About ' : ''}${describeWorkout(workout, units)}`;
 }
 
 export function WorkoutRow({workout}: {workout: WorkoutItem}) {
   const navigation = useNavigation();
   const {units} = useAthlete();
-  if (workout.locked) {
-    return <LockedRow workout={workout} />;
-  }
-  const figures = describeWorkout(workout, units);
-  const isEstimated = workout.distanceEstimated && !!workout.distanceM;
+  const today = useToday();
+  const {id, title, locked, sync} = workout;
   return (
     <ListRow
-      title={workout.title}
-      detail={isEstimated ? `About ${figures}` : figures}
+      title={title}
+      detail={detailOf(workout, units, today)}
       leading={<TypeAndDay workout={workout} />}
-      trailing={SYNC_PILLS[workout.sync]}
-      onPress={() => navigation.navigate('Workout', {id: workout.id})}
+      trailing={locked ? <Pill icon="lock" label="Locked" /> : SYNC_PILLS[sync]}
+      onPress={() => navigation.navigate('Workout', {id, listed: workout})}
     />
   );
 }

@@ -1,16 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ListedWorkout, Workout} from '@stridekin/core/api/workouts';
-import {saveWorkoutDeletion} from '../../api/workoutWrites';
-import {useDialogs} from '../../contexts/DialogContext';
-import {useNotice} from '../../contexts/NoticeContext';
-import {useSession} from '../../contexts/SessionContext';
+import {saveWorkoutDeletion} from '../../../api/workoutWrites';
+import {useDialogs} from '../../../contexts/DialogContext';
+import {useNotice} from '../../../contexts/NoticeContext';
+import {useSession} from '../../../contexts/SessionContext';
 
-/** Asks first, and tells whether the workout was deleted. */
-export function useDeleteWorkout() {
+/** Asks, deletes, and leaves the workout's screen. */
+export function useDeleteWorkout(workout: Workout | ListedWorkout) {
+  const navigation = useNavigation();
   const {outbox} = useSession();
   const {confirm} = useDialogs();
   const showNotice = useNotice();
 
-  return async (workout: Workout | ListedWorkout) => {
+  return async () => {
     const isWanted = await confirm({
       title: 'Delete this workout?',
       message: `“${workout.title}” will leave your history, plan and events. This cannot be undone.`,
@@ -20,7 +22,7 @@ export function useDeleteWorkout() {
     if (isWanted) {
       await saveWorkoutDeletion(outbox, workout);
       showNotice('Workout deleted.');
+      navigation.goBack();
     }
-    return isWanted;
   };
 }
