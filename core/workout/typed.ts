@@ -12,7 +12,7 @@ const FARTHEST_ON_A_TREADMILL_M = 250_000;
 const fastestMps = (type: Activity) => (type === 'cycle' ? 25 : 11);
 
 /** A number as typed on a keypad, and zero when the field is left empty. */
-function typedNumber(message: string) {
+export function typedNumber(message: string) {
   return z
     .string()
     .transform(text => (text.trim() === '' ? 0 : parseDecimal(text)))
@@ -22,7 +22,7 @@ function typedNumber(message: string) {
 const askForDistance = (units: Units) =>
   `Enter the distance in ${UNIT_NAMES[units].many}, such as 5.0.`;
 
-function typedMetres(units: Units) {
+export function typedMetres(units: Units) {
   return typedNumber(askForDistance(units)).transform(distance =>
     toMetres(distance, units),
   );

@@ -85,7 +85,7 @@ test('acceptance 10: a 120-day-old workout is locked on Free and opens on Lite',
   const phone = await openPhone(athlete);
   await phone.openLink('stridekin://history');
 
-  await expect(phone.button(/opens with Lite.*Locked/)).toBeVisible();
+  await expect(phone.button(/Opens with Lite.*Locked/)).toBeVisible();
   await phone.inspect('history-locked');
   await phone.tap(/Morning run/);
   await expect(phone.heading('This workout is locked')).toBeVisible();

@@ -8,18 +8,12 @@ interface ColumnChartProps {
   label: string;
   /** Each needs a label of its own. */
   columns: {label: string; value: number}[];
-  selected?: number;
   onSelect(index: number): void;
 }
 
 const THEME = chartTheme('navy');
 
-export function ColumnChart({
-  label,
-  columns,
-  selected,
-  onSelect,
-}: ColumnChartProps) {
+export function ColumnChart({label, columns, onSelect}: ColumnChartProps) {
   const {width, onLayout} = useSize();
   const highest = Math.max(1, ...columns.map(column => column.value));
   return (
@@ -33,7 +27,6 @@ export function ColumnChart({
           yDomain={{min: 0, max: highest, nice: true}}
           yTickCount={3}
           formatYLabel={String}
-          selectedBar={{dataIndex: selected ?? -1, seriesKey: 'value'}}
           interaction={{
             mode: 'tap',
             onSelect: ({dataIndex}) => onSelect(dataIndex),

@@ -64,9 +64,7 @@ export function AddWorkoutScreen({navigation}: ScreenProps<'AddWorkout'>) {
   });
 
   return (
-    <Screen
-      title="Add a workout"
-      footer={<Button label="Save workout" onPress={save} />}>
+    <Screen title="Add a workout">
       <TypeField
         value={type.value}
         onChange={chosen => {
@@ -111,6 +109,7 @@ export function AddWorkoutScreen({navigation}: ScreenProps<'AddWorkout'>) {
         />
       )}
       <FormText control={control} name="title" label="Title (optional)" />
+      <Button label="Save workout" onPress={save} />
     </Screen>
   );
 }

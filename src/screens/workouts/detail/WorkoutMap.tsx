@@ -4,23 +4,7 @@ import type {Route} from '@stridekin/core/track/types';
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {MapCard} from '../../../components/map/MapCard';
-import type {MapMarker} from '../../../device/views';
-
-const MOST_SPLIT_MARKERS = 12;
-const MARKER_SPACINGS = [1, 2, 5, 10, 25, 50, 100];
-
-function splitMarkers(splits: Split[]): MapMarker[] {
-  const spacing =
-    MARKER_SPACINGS.find(each => splits.length / each <= MOST_SPLIT_MARKERS) ??
-    Infinity;
-  // The last split ends at the finish, which has a marker of its own.
-  return splits
-    .slice(0, -1)
-    .filter(({index}) => index % spacing === 0)
-    .flatMap(({index, end}) =>
-      end ? {...end, kind: 'split', label: String(index)} : [],
-    );
-}
+import {splitMarkers} from '../../../components/map/splitMarkers';
 
 /** Draws nothing for a workout without positions. */
 export function WorkoutMap({
@@ -42,7 +26,8 @@ export function WorkoutMap({
       label="Map of the route"
       lines={lines}
       markers={[
-        ...splitMarkers(splits),
+        // The last split ends at the finish.
+        ...splitMarkers(splits.slice(0, -1)),
         {...finish, kind: 'finish'},
         {...start, kind: 'start'},
       ]}

@@ -3,7 +3,6 @@ import type {LocalDate} from '@stridekin/core/calendar';
 import {formatDate} from '@stridekin/core/dateText';
 import {lowestTierOpening, TIER_BENEFITS} from '@stridekin/core/tiers';
 import type {Units} from '@stridekin/core/units';
-import {ACTIVITY_NAMES} from '@stridekin/core/workout/activity';
 import {describeWorkout} from '@stridekin/core/workout/figures';
 import {StyleSheet, View} from 'react-native';
 import type {WorkoutItem} from '../../../api/workouts';
@@ -35,7 +34,7 @@ function TypeAndDay({workout}: {workout: WorkoutItem}) {
 function detailOf(workout: WorkoutItem, units: Units, today: LocalDate) {
   if (workout.locked) {
     const {name} = TIER_BENEFITS[lowestTierOpening(workout.date, today)];
-    return `${ACTIVITY_NAMES[workout.type]} · opens with ${name}`;
+    return `Opens with ${name}`;
   }
   const isEstimated = workout.distanceEstimated && !!workout.distanceM;
   return `${isEstimated ? 'About ' : ''}${describeWorkout(workout, units)}`;

@@ -53,7 +53,6 @@ export function PeriodChart({period, tallies, measure}: PeriodChartProps) {
           label: formatDate(bar.date, words.label),
           value: scale.read(bar),
         }))}
-        selected={selected}
         onSelect={setSelected}
       />
       <AppText variant="caption" center>
