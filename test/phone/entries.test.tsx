@@ -19,12 +19,14 @@ test("the release entry opens on Welcome, with no push and none of Firebase's fi
   expect(name).toBe('Stridekin');
   expect(device.serverUrl).toBe('https://stridekin.example');
   expect(device.push).toBeUndefined();
+  expect(device.billing.store).toBe('app_store');
 });
 
-test('the debug entry opens on Welcome, with a push gateway', async () => {
+test('the debug entry opens on Welcome, with local push and billing', async () => {
   const {name, device} = await launch('../../dev/phone/index.js');
   expect(name).toBe('Stridekin');
   expect(device.push).toBeDefined();
+  expect(device.billing.store).toBe('local');
 });
 
 test("the local gateway delivers the socket's messages, and so does the socket", () => {

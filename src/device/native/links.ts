@@ -14,7 +14,7 @@ function linkOf(notification: Notification | undefined): string | null {
 /** Create this as the app loads: Notifee wants its background handler by then. */
 export function createLinks(): Links {
   const listeners = new Set<(url: string) => void>();
-  let launchTap: string | null = null;
+  let launchLink: string | null = null;
   const announce = (url: string) =>
     listeners.forEach(listener => listener(url));
 
@@ -32,9 +32,10 @@ export function createLinks(): Links {
   return {
     async initial() {
       const tapped = await notifee.getInitialNotification();
+      const address = await Linking.getInitialURL();
       // Notifee reports the tap only once.
-      launchTap ??= linkOf(tapped?.notification);
-      return launchTap ?? Linking.getInitialURL();
+      launchLink = linkOf(tapped?.notification) ?? address ?? launchLink;
+      return launchLink;
     },
     onOpen(listener) {
       listeners.add(listener);

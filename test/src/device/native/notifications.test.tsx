@@ -44,6 +44,16 @@ test('the tap that launched the app is its first link, for all who ask', async (
   expect([await links.initial(), await links.initial()]).toEqual([link, link]);
 });
 
+test('a later launch of the same process brings its own link', async () => {
+  system.getInitialNotification.mockResolvedValueOnce({
+    notification: {data: {link}},
+  });
+  const links = createLinks();
+  await links.initial();
+  Linking.getInitialURL.mockResolvedValueOnce('stridekin://sign-in');
+  expect(await links.initial()).toBe('stridekin://sign-in');
+});
+
 test('addresses and taps open links, and a dismissal does not', async () => {
   const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
   const opened = [];
