@@ -1,5 +1,6 @@
 import {systemClock} from '@stridekin/core/clock';
 import {buildApp} from './app';
+import {configuredVerifiers} from './features/billing/configuredVerifiers';
 import {createSmtpMailer} from './mail/smtpMailer';
 import {closeOnSignal, serve} from './serve';
 import {readSettings} from './settings';
@@ -10,6 +11,7 @@ async function main() {
   const app = await buildApp(settings, {
     clock: systemClock,
     mailer: createSmtpMailer(settings),
+    receiptVerifiers: configuredVerifiers(process.env, fetch),
   });
   closeOnSignal(() => app.close());
   await serve(app);

@@ -6,6 +6,7 @@ import type {Environment} from '../../server/environment';
 import {createSmtpMailer} from '../../server/mail/smtpMailer';
 import {serve} from '../../server/serve';
 import {readSettings} from '../../server/settings';
+import {localVerifier} from '../billing/localVerifier';
 import {seedDemoAccounts} from '../demo/seedDemoAccounts';
 import {openMailbox} from './mailbox';
 
@@ -23,6 +24,7 @@ export async function startDevServer(environment: Environment) {
   const app = await buildApp(settings, {
     clock: systemClock,
     mailer: createSmtpMailer(settings),
+    receiptVerifiers: [localVerifier],
   });
   app.addHook('onClose', mailbox.close);
   app.get('/dev/mail', () => mailbox.mails);

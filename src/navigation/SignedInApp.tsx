@@ -1,3 +1,4 @@
+import {useStorePurchases} from '../api/billing';
 import {AthleteProvider, useAthlete} from '../contexts/AthleteContext';
 import {CircleProvider} from '../contexts/CircleContext';
 import {RecordingProvider} from '../contexts/RecordingContext';
@@ -12,6 +13,7 @@ import {MAIN_SCREENS} from './mainScreens';
 import {NavigationRoot} from './NavigationRoot';
 
 function CurrentScreens() {
+  useStorePurchases();
   const token = useObservable(useSession().token);
   const {onboarded} = useAthlete();
   if (token === null) {

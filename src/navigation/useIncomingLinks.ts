@@ -3,7 +3,7 @@ import {useDevice} from '../contexts/DeviceContext';
 import type {Links} from '../device/links';
 
 // The system keeps reporting the address that launched the app.
-const launchHandled = new WeakSet<Links>();
+const handledLaunch = new WeakMap<Links, string>();
 
 /** `handle` says whether the address was meant for it. */
 export function useIncomingLinks(handle: (url: string) => boolean): void {
@@ -11,8 +11,8 @@ export function useIncomingLinks(handle: (url: string) => boolean): void {
   const onLink = useEffectEvent(handle);
   useEffect(() => {
     links.initial().then(url => {
-      if (url && !launchHandled.has(links) && onLink(url)) {
-        launchHandled.add(links);
+      if (url && handledLaunch.get(links) !== url && onLink(url)) {
+        handledLaunch.set(links, url);
       }
     });
     return links.onOpen(url => onLink(url));

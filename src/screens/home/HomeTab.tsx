@@ -1,4 +1,5 @@
 import {localHourAt} from '@stridekin/core/timeZone';
+import {AdCard} from '../../components/AdCard';
 import {Inline} from '../../components/Inline';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
@@ -25,6 +26,7 @@ export function HomeTab() {
         <StreakTile />
       </Inline>
       <ActivityMonth />
+      <AdCard />
     </Screen>
   );
 }
