@@ -2,23 +2,24 @@ import type {Subscription} from '@stridekin/core/api/billing';
 import {isoAt} from '@stridekin/core/clock';
 import type {PaidTier} from '@stridekin/core/tiers';
 import type {Database} from '../../db/database';
-import type {SubscriptionRow} from './tables';
+import type {PurchaseRow} from './tables';
 
-function endOf({expiresAt, graceUntil}: SubscriptionRow): string {
+function endOf({expiresAt, graceUntil}: PurchaseRow): string {
   return graceUntil && graceUntil > expiresAt ? graceUntil : expiresAt;
 }
 
-/** The user's subscriptions that nothing has replaced, the last to end first. */
-async function subscriptionsOf(db: Database, userId: string) {
+/** The user's purchases that nothing has replaced, the last to end first. */
+async function purchasesOf(db: Database, userId: string) {
   const rows = await db
-    .selectFrom('subscriptions as own')
-    .leftJoin('subscriptions as successor', join =>
+    .selectFrom('subscriptions')
+    .innerJoin('storePurchases as own', 'own.id', 'storePurchaseId')
+    .leftJoin('storePurchases as successor', join =>
       join
         .onRef('successor.store', '=', 'own.store')
         .onRef('successor.replacesId', '=', 'own.purchaseId'),
     )
     .selectAll('own')
-    .where('own.userId', '=', userId)
+    .where('userId', '=', userId)
     .where('successor.purchaseId', 'is', null)
     .execute();
   return rows.sort((a, b) => endOf(b).localeCompare(endOf(a)));
@@ -26,7 +27,7 @@ async function subscriptionsOf(db: Database, userId: string) {
 
 /** Writes the expiries from which the user's tier is derived. */
 export async function updateTier(db: Database, userId: string): Promise<void> {
-  const rows = await subscriptionsOf(db, userId);
+  const rows = await purchasesOf(db, userId);
   function paidUntil(tier: PaidTier) {
     const longest = rows.find(row => row.tier === tier && !row.isWithdrawn);
     return longest ? endOf(longest) : null;
@@ -50,7 +51,7 @@ export async function findSubscription(
   userId: string,
   now: number,
 ): Promise<Subscription | null> {
-  const rows = await subscriptionsOf(db, userId);
+  const rows = await purchasesOf(db, userId);
   const inForce = rows.filter(
     row => !row.isWithdrawn && endOf(row) > isoAt(now),
   );

@@ -11,8 +11,8 @@ import {enforceLimit, type RateLimit} from '../../http/rateLimit';
 import {route} from '../../http/route';
 import {findUser} from '../account/users';
 import {findSubscription} from './entitlements';
+import {recordPurchase} from './purchases';
 import type {ReceiptVerifier} from './ReceiptVerifier';
-import {recordPurchase} from './recordPurchase';
 import {invalidReceipt, ownedByAnother} from './refusals';
 
 // Each check of a Play token spends some of a quota that all users share.

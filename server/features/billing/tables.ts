@@ -4,11 +4,12 @@ import type {Period, Renewal} from './ReceiptVerifier';
 
 declare module '../../db/tables' {
   interface Tables {
-    subscriptions: Period &
+    subscriptions: {storePurchaseId: string; userId: string};
+    storePurchases: Period &
       Pick<Renewal, 'nextTier' | 'graceUntil'> & {
+        id: Generated<string>;
         store: string;
         purchaseId: string;
-        userId: string;
         replacesId: string | null;
         outlook: Generated<Renewal['outlook']>;
         renewalStatedAt: Timestamp | null;
@@ -16,4 +17,4 @@ declare module '../../db/tables' {
   }
 }
 
-export type SubscriptionRow = Selectable<Tables['subscriptions']>;
+export type PurchaseRow = Selectable<Tables['storePurchases']>;

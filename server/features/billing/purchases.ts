@@ -1,11 +1,12 @@
 import {idField} from '@stridekin/core/api/fields';
+import {isoAt} from '@stridekin/core/clock';
 import {withLock, type Database} from '../../db/database';
 import {updateTier} from './entitlements';
 import type {Period, Renewal, VerifiedPurchase} from './ReceiptVerifier';
-import type {SubscriptionRow} from './tables';
+import type {PurchaseRow} from './tables';
 
 /** A later period wins, and within one period the store's later word. */
-function isLatestPeriod(period: Period, known?: SubscriptionRow): boolean {
+function isLatestPeriod(period: Period, known?: PurchaseRow): boolean {
   if (!known) {
     return true;
   }
@@ -14,17 +15,17 @@ function isLatestPeriod(period: Period, known?: SubscriptionRow): boolean {
     : period.startedAt > known.startedAt;
 }
 
-function isLatestRenewal(renewal: Renewal, known?: SubscriptionRow): boolean {
+function isLatestRenewal(renewal: Renewal, known?: PurchaseRow): boolean {
   return renewal.renewalStatedAt >= (known?.renewalStatedAt ?? '');
 }
 
 async function firstLiveAccount(
   db: Database,
-  candidates: (string | undefined)[],
-): Promise<string | undefined> {
+  candidates: (string | null | undefined)[],
+): Promise<string | null> {
   const ids = candidates.flatMap(id => idField.safeParse(id).data ?? []);
   if (ids.length === 0) {
-    return undefined;
+    return null;
   }
   const live = await db
     .selectFrom('users')
@@ -32,7 +33,15 @@ async function firstLiveAccount(
     .where('id', 'in', ids)
     .where('deletedAt', 'is', null)
     .execute();
-  return ids.find(id => live.some(user => user.id === id));
+  return ids.find(id => live.some(user => user.id === id)) ?? null;
+}
+
+async function setOwner(db: Database, storePurchaseId: string, userId: string) {
+  await db
+    .insertInto('subscriptions')
+    .values({storePurchaseId, userId})
+    .onConflict(row => row.column('storePurchaseId').doUpdateSet({userId}))
+    .execute();
 }
 
 /**
@@ -45,11 +54,12 @@ export function recordPurchase(
   store: string,
   {purchaseId, buyerId, replacesId, period, renewal}: VerifiedPurchase,
   presenterId?: string,
-): Promise<string | undefined> {
+): Promise<string | null> {
   // One lock for all, since a purchase can change the tiers of several users.
   return withLock(database, 'subscriptions', async db => {
     const related = await db
-      .selectFrom('subscriptions')
+      .selectFrom('storePurchases')
+      .leftJoin('subscriptions', 'storePurchaseId', 'id')
       .selectAll()
       .where('store', '=', store)
       .where('purchaseId', 'in', [purchaseId, replacesId ?? purchaseId])
@@ -62,24 +72,43 @@ export function recordPurchase(
       related.find(row => row !== known)?.userId,
       presenterId,
     ]);
-    if (!userId) {
-      return undefined;
-    }
 
     const news = {
-      userId,
+      purchaseId,
       replacesId,
       ...(isLatest && period),
       ...(renewal && isLatestRenewal(renewal, known) && renewal),
     };
-    await db
-      .insertInto('subscriptions')
-      .values({store, purchaseId, ...period, ...news})
+    const saved = await db
+      .insertInto('storePurchases')
+      .values({store, ...period, ...news})
       .onConflict(row => row.columns(['store', 'purchaseId']).doUpdateSet(news))
-      .execute();
-    for (const id of new Set([userId, ...related.map(row => row.userId)])) {
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    if (userId) {
+      await setOwner(db, saved.id, userId);
+    }
+    const owners = [userId, ...related.map(row => row.userId)];
+    for (const id of new Set(owners.filter(owner => owner !== null))) {
       await updateTier(db, id);
     }
     return userId;
   });
+}
+
+/** Once an ownerless purchase has run out, so has every receipt for it. */
+export async function forgetOwnerlessPurchases(
+  db: Database,
+  now: number,
+): Promise<void> {
+  await db
+    .deleteFrom('storePurchases')
+    .where(({not, exists, selectFrom}) => {
+      const owner = selectFrom('subscriptions')
+        .select('userId')
+        .whereRef('storePurchaseId', '=', 'id');
+      return not(exists(owner));
+    })
+    .where('expiresAt', '<', isoAt(now))
+    .execute();
 }

@@ -1,0 +1,3 @@
+export const tierOf = async user => (await user.get('/account')).body.tier;
+
+export const billingOf = async user => (await user.get('/billing')).body;
