@@ -19,8 +19,12 @@ import {useServerQuery} from './useServerQuery';
 /** For screens that are watched while files arrive from elsewhere. */
 export const WATCHING: ReadOptions = {pollMs: 3 * SECOND_MS};
 
-export function useImports(query: {zipId?: string; status?: FileOutcome} = {}) {
-  return usePagedQuery(listImports, {query}, WATCHING);
+export function useImports() {
+  return usePagedQuery(listImports, {query: {}}, WATCHING);
+}
+
+export function useZipFiles(zipId: string, status: FileOutcome | undefined) {
+  return usePagedQuery(listImports, {query: {zipId, status}});
 }
 
 export function useSportsWatchLink(options?: ReadOptions) {

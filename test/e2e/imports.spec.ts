@@ -66,9 +66,11 @@ test('an expired link asks to reconnect, and unlinking ends the new key', async 
   newAthlete,
   openPhone,
 }) => {
-  const phone = await openConnections(openPhone, await newAthlete());
+  const phone = await openPhone(await newAthlete());
   await onPlatform(phone, 'Expire the link');
   await expect(phone.text('link has expired')).toBeVisible();
+  await phone.tap('Reconnect');
+  await expect(phone.heading('Connections')).toBeVisible();
   await phone.inspect('connections-expired');
 
   await phone.tap('Reconnect');

@@ -1,6 +1,6 @@
 import {FILE_OUTCOMES, type FileOutcome} from '@stridekin/core/api/imports';
 import {useState} from 'react';
-import {useImports} from '../../api/imports';
+import {useZipFiles} from '../../api/imports';
 import {Chips} from '../../components/Chips';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
@@ -19,11 +19,12 @@ export function ZipFilesScreen({route}: ScreenProps<'ZipFiles'>) {
   return (
     <Screen title="Imported history" subtitle={fileName} fixed>
       <PagedList
-        list={useImports({zipId, status})}
+        list={useZipFiles(zipId, status)}
         renderRow={arrival => <ImportRow arrival={arrival} />}
         header={
           <Chips
             label="Show"
+            scroll
             options={FILTERS}
             value={status}
             onChange={setStatus}

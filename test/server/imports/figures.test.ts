@@ -137,6 +137,17 @@ describe('faulty samples', () => {
     );
   });
 
+  it('lose the days that a clock jumped midway', async () => {
+    const samples = run();
+    const jumped = [
+      ...samples.slice(0, 100),
+      ...later(samples.slice(100), 9 * 86_400),
+    ];
+    const workout = await readOne(toFit(jumped, {sessions: [{timerS: 1500}]}));
+    expect(workout.durationS).toBe(1500);
+    expect(splitTimes(workout)).toEqual(EVEN_SPLITS);
+  });
+
   it('do not move the start when they are days old', async () => {
     const stale = later(run().slice(0, 3), -6 * 86_400);
     expect(await readOne(toFit([...stale, ...run()]))).toMatchObject({

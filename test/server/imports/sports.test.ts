@@ -75,6 +75,15 @@ it('gives a workout for each sport of a triathlon that we support', async () => 
   expect(workouts[1].route[0][0].distanceM).toBe(0);
 });
 
+it('ends a session before the wait for the next one', async () => {
+  const sessions = [{timerS: 1500}, {timerS: 1500, startAt: START + 7_200_000}];
+  const file = toFit([...run(), ...later(run(), 7200)], {sessions});
+  expect(await readAll(file)).toMatchObject([
+    {durationS: 1500},
+    {durationS: 1500},
+  ]);
+});
+
 it('reads every file of a chained FIT file', async () => {
   const files = [toFit(run()), toFit([]), toFit(later(run(), 86_400))];
   expect(await readAll(Buffer.concat(files))).toHaveLength(2);

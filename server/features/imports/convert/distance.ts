@@ -74,7 +74,8 @@ function bearsOut(route: Route, statedM: number, timing: Timing): boolean {
   if (statedM <= measuredM * 1.5) {
     return statedM > measuredM / 2;
   }
-  return statedM * measuredShare(route, timing) <= measuredM * 1.5;
+  // Samples that end early cannot speak against a greater total.
+  return measuredShare(route, timing) < 0.8;
 }
 
 export interface Measured {

@@ -10,7 +10,7 @@ const SPORT_WORDS: [Activity, RegExp][] = [
   ['cycle', /\b((bi)?cycl(e|ing)|e?bik(e|ing)|ride|mtb|spin|spinning)\b/],
   ['yoga', /\b(yoga|pilates)\b/],
   ['strength', /\b(strength|weight|gym|hiit|mobility|flexibility|crossfit)/],
-  ['strength', /^(cardio training )?training$/],
+  ['strength', /^(cardio )?training$/],
 ];
 
 /** Where the word for the sport is the athlete's own, only these rule it out. */

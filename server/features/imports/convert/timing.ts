@@ -3,7 +3,7 @@ import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@stridekin/core/clock';
 import {blankSample, type Recording, type Sample} from '../formats/recording';
 import {damaged, notAWorkout, Refusal, routeWithoutTimes} from '../Refusal';
 import {settlePauses} from './pauses';
-import {keepSamples, tidySamples} from './samples';
+import {endOf, joined, keepSamples, startOf, tidySamples} from './samples';
 
 // A clock that was never set counts from 1970, 1980 or 1989.
 const EARLIEST_START = Date.UTC(1995, 0);
@@ -33,6 +33,23 @@ function chooseStart(stated = NaN, firstSampleAt = stated): number {
     );
   }
   return startAt;
+}
+
+/** A clock that is reset midway leaves a gap that the elapsed time lacks. */
+function undoClockJump(samples: Sample[], elapsedS = NaN) {
+  const jumpMs = endOf(samples) - startOf(samples) - elapsedS * SECOND_MS;
+  if (!(jumpMs > HOUR_MS / 2)) {
+    return;
+  }
+  const gapBefore = (index: number) =>
+    Number(samples[index]?.t) - Number(samples[index - 1]?.t);
+  const jumpAt = samples.findIndex(
+    (_, index) => Math.abs(gapBefore(index) - jumpMs) < MINUTE_MS,
+  );
+  if (jumpAt > 0) {
+    const backMs = Math.min(Math.round(jumpMs), gapBefore(jumpAt) - SECOND_MS);
+    samples.slice(jumpAt).forEach(sample => (sample.t -= backMs));
+  }
 }
 
 function chooseDurations({totals}: Recording, sampledS: number) {
@@ -67,6 +84,7 @@ function fromStartToFinish(
 
 export function timingOf(recording: Recording): Timing {
   const tidy = tidySamples(recording.stretches);
+  undoClockJump(joined(tidy), recording.totals.elapsedS);
   const startAt = chooseStart(recording.startAt, tidy[0]?.[0]?.t);
   const lastSampleAt = tidy.at(-1)?.at(-1)?.t ?? startAt;
   const sampledS = (lastSampleAt - startAt) / SECOND_MS;
@@ -77,7 +95,7 @@ export function timingOf(recording: Recording): Timing {
     );
   }
   if (durationS > LONGEST_WORKOUT_S) {
-    throw damaged('has times more than 14 days apart in one workout');
+    throw damaged('has times more than a year apart in one workout');
   }
   const marked = fromStartToFinish(tidy, startAt, durationS);
   const stretches = recording.isOwnExport

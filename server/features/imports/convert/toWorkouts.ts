@@ -1,9 +1,5 @@
 import {IMPORT_LIMITS} from '@stridekin/core/api/imports';
-import {
-  FARTHEST_WORKOUT_M,
-  NOTES_LIMIT,
-  TITLE_LIMIT,
-} from '@stridekin/core/api/workouts';
+import {FARTHEST_WORKOUT_M} from '@stridekin/core/api/workouts';
 import {isoAt} from '@stridekin/core/clock';
 import {listInWords} from '@stridekin/core/text';
 import {rescaleRoute} from '@stridekin/core/track/rescale';
@@ -16,19 +12,15 @@ import {
 } from '@stridekin/core/workout/activity';
 import {hasPosition, type Recording, type Sample} from '../formats/recording';
 import {asRefusal, damaged, Refusal} from '../Refusal';
-import {shortened} from '../shortened';
 import {measureDistance} from './distance';
 import {localZoneOf} from './localZone';
 import {spreadTimer} from './movingTime';
 import {forgetPosition, joined, realHeartRate} from './samples';
 import {activityNamed, activityOf, isIndoors, otherSportOf} from './sport';
 import {timingOf, type Timing} from './timing';
+import {notesOf, titleOf} from './wording';
 
 const FASTEST_CLIMB_MPS = 1;
-
-/** Such as "Untitled", "Route 2026-05-17 7:30am" or "Activity" and an id. */
-const MACHINE_WORDING =
-  /^(untitled|(\w+ )?([\d/.-]{6,10}[ T_]\d\d?[:.]\d\d.{0,13}|[\da-f]{32}))$/i;
 
 export interface FileWorkout {
   type: Activity;
@@ -45,11 +37,6 @@ export interface FileWorkout {
   notes: string;
   /** Empty when the file has totals but no samples. */
   route: Route;
-}
-
-function athletesWords(limit: number, text = ''): string {
-  const words = shortened(text, limit);
-  return MACHINE_WORDING.test(words) ? '' : words;
 }
 
 /** Indoors, a barometer measures only the weather. */
@@ -71,7 +58,7 @@ function identify(recording: Recording, timing: Timing, hasGps: boolean) {
   const gpsMovingS = first.byGps ? routeTotals(first.route).movingS : undefined;
   const type = activityOf(recording, {
     distanceM: first.distanceM,
-    movingS: gpsMovingS ?? timing.timerS ?? timing.durationS,
+    movingS: timing.timerS ?? gpsMovingS ?? timing.durationS,
     withoutGps: !hasGps && timing.stretches.length > 0,
   });
   return {type, ...(first.byGps && type !== assumed ? measureAs(type) : first)};
@@ -113,8 +100,8 @@ function toWorkout(recording: Recording, homeZone: string): FileWorkout {
     avgHr: realHeartRate(stated.avgHr) ?? sampled.avgHr,
     maxHr: realHeartRate(stated.maxHr) ?? sampled.maxHr,
     effort: effort >= 1 && effort <= 10 ? Math.round(effort) : null,
-    title: athletesWords(TITLE_LIMIT, recording.title),
-    notes: athletesWords(NOTES_LIMIT, recording.notes),
+    title: titleOf(recording),
+    notes: notesOf(recording),
     route,
   };
 }

@@ -62,11 +62,14 @@ function splitAtPauses(samples: Sample[], file: ParsedFit): Sample[][] {
   return stretches;
 }
 
-function sportOf({sport, sub_sport: subSport}: Session): string {
-  return [subSport, sport]
-    .filter(name => typeof name === 'string')
-    .filter(name => !UNSPECIFIC_SPORTS.includes(name))
-    .join(' ');
+/** Such as "trail running", "lap_swimming" or "treadmill". */
+function sportOf(session: Session): string {
+  const [sport = '', subSport = ''] = [session.sport, session.sub_sport].map(
+    name =>
+      typeof name === 'string' && !UNSPECIFIC_SPORTS.includes(name) ? name : '',
+  );
+  const saysItAll = sport === 'fitness_equipment' || subSport.endsWith(sport);
+  return subSport && saysItAll ? subSport : `${subSport} ${sport}`;
 }
 
 /** Devices that know no local time write UTC there, so 0 says nothing. */
@@ -92,7 +95,7 @@ function recordingsOf(file: ParsedFit): Recording[] {
   return sessions.map((session, index) => {
     const from = index === 0 ? -Infinity : (startOf(index) ?? Infinity);
     const until = startOf(index + 1) ?? Infinity;
-    const own = samples.filter(({t}) => t >= from && t <= until);
+    const own = samples.filter(({t}) => t >= from && t < until);
     return {
       sport: sportOf(session),
       isListedSport: true,
