@@ -57,6 +57,18 @@ function isAnotherFromSameDevice(known: Recording, newcomer: Workout) {
   );
 }
 
+/**
+ * Whether a recording already has its partner from the newcomer's device. A
+ * false start that it swallowed is none, or the real run would count twice.
+ */
+function isPaired(known: Recording, siblings: Recording[], newcomer: Timed) {
+  const isFalseStart = (one: Timed) =>
+    isOverTwiceAsLong(known, one) && isOverTwiceAsLong(newcomer, one);
+  return siblings.some(
+    one => one.workoutId === known.workoutId && !isFalseStart(one),
+  );
+}
+
 export interface Match {
   /** Null when the workout was deleted. */
   workoutId: string | null;
@@ -79,8 +91,7 @@ export function findMatch(
     .filter(one => startsAlike(one, newcomer) && !siblings.includes(one))
     .sort((a, b) => likeness(b, newcomer) - likeness(a, newcomer));
   const live = candidates.find(
-    ({workoutId}) =>
-      workoutId !== null && !siblings.some(one => one.workoutId === workoutId),
+    one => one.workoutId !== null && !isPaired(one, siblings, newcomer),
   );
   const deleted = candidates.find(
     one =>

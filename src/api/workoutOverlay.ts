@@ -61,12 +61,6 @@ export function workoutAfter(writes: Write[], stored?: RoutedWorkout) {
   return writes.filter(isShown).reduce(afterWrite, stored);
 }
 
-export function writesAbout(ids: (string | undefined)[], writes: Write[]) {
-  return writes.filter(
-    ({workoutChange}) => workoutChange && ids.includes(workoutChange.id),
-  );
-}
-
 /** The state of the write that is furthest from the server. */
 export function syncStateOf(writes: Write[]): WriteState {
   const states = writes.map(stateOf);

@@ -14,6 +14,7 @@ import type {RoutedWorkout} from '@stridekin/core/workout/routed';
 import {tallyOf, type Tally} from '@stridekin/core/workout/totals';
 import {newId} from '../tasks/newId';
 import type {Outbox} from '../tasks/outbox/Outbox';
+import {stateOf, type Write} from '../tasks/outbox/writes';
 
 /** What a write does to a workout, so that lists need not read its route. */
 export interface WorkoutChange {
@@ -32,6 +33,12 @@ declare module '../tasks/outbox/writes' {
 
 export const workoutEntity = (id: string) => `workout:${id}`;
 
+export function writesAbout(ids: (string | undefined)[], writes: Write[]) {
+  return writes.filter(
+    ({workoutChange}) => workoutChange && ids.includes(workoutChange.id),
+  );
+}
+
 /** The workout that the server will make of an upload. */
 export function previewUpload(upload: WorkoutUpload): RoutedWorkout {
   const route = upload.route ? decodeRoute(upload.route) : [];
@@ -40,6 +47,9 @@ export function previewUpload(upload: WorkoutUpload): RoutedWorkout {
 
 /** Resolves once the workout is safe on the device. Saving twice does no harm. */
 export async function saveWorkout(outbox: Outbox, upload: WorkoutUpload) {
+  if (writesAbout([upload.id], outbox.writes.get()).length > 0) {
+    return;
+  }
   const {workout} = previewUpload(upload);
   await outbox.add(
     uploadWorkout,
@@ -76,9 +86,9 @@ export async function saveWorkoutDeletion(
 ) {
   const {id} = workout;
   // Its unsent writes are dropped, so it is taken out as the server knows it.
-  const firstUnsent = outbox.writes
-    .get()
-    .find(write => write.workoutChange?.id === id && !write.deliveredAt);
+  const firstUnsent = writesAbout([id], outbox.writes.get()).find(
+    write => stateOf(write) !== 'delivered',
+  );
   const {before} = firstUnsent?.workoutChange ?? {before: tallyOf(workout)};
   await outbox.add(
     deleteWorkout,

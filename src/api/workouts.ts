@@ -21,12 +21,8 @@ import {ApiError} from './ApiError';
 import type {Loadable, ServerData} from './snapshots';
 import {usePagedQuery, type Paged} from './usePagedQuery';
 import {useServerQuery} from './useServerQuery';
-import {
-  listAfter,
-  syncStateOf,
-  workoutAfter,
-  writesAbout,
-} from './workoutOverlay';
+import {listAfter, syncStateOf, workoutAfter} from './workoutOverlay';
+import {writesAbout} from './workoutWrites';
 
 export type WorkoutItem = ListedWorkout & {sync: WriteState};
 

@@ -58,7 +58,9 @@ function OpenWorkout({route, navigation}: ScreenProps<'Workout'>) {
     <Screen
       title={workout.title}
       subtitle={`${startOf(workout, today)} · ${SYNC_WORDS[read.sync]}`}
-      actions={<WorkoutMenu workout={workout} />}
+      actions={
+        <WorkoutMenu workout={workout} isSynced={read.sync === 'delivered'} />
+      }
       footer={
         justFinished && <Button label="Done" onPress={navigation.goBack} />
       }

@@ -1,9 +1,11 @@
 import {isoAt} from '@stridekin/core/clock';
+import {barePoint} from '@stridekin/core/track/points';
 import {decodeRoute, encodeRoute} from '@stridekin/core/track/routeCodec';
 import {ACTIVITIES} from '@stridekin/core/workout/activity';
 import {splitsOf} from '@stridekin/core/workout/analysis';
 import {workoutFrom} from '@stridekin/core/workout/arrival';
 import {applyEdit} from '@stridekin/core/workout/edit';
+import {timerOf} from '@stridekin/core/workout/timer';
 import fc from 'fast-check';
 import {anArrival} from '../../support/workouts';
 
@@ -98,6 +100,17 @@ describe('a trim', () => {
       bestEfforts: [{effort: '1k'}, {effort: '1mi'}],
     });
     expect(workout.routeId).not.toBe(before.workout.routeId);
+  });
+
+  it('is chosen on a clock that passes over manual pauses', () => {
+    const timer = timerOf([
+      [barePoint(0), barePoint(60_000)],
+      [barePoint(3_600_000), barePoint(3_660_000)],
+    ]);
+    expect(timer.totalS).toBe(120);
+    expect([60, 61, 999].map(timer.momentAt)).toEqual([
+      60_000, 3_601_000, 3_660_000,
+    ]);
   });
 
   it('shortens a timer that was left running, which has no route', () => {

@@ -126,6 +126,29 @@ describe('what counts as the same run', () => {
     expect((await open(run)).avgHr).toBe(150);
     expect((await open(falseStart)).avgHr).toBeNull();
   });
+
+  it('nor two from one device by way of an import between them', async () => {
+    await addWorkout(ana);
+    await importRun();
+    await addWorkout(ana, at('07:03:00'));
+    expect(await history()).toHaveLength(2);
+  });
+
+  it.each(['frw', 'fwr', 'rfw', 'rwf', 'wfr', 'wrf'])(
+    'a false start, the real run and the watch count once (order %s)',
+    async order => {
+      const arrivals = {
+        f: () => addWorkout(ana, FALSE_START),
+        r: () => addWorkout(ana, at('07:00:40')),
+        w: () => importRun(),
+      };
+      for (const letter of order) {
+        await arrivals[letter]();
+      }
+      const wholeRuns = (await history()).filter(run => run.distanceM > 1000);
+      expect(wholeRuns).toHaveLength(1);
+    },
+  );
 });
 
 describe('a deleted workout', () => {

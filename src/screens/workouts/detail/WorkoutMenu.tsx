@@ -1,14 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Workout} from '@stridekin/core/api/workouts';
+import {useExportGpx} from '../../../api/imports';
 import {IconButton} from '../../../components/IconButton';
 import {useDialogs, type MenuItem} from '../../../contexts/DialogContext';
+import {Failure} from '../../../tasks/Failure';
 import {useDeleteWorkout} from './useDeleteWorkout';
 
-export function WorkoutMenu({workout}: {workout: Workout}) {
+interface WorkoutMenuProps {
+  workout: Workout;
+  isSynced: boolean;
+}
+
+export function WorkoutMenu({workout, isSynced}: WorkoutMenuProps) {
   const navigation = useNavigation();
   const {showMenu} = useDialogs();
   const deleteWorkout = useDeleteWorkout(workout);
+  const exportGpx = useExportGpx();
   const {id, title} = workout;
+
+  function exportOnceSynced() {
+    if (!isSynced) {
+      throw new Failure('This workout can be exported once it has synced.');
+    }
+    return exportGpx(workout);
+  }
 
   const items: MenuItem[] = [
     {
@@ -21,6 +36,7 @@ export function WorkoutMenu({workout}: {workout: Workout}) {
       icon: 'cut',
       onPress: () => navigation.navigate('TrimWorkout', {id}),
     },
+    {label: 'Export GPX', icon: 'file-export', onPress: exportOnceSynced},
     {
       label: 'Delete workout',
       icon: 'trash',
