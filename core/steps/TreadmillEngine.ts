@@ -85,11 +85,10 @@ export class TreadmillEngine implements Engine {
   }
 
   private unwritten(now: number): Progress {
-    const {paused, totals, writtenT} = this.writer;
     const distanceM = distanceOfSteps(this.steps, this.stepLengths);
     return {
-      distanceM: Math.max(0, distanceM - totals.distanceM),
-      movingS: paused ? 0 : Math.max(0, now - writtenT) / 1000,
+      distanceM: Math.max(0, distanceM - this.writer.totals.distanceM),
+      movingS: this.writer.unwrittenS(now),
     };
   }
 }

@@ -1,24 +1,96 @@
-const MIN_CLIMB_M = 5;
+import {clamp, median} from '../numbers';
+import {JitterMeter} from './JitterMeter';
+import {secondsBetween} from './points';
 
-/** Adds up climbs, one altitude at a time. */
+/** A median over this long removes spikes and flicker, and leaves drift. */
+const BLOCK_MS = 10_000;
+
+const FIRST_DRIFT_GUESS_M = 1;
+const SMOOTHING_S = {perDriftSquared: 20, most: 45};
+const LEAST_CLIMB_M = {least: 5, perDrift: 6, most: 14};
+
+interface Height {
+  t: number;
+  altM: number;
+}
+
+/**
+ * Adds up climbs, one altitude at a time. A climb counts in full, from valley
+ * to peak, once it is higher than noise could make it. A barometer's steady
+ * readings are followed closely; drifting GPS heights are smoothed first.
+ */
 export class AscentMeter {
-  private levelM: number | null = null;
+  private readonly drift = new JitterMeter<Height>(
+    FIRST_DRIFT_GUESS_M,
+    heights => heights.map(height => height.altM),
+  );
+  private readonly block: Height[] = [];
+  private smoothed: Height | null = null;
+  private isClimbing = false;
+  /** The top of this climb so far, or else the bottom of this descent. */
+  private extremeM = 0;
   private climbedM = 0;
 
-  add(_t: number, altM: number) {
-    const rise = altM - (this.levelM ?? altM);
-    if (this.levelM === null || Math.abs(rise) >= MIN_CLIMB_M) {
-      this.climbedM += Math.max(0, rise);
-      this.levelM = altM;
+  get gainM(): number {
+    return this.climbedM;
+  }
+
+  add(t: number, altM: number) {
+    if (t - (this.block[0]?.t ?? t) >= BLOCK_MS) {
+      this.endBlock();
     }
+    this.block.push({t, altM});
   }
 
   /** Height gained before the next altitude does not count. */
   interrupt() {
-    this.levelM = null;
+    this.endBlock();
+    this.smoothed = null;
   }
 
-  get gainM(): number {
-    return this.climbedM;
+  private endBlock() {
+    const heights = this.block.splice(0);
+    if (heights.length > 0) {
+      this.smooth({
+        t: median(heights.map(height => height.t)),
+        altM: median(heights.map(height => height.altM)),
+      });
+    }
+  }
+
+  private smooth(height: Height) {
+    const previous = this.smoothed;
+    if (!previous) {
+      this.smoothed = height;
+      this.extremeM = height.altM;
+      this.isClimbing = false;
+      return;
+    }
+    this.drift.add(height);
+    const driftM = this.drift.jitterM;
+    const seconds = secondsBetween(previous, height);
+    const smoothingS = Math.min(
+      SMOOTHING_S.perDriftSquared * driftM ** 2,
+      SMOOTHING_S.most,
+    );
+    const weight = seconds / (seconds + smoothingS);
+    const altM = previous.altM + (height.altM - previous.altM) * weight;
+    this.smoothed = {t: height.t, altM};
+
+    const {least, perDrift, most} = LEAST_CLIMB_M;
+    this.follow(altM, clamp(perDrift * driftM, least, most));
+  }
+
+  private follow(altM: number, leastClimbM: number) {
+    const riseM = altM - this.extremeM;
+    const turnsRound = (this.isClimbing ? -riseM : riseM) >= leastClimbM;
+    if (turnsRound) {
+      this.isClimbing = !this.isClimbing;
+    }
+    const goesOn = this.isClimbing ? riseM > 0 : riseM < 0;
+    if (goesOn) {
+      this.climbedM += Math.max(0, riseM);
+      this.extremeM = altM;
+    }
   }
 }

@@ -1,46 +1,58 @@
 import type {GpsActivity} from '../workout/activity';
 import type {Engine, EngineOptions, EngineStatus} from './Engine';
-import {metresBetween} from './geo';
-import {secondsBetween} from './points';
-import {RouteWriter} from './RouteWriter';
-import type {SignalQuality} from './signal';
+import type {Advance} from './gps/advances';
+import {Leg, type Ending} from './gps/Leg';
+import {OutlierGate, type Believed} from './gps/OutlierGate';
+import {sidewaysJitterMeter} from './gps/sidewaysJitter';
+import {RouteWriter, type Progress} from './RouteWriter';
+import {
+  isUsableFix,
+  SIGNAL_LOST_AFTER_S,
+  signalQuality,
+  type SignalQuality,
+} from './signal';
 import type {RouteTotals} from './totals';
 import type {Fix, HeartRateSample, LatLon} from './types';
 
 export interface GpsOptions extends EngineOptions {
   activity: GpsActivity;
+  /** When off, stops count as moving time. They still add no distance. */
   autoPause: boolean;
 }
 
 export interface GpsStatus extends EngineStatus {
   autoPaused: boolean;
   signal: SignalQuality;
+  /** Where the route's line ends now; null while paused. */
   position: LatLon | null;
 }
 
-export class GpsEngine implements Engine {
-  private readonly writer: RouteWriter;
-  private last: Fix | null = null;
-  private speedMps: number | null = null;
+const known = (value: number | null) => (Number.isFinite(value) ? value : null);
 
-  constructor(options: GpsOptions) {
+/** Records a workout from fixes, with constant work and memory for each. */
+export class GpsEngine implements Engine {
+  private readonly jitter = sidewaysJitterMeter();
+  private readonly writer: RouteWriter;
+  private gate: OutlierGate;
+  private leg: Leg | null = null;
+  private newestFix: Fix | null = null;
+  private shownDistanceM = 0;
+
+  constructor(private readonly options: GpsOptions) {
     this.writer = new RouteWriter(options);
+    this.gate = new OutlierGate(options.activity);
   }
 
-  addFix(fix: Fix) {
-    const from = this.last ?? fix;
-    const distanceM = metresBetween(from, fix);
-    const movingS = secondsBetween(from, fix);
+  addFix({t, lat, lon, altM, accuracyM}: Fix) {
+    const fix = {t, lat, lon, altM: known(altM), accuracyM: known(accuracyM)};
+    this.newestFix = fix;
     if (
-      this.writer.paused ||
-      (fix.accuracyM ?? 0) > 30 ||
-      distanceM > 40 * movingS
+      !this.writer.paused &&
+      isUsableFix(fix) &&
+      fix.t >= this.writer.writtenT
     ) {
-      return;
+      this.follow(this.gate.add(fix, this.jitter.jitterM));
     }
-    this.writer.write(fix, {distanceM, movingS});
-    this.speedMps = movingS > 0 ? distanceM / movingS : null;
-    this.last = fix;
   }
 
   addHeartRate(sample: HeartRateSample) {
@@ -48,11 +60,15 @@ export class GpsEngine implements Engine {
   }
 
   pause(t: number) {
-    if (!this.writer.paused) {
-      this.writer.write({t}, {distanceM: 0, movingS: 0});
-      this.writer.pause();
-      this.last = null;
+    if (this.writer.paused) {
+      return;
     }
+    this.follow(this.gate.flush());
+    const ending = this.endLeg();
+    const wasMoving = !ending || (!ending.isStopped && this.isSignalLostBy(t));
+    this.writeUnseen(t, wasMoving);
+    this.writer.pause();
+    this.gate = new OutlierGate(this.options.activity);
   }
 
   resume(t: number) {
@@ -65,12 +81,93 @@ export class GpsEngine implements Engine {
   }
 
   status(now: number): GpsStatus {
-    return {
-      ...this.writer.status(now, {distanceM: 0, movingS: 0}),
-      speedMps: this.speedMps,
-      autoPaused: false,
-      signal: this.last ? 'good' : 'searching',
-      position: this.last,
+    const ending = this.leg?.ending();
+    const last = ending?.last;
+    const silenceS = last ? Math.max(0, now - last.t) / 1000 : 0;
+    const unwritten = {
+      distanceM: ending?.distanceM ?? 0,
+      movingS:
+        ending && this.options.autoPause
+          ? ending.movingS + (ending.isStopped ? 0 : silenceS)
+          : this.writer.unwrittenS(now),
     };
+    const status = this.writer.status(now, unwritten);
+    // The newest metres are provisional, but a distance must not count down.
+    this.shownDistanceM = Math.max(this.shownDistanceM, status.distanceM);
+    return {
+      ...status,
+      distanceM: status.paused ? status.distanceM : this.shownDistanceM,
+      speedMps:
+        ending && silenceS <= SIGNAL_LOST_AFTER_S ? ending.speedMps : null,
+      autoPaused: this.options.autoPause && (ending?.isStopped ?? false),
+      signal: signalQuality(this.newestFix, now),
+      position: last ? {lat: last.lat, lon: last.lon} : null,
+    };
+  }
+
+  private follow({fixes, jumped}: Believed) {
+    const [first] = fixes;
+    if (first && jumped) {
+      this.bridgeJump(first.t);
+    }
+    for (const fix of fixes) {
+      if (!this.leg) {
+        this.writeUnseen(fix.t, this.isSignalLostBy(fix.t));
+        this.leg = new Leg();
+      }
+      this.jitter.add(fix);
+      this.writeAdvances(this.leg.add(fix, this.jitter.jitterM));
+    }
+  }
+
+  /** The athlete kept their pace, and no line joins the two places. */
+  private bridgeJump(t: number) {
+    if (!this.leg?.hasSetOff) {
+      this.leg = null;
+      return;
+    }
+    const ending = this.endLeg();
+    const speedMps = this.isSignalLostBy(t) ? 0 : (ending?.speedMps ?? 0);
+    this.writeUnseen(t, !ending?.isStopped, speedMps);
+    this.writer.pause();
+    this.writer.resume(t);
+  }
+
+  private endLeg(): Ending | undefined {
+    const ending = this.leg?.ending();
+    this.leg = null;
+    this.writeAdvances(ending?.advances ?? []);
+    return ending;
+  }
+
+  /**
+   * Time without signal is moving time. A short wait for a fix is not, since
+   * it would slow the pace with seconds that have no distance.
+   */
+  private isSignalLostBy(t: number): boolean {
+    return this.writer.unwrittenS(t) > SIGNAL_LOST_AFTER_S;
+  }
+
+  private writeUnseen(t: number, wasMoving: boolean, speedMps = 0) {
+    const seconds = this.writer.unwrittenS(t);
+    if (seconds > 0) {
+      this.write(
+        {t},
+        {distanceM: speedMps * seconds, movingS: wasMoving ? seconds : 0},
+      );
+    }
+  }
+
+  private writeAdvances(advances: Advance[]) {
+    advances.forEach(advance => this.write(advance.fix, advance));
+  }
+
+  private write(moment: Fix | {t: number}, {distanceM, movingS}: Progress) {
+    this.writer.write(moment, {
+      distanceM,
+      movingS: this.options.autoPause
+        ? movingS
+        : this.writer.unwrittenS(moment.t),
+    });
   }
 }

@@ -40,6 +40,11 @@ export class RouteWriter {
     return this.tally.totals;
   }
 
+  /** The time on the clock since the newest point. */
+  unwrittenS(now: number): number {
+    return this.isPaused ? 0 : Math.max(0, now - this.last.t) / 1000;
+  }
+
   /** Adds a point, given the progress since the one before. */
   write(moment: Fix | {t: number}, gained: Progress) {
     const t = Math.max(moment.t, this.last.t);
@@ -69,13 +74,12 @@ export class RouteWriter {
   /** `unwritten` is the progress since the newest point. */
   status(now: number, unwritten: Progress): Omit<EngineStatus, 'speedMps'> {
     const {totals} = this;
-    const sinceS = Math.max(0, now - this.last.t) / 1000;
     return {
       ...totals,
       distanceM: totals.distanceM + unwritten.distanceM,
       movingS: totals.movingS + unwritten.movingS,
-      timerS: totals.timerS + (this.isPaused ? 0 : sinceS),
-      elapsedS: totals.elapsedS + sinceS,
+      timerS: totals.timerS + this.unwrittenS(now),
+      elapsedS: totals.elapsedS + Math.max(0, now - this.last.t) / 1000,
       paused: this.isPaused,
       hr: this.heartRate.current(now),
     };

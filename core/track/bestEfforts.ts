@@ -1,4 +1,5 @@
 import {METRES_PER_UNIT} from '../units';
+import {pointsOf} from './points';
 import type {Route} from './types';
 
 export const EFFORTS = ['1k', '1mi', '5k', '10k', 'half', 'marathon'] as const;
@@ -51,7 +52,7 @@ function quickestEndingOnMark(marks: Mark[], distanceM: number): number {
 
 /** The quickest time over each standard distance that the route covers. */
 export function bestEfforts(route: Route): BestEffort[] {
-  const points = route.flat();
+  const points = pointsOf(route);
   const startM = points[0]?.distanceM ?? 0;
   const forwards = points.map(({t, distanceM}) => ({
     t,

@@ -1,10 +1,11 @@
+import {pointsOf} from './points';
 import type {Route} from './types';
 
 const FARTHEST_READING_MS = 15_000;
 
 /** Fills in missing heart rates from another recording of the same workout. */
 export function withHeartRateFrom(route: Route, donor: Route): Route {
-  const readings = donor.flat().filter(point => point.hr !== null);
+  const readings = pointsOf(donor).filter(point => point.hr !== null);
   let nearest = 0;
   const bpmAt = (t: number) => {
     const gapMs = (at: number) => Math.abs((readings[at]?.t ?? Infinity) - t);

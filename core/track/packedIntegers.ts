@@ -27,16 +27,16 @@ function fromCode(code: number): number | null {
 
 /** Integers as text, one character each from -15 to 15. */
 export function packIntegers(values: readonly (number | null)[]): string {
-  const characters: string[] = [];
+  let text = '';
   for (const value of values) {
     let code = toCode(value);
     while (code >= BASE) {
-      characters.push(ALPHABET.charAt(BASE + (code % BASE)));
+      text += ALPHABET.charAt(BASE + (code % BASE));
       code = Math.floor(code / BASE);
     }
-    characters.push(ALPHABET.charAt(code));
+    text += ALPHABET.charAt(code);
   }
-  return characters.join('');
+  return text;
 }
 
 /** Null unless the text holds exactly `count` packed integers. */

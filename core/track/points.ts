@@ -1,5 +1,5 @@
-import {placeBetween} from './geo';
-import type {LatLon, PointListener, Route, RoutePoint} from './types';
+import {metresBetween, placeBetween} from './geo';
+import type {Fix, LatLon, PointListener, Route, RoutePoint} from './types';
 
 export function positionOf({lat, lon}: RoutePoint): LatLon | null {
   return lat === null || lon === null ? null : {lat, lon};
@@ -7,6 +7,17 @@ export function positionOf({lat, lon}: RoutePoint): LatLon | null {
 
 export function secondsBetween(from: {t: number}, to: {t: number}): number {
   return (to.t - from.t) / 1000;
+}
+
+export function speedBetween(from: Fix, to: Fix): number {
+  return metresBetween(from, to) / secondsBetween(from, to);
+}
+
+/** Many times quicker than `flat` on long arrays. */
+export function pointsOf(route: Route): RoutePoint[] {
+  const points: RoutePoint[] = [];
+  forEachPoint(route, point => points.push(point));
+  return points;
 }
 
 export function forEachPoint(route: Route, listener: PointListener) {

@@ -6,7 +6,7 @@ import {
   packIntegers,
   unpackIntegers,
 } from './packedIntegers';
-import {thin} from './points';
+import {pointsOf, thin} from './points';
 import type {Route, RoutePoint} from './types';
 
 /** Nearly three days at a point a second. */
@@ -106,14 +106,18 @@ function decodeColumn(text: string, name: keyof RoutePoint, count: number) {
   });
 }
 
-/** Drops points evenly from a route that has too many, keeping every pause. */
-function withinLimit(route: Route): Route {
-  const count = sum(route.map(stretch => stretch.length));
+/** Joins the stretches past the limit, and drops surplus points evenly. */
+function withinLimits(route: Route): Route {
+  const stretches = route.filter(stretch => stretch.length > 0);
+  if (stretches.length > MAX_STRETCHES) {
+    stretches.push(pointsOf(stretches.splice(MAX_STRETCHES - 1)));
+  }
+  const count = sum(stretches.map(stretch => stretch.length));
   if (count <= MAX_ROUTE_POINTS) {
-    return route;
+    return stretches;
   }
   const every = Math.ceil(count / (MAX_ROUTE_POINTS - 2 * MAX_STRETCHES));
-  return route.map(stretch => thin(stretch, every));
+  return stretches.map(stretch => thin(stretch, every));
 }
 
 /**
@@ -121,8 +125,8 @@ function withinLimit(route: Route): Route {
  * as unknown, and a total that falls is held level.
  */
 export function encodeRoute(route: Route): EncodedRoute {
-  const stretches = withinLimit(route.filter(stretch => stretch.length > 0));
-  const points = stretches.flat();
+  const stretches = withinLimits(route);
+  const points = pointsOf(stretches);
   const encoded: EncodedRoute = {
     version: 1,
     stretches: stretches.map(stretch => stretch.length),

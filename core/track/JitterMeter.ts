@@ -1,0 +1,55 @@
+import {sum} from '../numbers';
+
+const SAMPLES_REMEMBERED = 60;
+const FIRST_GUESS_WORTH = 3;
+
+/** One sharp turn or wild reading may count this many times the usual. */
+const MOST_SURPRISE = 4;
+const LEAST_JITTER_M = 0.02;
+
+/** A normal variable's standard deviation over its mean absolute value. */
+const SIGMA_PER_MEAN = Math.sqrt(Math.PI / 2);
+
+/**
+ * Measures a sensor's noise from its own readings. Over a short time real
+ * movement follows a parabola, so what four readings leave over is noise.
+ */
+export class JitterMeter<Reading extends {t: number}> {
+  private readonly recent: Reading[] = [];
+  private count = FIRST_GUESS_WORTH;
+
+  constructor(
+    private sigmaM: number,
+    private readonly toMetres: (readings: Reading[]) => number[],
+  ) {}
+
+  /** The standard deviation of the noise from one reading to the next. */
+  get jitterM(): number {
+    return Math.max(this.sigmaM, LEAST_JITTER_M);
+  }
+
+  /** Readings must come in strict time order. */
+  add(reading: Reading) {
+    this.recent.push(reading);
+    if (this.recent.length < 4) {
+      return;
+    }
+    const seenM = Math.min(this.leftOverM(), MOST_SURPRISE * this.jitterM);
+    this.count = Math.min(this.count + 1, SAMPLES_REMEMBERED);
+    this.sigmaM += (seenM - this.sigmaM) / this.count;
+    this.recent.shift();
+  }
+
+  /** The third divided difference, scaled so that white noise keeps its size. */
+  private leftOverM(): number {
+    const times = this.recent.map(({t}) => t);
+    const weights = times.map(t =>
+      times.reduce((weight, other) => weight / (t - other || 1), 1),
+    );
+    const metres = this.toMetres(this.recent);
+    const difference = sum(
+      weights.map((weight, at) => weight * (metres[at] ?? 0)),
+    );
+    return (SIGMA_PER_MEAN * Math.abs(difference)) / Math.hypot(...weights);
+  }
+}

@@ -1,0 +1,62 @@
+import {sum} from '../../numbers';
+import type {Progress} from '../RouteWriter';
+import type {Fix} from '../types';
+import type {Advance} from './advances';
+import {Odometer} from './Odometer';
+import {PaceMeter} from './PaceMeter';
+import {PathSmoother} from './PathSmoother';
+
+/** How a leg would end if no more fixes came. */
+export interface Ending extends Progress {
+  advances: Advance[];
+  last: Fix | null;
+  isStopped: boolean;
+  speedMps: number | null;
+}
+
+/** Measures an unbroken chain of believed fixes. */
+export class Leg {
+  private readonly smoother = new PathSmoother();
+  private readonly odometer = new Odometer();
+  private readonly pace = new PaceMeter();
+  private readonly held: Advance[] = [];
+  private isUnderWay = false;
+  private jitterM = 0;
+
+  /** Until then its start is held back: a receiver may repeat a stale one. */
+  get hasSetOff(): boolean {
+    return this.isUnderWay;
+  }
+
+  /** Returns the advances that this fix has made final. */
+  add(fix: Fix, jitterM: number): Advance[] {
+    this.jitterM = jitterM;
+    const advances = this.smoother
+      .add(fix, jitterM)
+      .flatMap(settled => this.odometer.add(settled, jitterM));
+    advances.forEach(advance => this.pace.add(advance));
+    this.held.push(...advances);
+    this.isUnderWay ||= this.held.length > 1;
+    return this.isUnderWay ? this.held.splice(0) : [];
+  }
+
+  ending(): Ending {
+    const odometer = this.odometer.copy();
+    const ahead = this.smoother.unsettled.flatMap(fix =>
+      odometer.add(fix, this.jitterM),
+    );
+    const {advances: rest, isStopped} = odometer.finish();
+    const advances = [...this.held, ...ahead, ...rest];
+    const progress = {
+      distanceM: sum(advances.map(advance => advance.distanceM)),
+      movingS: sum(advances.map(advance => advance.movingS)),
+    };
+    return {
+      ...progress,
+      advances,
+      last: advances[advances.length - 1]?.fix ?? null,
+      isStopped,
+      speedMps: isStopped ? null : this.pace.speedMps(progress, this.jitterM),
+    };
+  }
+}
