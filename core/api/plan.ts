@@ -1,7 +1,6 @@
 import {z} from 'zod';
 import {daysBetween, WEEKDAYS} from '../calendar';
-import {VDOT_RANGE} from '../fitness/paces';
-import {vdotOf} from '../fitness/vdot';
+import {raceTimeProblem} from '../fitness/vdot';
 import {FEWEST_WEEKLY_MIN, isRaceType, MOST_DAILY_MIN} from '../plan/goals';
 import {
   checkInSchema,
@@ -85,7 +84,7 @@ const editBody = z.discriminatedUnion('type', [
   editBase.extend({type: z.literal('clear_injury')}),
 ]);
 
-export const raceBody = z
+const raceBody = z
   .object({
     id: idField,
     date: dateField,
@@ -93,18 +92,14 @@ export const raceBody = z
     elapsedS: z.int().min(1).max(1_000_000),
     madeAt,
   })
-  .refine(
-    race => vdotOf(race.distanceM, race.elapsedS) <= VDOT_RANGE.highest,
-    'That would be a world record. Check the distance and the time.',
-  )
-  .refine(
-    race => vdotOf(race.distanceM, race.elapsedS) >= VDOT_RANGE.lowest,
-    'That is slower than a walk. Check the distance and the time.',
-  );
+  .superRefine(({distanceM, elapsedS}, context) => {
+    const message = raceTimeProblem(distanceM, elapsedS);
+    if (message) {
+      context.addIssue({code: 'custom', message});
+    }
+  });
 
 export type GoalRequest = z.output<typeof goalBody>;
-export type CheckInRequest = z.output<typeof checkInBody>;
-export type EditRequest = z.output<typeof editBody>;
 
 export const setGoal = defineEndpoint({
   method: 'POST',

@@ -13,7 +13,7 @@ import {
 } from '../plan/goals';
 import {percentOf} from '../plan/limits';
 import type {Goal, Plan} from '../plan/types';
-import {weekReached} from '../plan/weeks';
+import {hasReachedRace, weekReached} from '../plan/weeks';
 import {longestRunsBefore} from './outlook';
 
 /** After a race the legs need a lighter start than the peak before it. */
@@ -24,7 +24,7 @@ export function goalFromToday(plan: Plan, today: LocalDate): Goal {
   const {goal} = plan;
   const reachedMin =
     weekReached(plan, today)?.buildMin ?? goal.baselineWeeklyMin;
-  const raced = goal.targetDate !== null && goal.targetDate <= today;
+  const raced = hasReachedRace(plan, today);
   const baselineWeeklyMin = clamp(
     raced ? percentOf(reachedMin, AFTER_RACE_PERCENT) : reachedMin,
     FEWEST_WEEKLY_MIN,

@@ -1,14 +1,14 @@
 import {daysBetween, type LocalDate} from '../calendar';
+import {formatDate} from '../dateText';
 import type {Plan, PlanWorkout, TimedDistance} from '../plan/types';
-import {speedAt, vdotOf} from './vdot';
+import {formatDistance, formatStopwatch, type Units} from '../units';
+import {raceTimeProblem, speedAt, vdotOf} from './vdot';
 
 /** From this rating out of 10, a run counts as close to a race. */
 export const RACE_EFFORT = 8;
 export const EFFORT_COUNTS_DAYS = 90;
 export const RACE_COUNTS_DAYS = 365;
-export const SHORTEST_EVIDENCE_M = 1500;
-/** From a stroll to just past the world records. */
-export const VDOT_RANGE = {lowest: 8, highest: 87};
+const SHORTEST_EVIDENCE_M = 1500;
 
 const FRESH_DAYS = 42;
 const FADE_PER_WEEK = 0.002;
@@ -55,11 +55,11 @@ function pacesAt(vdot: number): Paces {
 
 function evidenceIn({date, bestEfforts = []}: PlanWorkout): Evidence[] {
   return bestEfforts
-    .filter(({distanceM, elapsedS}) => {
-      const vdot = vdotOf(distanceM, elapsedS);
-      const human = vdot >= VDOT_RANGE.lowest && vdot <= VDOT_RANGE.highest;
-      return human && distanceM >= SHORTEST_EVIDENCE_M;
-    })
+    .filter(
+      ({distanceM, elapsedS}) =>
+        distanceM >= SHORTEST_EVIDENCE_M &&
+        !raceTimeProblem(distanceM, elapsedS),
+    )
     .map(effort => ({...effort, source: 'workout', date}));
 }
 
@@ -105,4 +105,11 @@ export function fitnessOf(plan: Plan, today: LocalDate): Fitness | null {
   );
   const vdot = vdotToday(evidence);
   return {vdot, paces: pacesAt(vdot), evidence};
+}
+
+/** "your race on 3 March: 5.0 km in 24:08". */
+export function describeEvidence({evidence}: Fitness, units: Units): string {
+  const {source, distanceM, elapsedS, date} = evidence;
+  const what = source === 'race' ? 'race' : 'best effort';
+  return `your ${what} on ${formatDate(date, 'long')}: ${formatDistance(distanceM, units, 1)} in ${formatStopwatch(elapsedS)}`;
 }

@@ -37,3 +37,20 @@ export function raceTimeAt(vdot: number, distanceM: number): number {
   }
   return seconds;
 }
+
+/** From a stroll to just past the world records. */
+const HUMAN_VDOT = {lowest: 8, highest: 87};
+
+/** Why this cannot be a time on foot; undefined when it can. */
+export function raceTimeProblem(distanceM: number, elapsedS: number) {
+  if (elapsedS <= 0) {
+    return 'Enter your finish time.';
+  }
+  const vdot = vdotOf(distanceM, elapsedS);
+  if (vdot > HUMAN_VDOT.highest) {
+    return 'That would be a world record. Check the distance and the time.';
+  }
+  return vdot < HUMAN_VDOT.lowest
+    ? 'That is slower than a walk. Check the distance and the time.'
+    : undefined;
+}

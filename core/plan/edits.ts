@@ -12,6 +12,7 @@ import {
   between,
   changed,
   inPlanOrder,
+  isDemanding,
   isHard,
   isOpen,
   lastChangeOf,
@@ -131,15 +132,14 @@ export function applyEdit(plan: Plan, edit: PlanEdit, today: LocalDate): Plan {
   return withProgress({...plan, sessions}, today);
 }
 
-const isDemanding = (session: PlannedSession) =>
-  session.status !== 'skipped' && (isHard(session) || session.kind === 'long');
-
 function concernsAbout(session: PlannedSession, plan: Plan): string[] {
   const {date} = session;
   const {targetDate, daysAvailable} = plan.goal;
   const concerns: string[] = [];
   const nearby = between(plan.sessions, addDays(date, -1), addDays(date, 1));
-  for (const other of nearby.filter(near => near.date !== date)) {
+  for (const other of nearby.filter(
+    near => near.date !== date && near.status !== 'skipped',
+  )) {
     const pair = inPlanOrder([session, other]);
     if (pair.every(isDemanding) && pair.some(isHard)) {
       const both = pair.map(nameWithDay).join(' and ');

@@ -21,10 +21,10 @@ function statusOf(session: PlannedSession, done: boolean, today: LocalDate) {
   if (session.kind !== 'rest' && (session.waived || session.date < today)) {
     return 'skipped';
   }
-  // A rebuild alters every later session; only the deliberate easing stands out.
+  // A rebuild alters every later session; only easing and rest stand out.
   const cause = lastChangeOf(session)?.cause;
-  const adapted = cause && cause !== 'rebuilding' && cause !== 'new_days';
-  return adapted ? 'adapted' : 'planned';
+  const isEased = cause && cause !== 'rebuilding' && cause !== 'new_days';
+  return isEased || session.kind === 'rest' ? 'adapted' : 'planned';
 }
 
 /**
@@ -80,4 +80,15 @@ export function trainingBetween(plan: Plan, first: LocalDate, last: LocalDate) {
 export function minutesDone(plan: Plan, first: LocalDate, last: LocalDate) {
   const workouts = trainingBetween(plan, first, last);
   return Math.round(sum(workouts.map(workout => workout.movingS)) / 60);
+}
+
+/** The recording of the goal's race: a run on its day, of about its distance. */
+export function raceRunOf(plan: Plan): PlanWorkout | undefined {
+  const {targetDate, raceDistanceM} = plan.goal;
+  if (!targetDate || !raceDistanceM) {
+    return undefined;
+  }
+  return trainingBetween(plan, targetDate, targetDate).find(
+    run => Math.abs((run.distanceM ?? 0) / raceDistanceM - 1) < 0.1,
+  );
 }

@@ -91,10 +91,13 @@ export const SESSION_KINDS: Record<SessionKind, KindDetails> = {
 
 export const REST: Prescription = {kind: 'rest', targetMin: 0};
 
-export const isCardio = ({type}: PlannedSession) =>
+export const isCardio = ({type}: Pick<PlannedSession, 'type'>) =>
   type === 'run' || type === 'walk';
 
 export const isHard = ({intensity}: PlannedSession) => intensity === 'hard';
+
+export const isDemanding = ({kind}: Prescription) =>
+  kind === 'long' || SESSION_KINDS[kind].intensity === 'hard';
 
 /** Still to be done: neither done, skipped, missed nor turned into rest. */
 export const isOpen = ({status, kind}: PlannedSession) =>
@@ -113,26 +116,41 @@ export function between<Dated extends {date: LocalDate}>(
   return items.filter(({date}) => date >= first && date <= last);
 }
 
+/** The last part of an id, which stays the same whatever a session turns into. */
+const slotOf = ({id}: PlannedSession) => id.slice(id.lastIndexOf('-') + 1);
+
+const SLOT_ORDER = ['cardio', 'strength', 'mobility'];
+
 /** Sorts by date, with a day's cardio before its strength or mobility. */
 export function inPlanOrder(sessions: PlannedSession[]): PlannedSession[] {
   return [...sessions].sort((a, b) => {
     if (a.date === b.date) {
-      return Number(isCardio(b)) - Number(isCardio(a));
+      return SLOT_ORDER.indexOf(slotOf(a)) - SLOT_ORDER.indexOf(slotOf(b));
     }
     return a.date < b.date ? -1 : 1;
   });
 }
 
+/** Of a day's sessions, only the main one is shown when it has become rest. */
+export function shownOfDay(sessions: PlannedSession[]): PlannedSession[] {
+  return sessions.filter(({kind}, index) => index === 0 || kind !== 'rest');
+}
+
 /** What the session was when it was first planned. */
 export function originalOf(session: PlannedSession): Prescription {
-  const {kind, targetMin, repeats} = session.changes?.[0]?.was ?? session;
-  return {kind, targetMin, repeats};
+  return session.changes?.[0]?.was ?? session;
 }
 
 /** Phone and server must arrive at the same id without talking. */
-export function sessionId(planId: string, date: LocalDate, kind: SessionKind) {
-  const slot = kind === 'strength' || kind === 'mobility' ? kind : 'cardio';
-  return `${planId.slice(-8)}-${date}-${slot}`;
+const sessionId = (planId: string, date: LocalDate, slot: string) =>
+  `${planId.slice(-8)}-${date}-${slot}`;
+
+/** Gives a swapped session the id of the day that it now stands on. */
+export function settledInPlace(session: PlannedSession): PlannedSession {
+  const {planId, date, movedFrom} = session;
+  return movedFrom
+    ? {...session, id: sessionId(planId, date, slotOf(session))}
+    : session;
 }
 
 export function newSession(
@@ -141,8 +159,9 @@ export function newSession(
   {kind, targetMin, repeats}: Prescription,
 ): PlannedSession {
   const {type, intensity} = SESSION_KINDS[kind];
+  const slot = kind === 'strength' || kind === 'mobility' ? kind : 'cardio';
   return {
-    id: sessionId(planId, date, kind),
+    id: sessionId(planId, date, slot),
     planId,
     date,
     type,

@@ -51,39 +51,32 @@ const MOBILITY_EXERCISES = [
 /** A minute an exercise, round after round. */
 function circuit(exercises: string[], minutes: number, effort: StepEffort) {
   const rounds = Math.ceil(minutes / exercises.length);
-  const steps: SessionStep[] = [];
-  for (let round = 1; round <= rounds; round++) {
-    for (const name of exercises) {
-      const label = round === 1 ? name : `${name} (round ${round})`;
-      steps.push({label, seconds: 60, effort});
-    }
-  }
-  return steps.slice(0, minutes);
+  const round = exercises.map(label => ({label, seconds: 60, effort}));
+  return Array.from({length: rounds}, () => round)
+    .flat()
+    .slice(0, minutes);
 }
 
 function repeated(totalS: number, repeats: Repeats, style: RepeatStyle) {
   const {count, workS, restS} = repeats;
   const spareS = totalS - count * workS - (count - 1) * restS;
-  const warmUpS = Math.round((spareS * 0.6) / 30) * 30;
-  const restLabel = style.rest === 'walk' ? 'Walk' : 'Recover';
-
-  const steps = [{label: 'Warm up', seconds: warmUpS, effort: style.around}];
-  for (let number = 1; number <= count; number++) {
-    const label =
-      count === 1 ? style.label : `${style.label} ${number} of ${count}`;
-    steps.push({label, seconds: workS, effort: style.work});
-    if (number < count) {
-      steps.push({label: restLabel, seconds: restS, effort: style.rest});
-    }
-  }
-  const coolDownS = spareS - warmUpS;
-  steps.push({label: 'Cool down', seconds: coolDownS, effort: style.around});
-  return steps;
+  const warmUpS = Math.round((spareS * 0.6) / 60) * 60;
+  const work = {label: style.label, seconds: workS, effort: style.work};
+  const rest = {
+    label: style.rest === 'walk' ? 'Walk' : 'Recover',
+    seconds: restS,
+    effort: style.rest,
+  };
+  return [
+    {label: 'Warm up', seconds: warmUpS, effort: style.around},
+    ...Array.from({length: count - 1}, () => [work, rest]).flat(),
+    work,
+    {label: 'Cool down', seconds: spareS - warmUpS, effort: style.around},
+  ];
 }
 
-/** The timed steps of a session. They add up to its minutes. */
-export function stepsOf(session: Prescription): SessionStep[] {
-  const {kind, targetMin, repeats} = session;
+/** A step that comes round again is the same object each time. */
+function sequenceOf({kind, targetMin, repeats}: Prescription): SessionStep[] {
   const seconds = targetMin * 60;
   const style = REPEAT_STYLES[kind];
   if (repeats && style) {
@@ -104,7 +97,31 @@ export function stepsOf(session: Prescription): SessionStep[] {
   }
 }
 
+const timesIn = (steps: SessionStep[], step: SessionStep) =>
+  steps.filter(other => other === step).length;
+
+/** The timed steps, as in "Repeat 3 of 4". They add up to the session's minutes. */
+export function stepsOf(session: Prescription): SessionStep[] {
+  const restEffort = REPEAT_STYLES[session.kind]?.rest;
+  return sequenceOf(session).map((step, index, steps) => {
+    const times = timesIn(steps, step);
+    const turn = timesIn(steps.slice(0, index + 1), step);
+    return times === 1 || step.effort === restEffort
+      ? step
+      : {...step, label: `${step.label} ${turn} of ${times}`};
+  });
+}
+
+/** Each step once, with how often it comes round. */
+export function stepsInBrief(session: Prescription) {
+  const steps = sequenceOf(session);
+  return [...new Set(steps)].map(step => ({
+    ...step,
+    times: timesIn(steps, step),
+  }));
+}
+
 /** The effort of the session's main part. */
 export function mainEffortOf(session: Prescription): StepEffort | undefined {
-  return REPEAT_STYLES[session.kind]?.work ?? stepsOf(session)[0]?.effort;
+  return REPEAT_STYLES[session.kind]?.work ?? sequenceOf(session)[0]?.effort;
 }

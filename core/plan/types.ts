@@ -13,13 +13,15 @@ export const GOAL_TYPES = [
 ] as const;
 export type GoalType = (typeof GOAL_TYPES)[number];
 
+const weekdaysSchema = z.array(z.literal(WEEKDAYS));
+
 const goalSchema = z.object({
   id: z.string(),
   type: z.enum(GOAL_TYPES),
   /** This and the date are set for every race, and only for races. */
   raceDistanceM: z.number().nullable(),
   targetDate: z.string().nullable(),
-  daysAvailable: z.array(z.literal(WEEKDAYS)),
+  daysAvailable: weekdaysSchema,
   baselineWeeklyMin: z.number(),
   /** Runs start as run/walk. */
   newToRunning: z.boolean(),
@@ -105,6 +107,18 @@ const weekSchema = z.object({
 export type PlanWeek = z.output<typeof weekSchema>;
 export type Phase = PlanWeek['phase'];
 
+/**
+ * Which weekday does what. It holds from week to week, so that hard and long
+ * days stay apart across the ends of weeks too.
+ */
+const rhythmSchema = z.object({
+  /** A week of n sessions takes the first n. The first is the long day. */
+  days: weekdaysSchema,
+  /** Up to two; neither adjoins the other or the long day. */
+  hardDays: weekdaysSchema,
+});
+export type Rhythm = z.output<typeof rhythmSchema>;
+
 export const checkInSchema = z.object({
   id: z.string(),
   date: z.string(),
@@ -151,6 +165,7 @@ export const planSchema = z.object({
   version: z.number(),
   lastAdaptedAt: z.string().nullable(),
   adaptReason: z.string().nullable(),
+  rhythm: rhythmSchema,
   outline: z.array(weekSchema),
   /** In date order, from `keptFrom` on. A date without one is a rest day. */
   sessions: z.array(sessionSchema),

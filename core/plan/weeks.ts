@@ -26,3 +26,10 @@ export function firstDayOf(plan: Plan): LocalDate {
 export function lastDayOf({outline, startDate}: Plan): LocalDate {
   return outline[outline.length - 1]?.endDate ?? startDate;
 }
+
+export const hasReachedRace = ({goal}: Plan, today: LocalDate) =>
+  goal.targetDate !== null && goal.targetDate <= today;
+
+export const isRaceOver = ({goal}: Plan, today: LocalDate) =>
+  goal.status === 'achieved' ||
+  (goal.targetDate !== null && goal.targetDate < today);

@@ -63,6 +63,10 @@ export function scoreCheckIn(
 
 export const isVerySore = ({soreness}: CheckIn) => soreness >= VERY_SORE;
 
+/** True when the plan will adapt, or will offer to. */
+export const needsAttention = (checkIn: CheckIn) =>
+  checkIn.injured || checkIn.score < LOW_SCORE || isVerySore(checkIn);
+
 export type ReadinessLevel = 'push' | 'steady' | 'ease' | 'injured';
 
 const HEADLINES: Record<ReadinessLevel, string> = {
@@ -102,5 +106,6 @@ export function readinessOn(plan: Plan, today: LocalDate) {
     return undefined;
   }
   const checkIn = {...plan.checkIn, injured: plan.injury !== null};
-  return {checkIn, ...explainReadiness(checkIn, today < plan.hardFrom)};
+  const explanation = explainReadiness(checkIn, today < plan.hardFrom);
+  return {checkIn, score: checkIn.score, ...explanation};
 }

@@ -1,7 +1,7 @@
 import {addDays, daysBetween, type LocalDate} from '../../calendar';
 import {extended} from '../schedule/extend';
 import {RECENT_DAYS, ROLLING_WEEKS} from '../limits';
-import {withProgress} from '../progress';
+import {trainingBetween, withProgress} from '../progress';
 import {between, isCardio} from '../sessions';
 import type {Plan} from '../types';
 import {lastDayOf} from '../weeks';
@@ -15,6 +15,16 @@ function rolledOn(plan: Plan, today: LocalDate): Plan {
   const weeks = weeksBehind + ROLLING_WEEKS;
   const rolls = plan.goal.targetDate === null && weeks > plan.weeks;
   return rolls ? extended({...plan, weeks}) : plan;
+}
+
+/** Spares a long race plan a whole rebuild for each week of one break. */
+function isSuperseded(plan: Plan, restart: LocalDate, until: LocalDate) {
+  const weekEnd = addDays(restart, 6);
+  return (
+    plan.goal.targetDate !== null &&
+    weekEnd < until &&
+    trainingBetween(plan, restart, weekEnd).length === 0
+  );
 }
 
 /** Restarts lower on each morning that completes a week without training. */
@@ -31,7 +41,8 @@ function afterMissedWeeks(start: Plan, today: LocalDate): Plan {
       plan = rolledOn(plan, date);
       const due = between(plan.sessions, addDays(last.date, 1), yesterday);
       if (due.some(isCardio)) {
-        plan = resumed(plan, last, {date, at: `${date}T00:00:00.000Z`});
+        const occasion = {date, at: `${date}T00:00:00.000Z`};
+        plan = resumed(plan, last, occasion, isSuperseded(plan, date, until));
       }
     }
   }

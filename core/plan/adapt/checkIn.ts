@@ -1,10 +1,12 @@
 import {addDays, type LocalDate} from '../../calendar';
-import {LOW_SCORE} from '../../readiness/score';
+import {isVerySore, LOW_SCORE} from '../../readiness/score';
 import {listInWords} from '../../text';
 import {CHECK_IN_REACH_DAYS} from '../limits';
 import {
   between,
+  isDemanding,
   isHard,
+  isOpen,
   lastChangeOf,
   madeEasy,
   withLastChangeUndone,
@@ -85,4 +87,17 @@ export function applyCheckIn(plan: Plan, checkIn: CheckIn, at: string): Plan {
   }
   const reason = next.adaptReason ?? 'Your sessions are back as planned.';
   return adapted({...next, version: plan.version}, reason, at);
+}
+
+/** The hard and long runs that a very sore athlete is offered to have eased. */
+export function sessionsToSpare(
+  plan: Plan,
+  today: LocalDate,
+): PlannedSession[] {
+  if (plan.checkIn?.date !== today || !isVerySore(plan.checkIn)) {
+    return [];
+  }
+  return between(plan.sessions, today, addDays(today, CHECK_IN_REACH_DAYS))
+    .filter(isOpen)
+    .filter(isDemanding);
 }

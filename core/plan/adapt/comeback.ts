@@ -44,8 +44,16 @@ function withHardWorkPutOff(plan: Plan, {date, at}: Occasion): Plan {
   return adapted({...plan, sessions}, reason, at);
 }
 
-/** Restarts the plan below where it left off. What was missed is not made up. */
-export function resumed(plan: Plan, last: Training, occasion: Occasion): Plan {
+/**
+ * Restarts the plan below where it left off. What was missed is not made up.
+ * A restart that `isSuperseded` a week later builds only its first days.
+ */
+export function resumed(
+  plan: Plan,
+  last: Training,
+  occasion: Occasion,
+  isSuperseded = false,
+): Plan {
   const {date, at} = occasion;
   const week = weekOn(plan, date);
   const off = weeksOff(last, date);
@@ -70,9 +78,12 @@ export function resumed(plan: Plan, last: Training, occasion: Occasion): Plan {
     .map((number): Load => {
       return {phase: taperPhase(plan, number) ?? 'return', buildMin, level};
     });
-  const restarted = rebuilt(gentle, date, opening, day =>
-    day < gentle.hardFrom ? 'return' : 'rebuilding',
-  );
+  const restarted = rebuilt(gentle, {
+    from: date,
+    opening,
+    lastWeek: isSuperseded ? week.number : plan.weeks,
+    causeOn: day => (day < gentle.hardFrom ? 'return' : 'rebuilding'),
+  });
   const minutes = weekOn(restarted, date)?.targetMin;
   const reason = `After ${plural(off, 'week')} off, you restart at ${minutes} minutes a week, with nothing hard for two weeks.`;
   return adapted(restarted, reason, at);

@@ -1,5 +1,6 @@
-import {addDays, type LocalDate} from '../../calendar';
+import {addDays, weekdayOf, type LocalDate} from '../../calendar';
 import {buildPlan} from '../schedule/buildPlan';
+import {rhythmOf} from '../schedule/rhythm';
 import {daysProblem, raceDateProblem} from '../goals';
 import {
   between,
@@ -61,7 +62,11 @@ function onNewDays(plan: Plan, week: PlanWeek, {date, at}: Occasion): Plan {
   const returning = plan.outline.filter(
     ({number, phase}) => number > week.number && phase === 'return',
   );
-  const moved = rebuilt(plan, date, [week, ...returning], () => 'new_days');
+  const rhythm = rhythmOf(plan.goal, weekdayOf(date));
+  const moved = rebuilt(
+    {...plan, rhythm},
+    {from: date, opening: [week, ...returning], causeOn: () => 'new_days'},
+  );
   const reason = 'Your sessions moved to your new training days.';
   return adapted(withSeamEased(moved, week, date), reason, at);
 }

@@ -6,66 +6,77 @@ import {
   newSession,
   originalOf,
   REST,
-  sessionId,
+  settledInPlace,
 } from '../sessions';
 import type {ChangeCause, Plan, PlannedSession} from '../types';
+import {lastDayOf} from '../weeks';
 
 /** Marks one adaptation: the version rises once, with the reason. */
 export function adapted(plan: Plan, adaptReason: string, at: string): Plan {
   return {...plan, version: plan.version + 1, lastAdaptedAt: at, adaptReason};
 }
 
-/** A session that was swapped into the past gives up the id of its old day. */
-function settledInPlace(session: PlannedSession): PlannedSession {
-  const {planId, date, movedFrom} = session;
-  return movedFrom
-    ? {...session, id: sessionId(planId, date, originalOf(session).kind)}
-    : session;
+interface Rebuild {
+  from: LocalDate;
+  /** The loads of the first weeks. Later ones follow from them. */
+  opening: Load[];
+  /** The number of the last week to build, if not the plan's last. */
+  lastWeek?: number;
+  causeOn(date: LocalDate): ChangeCause;
 }
 
 /**
  * Builds the plan anew from the week that holds `from`, leaving earlier days
  * alone. Each session that differs remembers what stood on its day.
  */
-export function rebuilt(
-  plan: Plan,
-  from: LocalDate,
-  opening: Load[],
-  causeOn: (date: LocalDate) => ChangeCause,
-): Plan {
-  const outline = plan.outline.filter(week => week.endDate < from);
-  const fresh = extended({...plan, outline, sessions: []}, opening);
+export function rebuilt(plan: Plan, rebuild: Rebuild): Plan {
+  const {from, opening, lastWeek = plan.weeks, causeOn} = rebuild;
+  const behind = plan.outline.filter(week => week.endDate < from);
+  const fresh = extended(
+    {...plan, outline: behind, sessions: []},
+    opening,
+    lastWeek,
+  );
+  const until = lastDayOf(fresh);
 
-  const past: PlannedSession[] = [];
+  const kept: PlannedSession[] = [];
   const replaced = new Map<string, PlannedSession>();
   for (const session of plan.sessions.map(settledInPlace)) {
-    if (session.date < from || session.status === 'done') {
-      past.push(session);
+    if (session.date < from || session.date > until) {
+      kept.push(session);
     } else {
       replaced.set(session.id, session);
     }
   }
-  const pastIds = new Set(past.map(session => session.id));
 
-  function succeeding(session: PlannedSession): PlannedSession {
+  function inPlaceOfOld(session: PlannedSession): PlannedSession {
     const old = replaced.get(session.id);
     replaced.delete(session.id);
-    const was = old ? originalOf(old) : REST;
-    const same =
-      was.kind === session.kind && was.targetMin === session.targetMin;
-    const change = {cause: causeOn(session.date), on: from, was};
-    const changes = same ? undefined : [change];
-    return {...session, waived: old?.waived, changes};
+    if (old?.status === 'done') {
+      return old;
+    }
+    const {kind, targetMin} = old ? originalOf(old) : REST;
+    // These sessions were made a moment ago, so nobody else holds them.
+    session.waived = old?.waived;
+    if (kind !== session.kind || targetMin !== session.targetMin) {
+      const was = {kind, targetMin};
+      session.changes = [{cause: causeOn(session.date), on: from, was}];
+    }
+    return session;
   }
 
   const coming = fresh.sessions
-    .filter(session => session.date >= from && !pastIds.has(session.id))
-    .map(succeeding);
+    .filter(session => session.date >= from)
+    .map(inPlaceOfOld);
   const rested = [...replaced.values()]
-    .filter(old => causeOn(old.date) === 'return')
-    .map(old =>
-      succeeding({...newSession(plan.id, old.date, REST), id: old.id}),
-    )
-    .filter(session => session.changes);
-  return {...fresh, sessions: inPlanOrder([...past, ...coming, ...rested])};
+    .map(({id, date}) => inPlaceOfOld({...newSession(plan.id, date, REST), id}))
+    .filter(
+      ({kind, changes, date}) =>
+        kind !== 'rest' || (changes && causeOn(date) !== 'new_days'),
+    );
+  return {
+    ...plan,
+    outline: [...fresh.outline, ...plan.outline.slice(fresh.outline.length)],
+    sessions: inPlanOrder([...kept, ...coming, ...rested]),
+  };
 }

@@ -1,9 +1,10 @@
-import {addDays, daysBetween, type LocalDate} from '../../calendar';
+import {addDays, daysBetween, weekdayOf, type LocalDate} from '../../calendar';
 import {RECENT_DAYS, ROLLING_WEEKS} from '../limits';
 import {between, cardioMinutes, isCardio, newSession} from '../sessions';
 import type {Goal, Plan, PlanWeek, Prescription} from '../types';
 import {extended} from './extend';
 import {runWalk} from './prescriptions';
+import {rhythmOf} from './rhythm';
 
 /** What a new plan takes over from the one before it. */
 interface Inheritance {
@@ -66,6 +67,7 @@ export function buildPlan(
     version: 1,
     lastAdaptedAt: null,
     adaptReason: null,
+    rhythm: rhythmOf(goal, weekdayOf(today)),
     outline: hasLeadIn ? [leadIn] : [],
     sessions: [],
     workouts: [],

@@ -1,4 +1,4 @@
-import {SESSION_KINDS} from '../sessions';
+import {isDemanding} from '../sessions';
 import type {Placed, WeekBrief} from './cardio';
 
 const MOBILITY_MIN = 10;
@@ -13,10 +13,7 @@ export function placeConditioning(week: WeekBrief, cardio: Placed[]): Placed[] {
   const [longDay = 0, ...otherDays] = week.days.slice(0, week.count);
   const freeDays = week.days.slice(week.count);
   const demanding = cardio
-    .filter(
-      ({prescription: {kind}}) =>
-        kind === 'long' || SESSION_KINDS[kind].intensity === 'hard',
-    )
+    .filter(({prescription}) => isDemanding(prescription))
     .map(({day}) => day);
 
   // Sore legs would spoil a hard or long run on the next day.

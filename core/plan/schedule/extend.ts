@@ -2,20 +2,21 @@ import {addDays, daysBetween, weekdayOf, type Weekday} from '../../calendar';
 import {sum} from '../../numbers';
 import {inPlanOrder, newSession} from '../sessions';
 import type {Plan, PlanWeek} from '../types';
-import {firstDayOf} from '../weeks';
 import {placeCardio, type WeekBrief} from './cardio';
 import {placeConditioning} from './conditioning';
 import {loadAfter, type Load} from './load';
-import {rhythmOf} from './rhythm';
 import {sizeOf} from './split';
 
 /**
- * Builds the weeks that the outline lacks, up to `plan.weeks`. The first of
+ * Builds the weeks that the outline lacks, up to `lastWeek`. The first of
  * them take the `opening` loads, and each later one follows from the last.
  */
-export function extended(plan: Plan, opening: Load[] = []): Plan {
-  const {goal} = plan;
-  const rhythm = rhythmOf(goal, weekdayOf(firstDayOf(plan)));
+export function extended(
+  plan: Plan,
+  opening: Load[] = [],
+  lastWeek = plan.weeks,
+): Plan {
+  const {goal, rhythm} = plan;
   const firstWeekday = weekdayOf(plan.startDate);
   const dayOfWeek = (weekday: Weekday) => (weekday - firstWeekday + 7) % 7;
   const days = rhythm.days.map(dayOfWeek);
@@ -64,7 +65,7 @@ export function extended(plan: Plan, opening: Load[] = []): Plan {
   for (const load of opening) {
     last = addWeek((last?.number ?? 0) + 1, load);
   }
-  while (last && last.number < plan.weeks) {
+  while (last && last.number < lastWeek) {
     last = addWeek(last.number + 1, loadAfter(plan, last));
   }
   return {...plan, outline, sessions};

@@ -1,17 +1,6 @@
 import type {Weekday} from '../../calendar';
 import {usableDayCount} from '../goals';
-import type {Goal} from '../types';
-
-/**
- * Which weekday does what. It holds for a whole plan, so that hard and long
- * days stay apart across the ends of weeks too.
- */
-export interface Rhythm {
-  /** A week of n sessions takes the first n. The first is the long day. */
-  days: Weekday[];
-  /** Up to two; neither adjoins the other or the long day. */
-  hardDays: Weekday[];
-}
+import type {Goal, Rhythm} from '../types';
 
 const SATURDAY = 6;
 
@@ -25,13 +14,13 @@ const clearance = (day: Weekday, others: Weekday[]) =>
 
 /** The item that wins on the first criterion that tells any apart. */
 function best<Item>(items: Item[], criteria: (item: Item) => number[]): Item {
-  return items.reduce((leader, item) => {
-    const toBeat = criteria(leader);
-    const lead = criteria(item)
-      .map((value, index) => value - (toBeat[index] ?? 0))
+  const entries = items.map(item => ({item, marks: criteria(item)}));
+  return entries.reduce((leader, entry) => {
+    const lead = entry.marks
+      .map((mark, index) => mark - (leader.marks[index] ?? 0))
       .find(difference => difference !== 0);
-    return lead !== undefined && lead > 0 ? item : leader;
-  });
+    return lead !== undefined && lead > 0 ? entry : leader;
+  }).item;
 }
 
 function rhythmAround(longDay: Weekday, goal: Goal, today: Weekday): Rhythm {
@@ -61,14 +50,14 @@ function rhythmAround(longDay: Weekday, goal: Goal, today: Weekday): Rhythm {
  * day, then a long day at the weekend, then having something to do today.
  */
 export function rhythmOf(goal: Goal, today: Weekday): Rhythm {
-  const longDay = best(goal.daysAvailable, day => {
-    const {days, hardDays} = rhythmAround(day, goal, today);
+  const rhythms = goal.daysAvailable.map(day => rhythmAround(day, goal, today));
+  return best(rhythms, ({days, hardDays}) => {
+    const [longDay = 0] = days;
     return [
       Math.min(hardDays.length, 1),
-      Number(day >= SATURDAY),
+      Number(longDay >= SATURDAY),
       Number(days.slice(0, 3).includes(today)),
-      day,
+      longDay,
     ];
   });
-  return rhythmAround(longDay, goal, today);
 }

@@ -1,15 +1,56 @@
-import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
-import {useChangeSettings} from '../../contexts/AthleteContext';
+import {cleanText} from '@stridekin/core/text';
+import {usePlanWrites} from '../../api/planWrites';
+import {useAthlete, useChangeSettings} from '../../contexts/AthleteContext';
+import {useToday} from '../../hooks/useTime';
+import {emptyDraft, goalOf, type Draft} from './draft';
+import {Questionnaire} from './Questionnaire';
+import {nameQuestion, unitsQuestion} from './questions/aboutYou';
+import {
+  dateQuestion,
+  distanceQuestion,
+  optionalGoalQuestion,
+} from './questions/goal';
+import {locationQuestion} from './questions/location';
+import {previewQuestion} from './questions/preview';
+import {daysQuestion, minutesQuestion} from './questions/routine';
+
+const QUESTIONS = [
+  nameQuestion,
+  optionalGoalQuestion,
+  distanceQuestion,
+  dateQuestion,
+  minutesQuestion,
+  daysQuestion,
+  unitsQuestion,
+  previewQuestion,
+  locationQuestion,
+];
 
 export function OnboardingScreen() {
+  const {displayName, units} = useAthlete();
   const changeSettings = useChangeSettings();
+  const {setGoal} = usePlanWrites();
+  const today = useToday();
+
+  async function finish(draft: Draft) {
+    const goal = goalOf(draft, today);
+    if (goal) {
+      await setGoal(goal);
+    }
+    await changeSettings({
+      displayName: cleanText(draft.displayName),
+      units: draft.units,
+      onboarded: true,
+    });
+  }
+
   return (
-    <Screen title="Welcome">
-      <Button
-        label="Continue"
-        onPress={() => changeSettings({onboarded: true})}
-      />
-    </Screen>
+    <Questionnaire
+      questions={QUESTIONS}
+      initial={emptyDraft(displayName, units)}
+      plan={null}
+      finishLabel="Finish"
+      onFinish={finish}
+    />
   );
 }

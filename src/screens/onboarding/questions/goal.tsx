@@ -1,0 +1,105 @@
+import {raceDistanceField} from '@stridekin/core/api/plan';
+import {daysBetween} from '@stridekin/core/calendar';
+import {formatDate} from '@stridekin/core/dateText';
+import {
+  GOAL_NAMES,
+  isRaceType,
+  raceDateProblem,
+} from '@stridekin/core/plan/goals';
+import {GOAL_TYPES, type GoalType} from '@stridekin/core/plan/types';
+import {plural} from '@stridekin/core/text';
+import {DateField} from '../../../components/forms/DateField';
+import {TextField} from '../../../components/forms/TextField';
+import type {IconName} from '../../../components/Icon';
+import {Segments, type Option} from '../../../components/Segments';
+import {metresOf, raceDateOf, type Draft} from '../draft';
+import {OptionList} from '../OptionList';
+import {UNIT_OPTIONS} from './aboutYou';
+import {complaintOf, type Question} from './Question';
+
+const GOAL_ICONS: Record<GoalType, IconName> = {
+  habit_walk: 'walking',
+  health: 'heartbeat',
+  race_5k: 'flag-checkered',
+  race_10k: 'flag-checkered',
+  race_half: 'medal',
+  race_marathon: 'medal',
+  race_other: 'route',
+};
+
+const GOAL_OPTIONS = GOAL_TYPES.map(value => ({
+  value,
+  label: GOAL_NAMES[value],
+  icon: GOAL_ICONS[value],
+}));
+
+const questionAmong = (options: Option<Draft['type']>[]): Question => ({
+  title: () => 'What are you training for?',
+  hint: 'You can change this at any time.',
+  problem: ({draft}) => (draft.type ? undefined : 'Choose one to go on.'),
+  Answer: ({draft, onChange}) => (
+    <OptionList
+      label="Goal"
+      role="radio"
+      options={options}
+      isChosen={type => type === draft.type}
+      onPress={type => onChange({type})}
+    />
+  ),
+});
+
+export const goalQuestion = questionAmong(GOAL_OPTIONS);
+
+export const optionalGoalQuestion = questionAmong([
+  ...GOAL_OPTIONS,
+  {value: 'none', label: 'No goal, I’m here for someone', icon: 'user-friends'},
+]);
+
+export const distanceQuestion: Question = {
+  title: () => 'How far is your race?',
+  hint: 'Anything from a mile to an ultra.',
+  hasField: true,
+  isSkipped: draft => draft.type !== 'race_other',
+  problem: ({draft}) => complaintOf(raceDistanceField, metresOf(draft)),
+  Answer: ({draft, error, onChange, onNext}) => (
+    <>
+      <TextField
+        label="Race distance"
+        value={draft.distance}
+        onChangeText={distance => onChange({distance})}
+        onSubmitEditing={onNext}
+        error={error}
+        inputMode="decimal"
+      />
+      <Segments
+        label="Units"
+        isSetting
+        options={UNIT_OPTIONS}
+        value={draft.distanceUnits}
+        onChange={units => onChange({distanceUnits: units, units})}
+      />
+    </>
+  ),
+};
+
+export const dateQuestion: Question = {
+  title: () => 'When is race day?',
+  hint: 'No race booked? Pick a day to run the distance by yourself.',
+  hasField: true,
+  isSkipped: ({type}) => type === 'none' || (!!type && !isRaceType(type)),
+  problem: ({draft, today}) => raceDateProblem(raceDateOf(draft, today), today),
+  Answer: ({draft, today, error, onChange}) => {
+    const date = raceDateOf(draft, today);
+    const weeks = Math.max(0, Math.floor(daysBetween(today, date) / 7));
+    return (
+      <DateField
+        label="Race date"
+        value={date}
+        earliest={today}
+        onChange={targetDate => onChange({targetDate})}
+        hint={`${formatDate(date, 'full')}: ${plural(weeks, 'week')} to train.`}
+        error={error}
+      />
+    );
+  },
+};

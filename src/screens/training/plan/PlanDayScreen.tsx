@@ -1,0 +1,106 @@
+import {useNavigation} from '@react-navigation/native';
+import type {LocalDate} from '@stridekin/core/calendar';
+import {formatDate, formatRelativeDay} from '@stridekin/core/dateText';
+import {
+  isCardio,
+  isOpen,
+  REST,
+  shownOfDay,
+} from '@stridekin/core/plan/sessions';
+import type {Plan, PlannedSession} from '@stridekin/core/plan/types';
+import {
+  explainChange,
+  headlineOf,
+  purposeOf,
+} from '@stridekin/core/plan/wording';
+import {usePaces, useSessionsBetween} from '../../../api/plan';
+import {AppText} from '../../../components/AppText';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {Inline} from '../../../components/Inline';
+import {Loaded} from '../../../components/Loaded';
+import {Screen} from '../../../components/Screen';
+import {useToday} from '../../../hooks/useTime';
+import type {ScreenProps} from '../../../navigation/routes';
+import {useStartWorkout} from '../../record/useStartWorkout';
+import {WithPlan} from '../WithPlan';
+import {SessionPill} from './SessionPill';
+import {StepList} from './StepList';
+import {useSessionActions} from './useSessionActions';
+
+function SessionCard({plan, session}: {plan: Plan; session: PlannedSession}) {
+  const navigation = useNavigation();
+  const paces = usePaces();
+  const startWorkout = useStartWorkout();
+  const actions = useSessionActions(plan)(session);
+  const canStart = session.date === useToday() && isOpen(session);
+  const change = explainChange(session);
+  const {workoutId, movedFrom} = session;
+  return (
+    <Card title={headlineOf(session)} aside={<SessionPill session={session} />}>
+      <AppText color="muted">{purposeOf(session)}</AppText>
+      {change && <Banner title={`Was: ${change.was}`} message={change.why} />}
+      {!!movedFrom && (
+        <Banner
+          icon="exchange-alt"
+          message={`You moved this from ${formatDate(movedFrom, 'weekdayLong')}.`}
+        />
+      )}
+      <StepList session={session} paces={paces} />
+      {canStart && (
+        <Button
+          label="Start session"
+          icon="play"
+          onPress={() => startWorkout({session, paces})}
+        />
+      )}
+      {canStart && isCardio(session) && (
+        <Button
+          label="Start on a treadmill"
+          kind="outline"
+          onPress={() => startWorkout({session, paces, activity: 'treadmill'})}
+        />
+      )}
+      {workoutId !== null && (
+        <Button
+          label="View workout"
+          onPress={() => navigation.navigate('Workout', {id: workoutId})}
+        />
+      )}
+      {actions.length > 0 && (
+        <Inline wrap>
+          {actions.map(action => (
+            <Button key={action.label} {...action} kind="outline" fill />
+          ))}
+        </Inline>
+      )}
+    </Card>
+  );
+}
+
+function DaySessions({plan, date}: {plan: Plan; date: LocalDate}) {
+  return (
+    <Loaded query={useSessionsBetween(plan, date, date)}>
+      {sessions =>
+        sessions.length === 0 ? (
+          <EmptyState icon="couch" title="Rest day" message={purposeOf(REST)} />
+        ) : (
+          shownOfDay(sessions).map(session => (
+            <SessionCard key={session.id} plan={plan} session={session} />
+          ))
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function PlanDayScreen({route}: ScreenProps<'PlanDay'>) {
+  const {date} = route.params;
+  return (
+    <Screen title={formatRelativeDay(date, useToday())}>
+      <WithPlan>{plan => <DaySessions plan={plan} date={date} />}</WithPlan>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Plan} from '@stridekin/core/plan/types';
+import {hasReachedRace} from '@stridekin/core/plan/weeks';
+import {Button} from '../../../components/Button';
+import {Inline} from '../../../components/Inline';
+import {ScrollBody} from '../../../components/Screen';
+import {useSession} from '../../../contexts/SessionContext';
+import {useToday} from '../../../hooks/useTime';
+import {GoalRow} from '../goal/GoalSummary';
+import {PacesRow} from '../goal/PacesRow';
+import {RaceCard} from '../goal/RaceCard';
+import {InjuryNotice} from '../readiness/InjuryNotice';
+import {ReadinessCard} from '../readiness/ReadinessCard';
+import {SorenessOffer} from '../readiness/SorenessOffer';
+import {WithPlan} from '../WithPlan';
+import {PlanWeek} from './PlanWeek';
+
+function PlanSections({plan}: {plan: Plan}) {
+  const {navigate} = useNavigation();
+  const today = useToday();
+  return (
+    <>
+      {hasReachedRace(plan, today) && <RaceCard plan={plan} />}
+      <ReadinessCard plan={plan} />
+      <InjuryNotice plan={plan} />
+      <SorenessOffer plan={plan} />
+      <Inline wrap>
+        <Button label="Check in" fill onPress={() => navigate('CheckIn')} />
+        <Button
+          label="Calendar"
+          icon="calendar-alt"
+          kind="outline"
+          fill
+          onPress={() => navigate('PlanCalendar')}
+        />
+      </Inline>
+      <PlanWeek key={plan.id} plan={plan} />
+      <GoalRow plan={plan} />
+      <PacesRow plan={plan} />
+    </>
+  );
+}
+
+export function PlanPanel() {
+  const session = useSession();
+  return (
+    <ScrollBody onRefresh={() => session.refresh()}>
+      <WithPlan>{plan => <PlanSections plan={plan} />}</WithPlan>
+    </ScrollBody>
+  );
+}
