@@ -1,3 +1,4 @@
+import {buffer} from 'node:stream/consumers';
 import {
   run,
   toFit,
@@ -118,4 +119,23 @@ test('picked files and a history wait out a lost connection, then say how they e
   await phone.choose('Refused');
   await expect(phone.button(/ACTIVITY.fit/)).toBeHidden();
   await expect(phone.text('does not track swimming')).toBeVisible();
+});
+
+test('a workout is exported as GPX from its menu', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const phone = await openConnections(openPhone, await newAthlete());
+  await chooseFiles(phone, {'run.fit': toFit(daysAgo(1))});
+  await phone.tap(/Imported/);
+  await phone.tap('Workout options');
+  const download = phone.page.waitForEvent('download');
+  await phone.answer('Export GPX');
+
+  const gpx = await buffer(await (await download).createReadStream());
+  const friend = await newAthlete();
+  await friend.upload('/imports', gpx, 'shared.gpx');
+  expect((await friend.get('/workouts')).body.items).toMatchObject([
+    {type: 'run', distanceM: 5000, movingS: 1500},
+  ]);
 });
