@@ -53,7 +53,8 @@ export async function buildApp(
   await app.register(websocket, {options: SOCKET_OPTIONS});
   await app.register(compress, {
     encodings: ['gzip'],
-    threshold: 4096,
+    // A smaller reply fits TCP's first flight anyway.
+    threshold: 14_000,
     globalDecompression: false,
   });
   await app.register(autoload, {

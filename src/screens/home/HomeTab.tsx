@@ -7,6 +7,9 @@ import {useSession} from '../../contexts/SessionContext';
 import {useNow} from '../../hooks/useTime';
 import {InboxButton} from '../circle/inbox/InboxButton';
 import {ReconnectBanner} from '../connections/ReconnectBanner';
+import {GoalTile, useGoalLine} from '../training/goal/GoalSummary';
+import {TodayCard} from '../training/plan/TodayCard';
+import {ReadinessHero} from '../training/readiness/ReadinessHero';
 import {ActivityMonth} from '../workouts/progress/ActivityMonth';
 import {StreakTile} from '../workouts/progress/StreakTile';
 import {greeting} from './greeting';
@@ -18,12 +21,16 @@ export function HomeTab() {
   return (
     <Screen
       title={greeting(displayName, hour)}
+      subtitle={useGoalLine()}
       alignLeft
       onRefresh={() => session.refresh()}
       actions={<InboxButton />}>
       <ReconnectBanner />
+      <ReadinessHero />
+      <TodayCard />
       <Inline gap="m">
         <StreakTile />
+        <GoalTile />
       </Inline>
       <ActivityMonth />
       <AdCard />
