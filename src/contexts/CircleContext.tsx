@@ -45,5 +45,7 @@ export const useIsConnected = () =>
 export function useServerNow(): number {
   const offsetMs = useObservable(useCircleTasks().socket.clockOffsetMs);
   const {clock} = useDevice();
-  return Math.max(useNow(5 * SECOND_MS), clock.now()) + offsetMs;
+  // Only to render again: the time it gives may be older than a fresh fix.
+  useNow(5 * SECOND_MS);
+  return clock.now() + offsetMs;
 }

@@ -17,6 +17,8 @@ import {useServerNow} from '../../contexts/CircleContext';
 import {useDevice} from '../../contexts/DeviceContext';
 import {cardSurface} from '../../theme';
 
+const NO_BREAK = '\u00a0';
+
 interface PositionMapProps {
   name: string;
   position: Position;
@@ -31,7 +33,9 @@ export function PositionMap({name, position, isAlert}: PositionMapProps) {
   const {lat, lon, accuracyM} = position;
   const stale = isStale(position, now);
   const usualKind = stale ? 'stalePosition' : 'position';
-  const accuracy = accuracyM ? ` · ±${formatHeight(accuracyM, units)}` : '';
+  const accuracy = accuracyM
+    ? ` · ±${formatHeight(accuracyM, units).replace(' ', NO_BREAK)}`
+    : '';
 
   return (
     <>

@@ -1,19 +1,17 @@
 import type {ServerFrame, ServerFrameOf} from '@stridekin/core/api/socket';
 import {
-  BACK_BY_REMINDER_MS,
   POSITION_INTERVAL_MS,
   SOS_GIVE_UP_MS,
 } from '@stridekin/core/circle/limits';
 import {reportFix} from '@stridekin/core/circle/position';
-import {formatMoment} from '@stridekin/core/dateText';
-import type {Fix} from '@stridekin/core/track/types';
 import type {BackgroundNotice} from '../../device/background';
 import type {Notifications} from '../../device/notifications';
 import {newId} from '../newId';
 import type {Session} from '../Session';
+import {BackByReminder} from './BackByReminder';
 import type {CircleSocket} from './CircleSocket';
 import {without, type CircleTask} from './CircleTask';
-import {Duty, recentFix} from './Duty';
+import {Duty} from './Duty';
 import {KeptState} from './KeptState';
 
 export interface Timer {
@@ -34,8 +32,6 @@ interface BackByState {
   busyUntil: number;
 }
 
-export const BACK_BY_NOTIFICATION = 'back-by';
-
 const RUNNING: BackgroundNotice = {
   title: 'Back-by timer is running',
   text: 'Your position is kept in case you are late.',
@@ -51,20 +47,20 @@ const CANCELLING: BackgroundNotice = {
 export class BackByTimer implements CircleTask {
   readonly state: KeptState<BackByState>;
   private readonly duty: Duty;
-  private newestFix: Fix | null = null;
+  private readonly reminder: BackByReminder;
 
   constructor(
     private readonly session: Session,
     private readonly socket: CircleSocket,
-    private readonly notifications: Notifications,
+    notifications: Notifications,
   ) {
+    this.reminder = new BackByReminder(session.device, notifications);
     const initial = {timer: null, cancelling: [], busyUntil: 0};
     this.state = new KeptState<BackByState>(session.shelf, 'backBy', initial);
     this.duty = new Duty(session, {
       name: 'backBy',
       everyMs: POSITION_INTERVAL_MS,
       onTick: () => this.transmit(),
-      onFix: fix => this.takeFix(fix),
     });
     this.state.subscribe(() => this.duty.set(this.notice()));
   }
@@ -84,13 +80,10 @@ export class BackByTimer implements CircleTask {
           confirmedDueAt: null,
           hasFired: false,
         };
-    if (!running) {
-      this.newestFix = recentFix(this.session);
-    }
     this.state.change({timer, busyUntil: dueAt + SOS_GIVE_UP_MS});
     this.transmit();
     this.socket.hurry();
-    this.remindBefore(dueAt);
+    this.reminder.beforeAlert(dueAt);
   }
 
   /** The athlete is back. An alert that the timer raised is cancelled too. */
@@ -104,7 +97,7 @@ export class BackByTimer implements CircleTask {
       });
       this.transmit();
       this.socket.hurry();
-      Promise.allSettled([this.notifications.cancel(BACK_BY_NOTIFICATION)]);
+      this.reminder.ofUnsentCancellation(timer.confirmedDueAt ?? timer.dueAt);
     }
   }
 
@@ -124,7 +117,10 @@ export class BackByTimer implements CircleTask {
     }
   }
 
-  suspend = () => this.duty.set(null);
+  suspend(): void {
+    this.duty.set(null);
+    this.reminder.clear();
+  }
 
   private now = () => this.session.device.clock.now();
 
@@ -139,14 +135,6 @@ export class BackByTimer implements CircleTask {
     return cancelling.length > 0 ? CANCELLING : null;
   }
 
-  private takeFix(fix: Fix): void {
-    const isFirst = this.newestFix === null;
-    this.newestFix = fix;
-    if (isFirst) {
-      this.transmit();
-    }
-  }
-
   private transmit(): void {
     const {timer, cancelling} = this.state.get();
     cancelling.forEach(id => this.socket.send({type: 'timer:cancel', id}));
@@ -157,7 +145,7 @@ export class BackByTimer implements CircleTask {
         revision: timer.revision,
         dueAt: timer.dueAt,
         sentAt: this.now(),
-        ...(this.newestFix && reportFix(this.newestFix)),
+        ...(this.duty.newestFix && reportFix(this.duty.newestFix)),
       });
     }
     this.duty.set(this.notice());
@@ -170,27 +158,13 @@ export class BackByTimer implements CircleTask {
         timer: timer?.id === id ? null : timer,
         cancelling: without(cancelling, id),
       });
+      if (!this.state.get().timer) {
+        this.reminder.clear();
+      }
     } else if (timer?.id === id && state === 'fired') {
       this.state.change({timer: {...timer, hasFired: true}});
     } else if (timer?.id === id && timer.revision === revision) {
       this.state.change({timer: {...timer, confirmedDueAt: timer.dueAt}});
     }
-  }
-
-  private remindBefore(dueAt: number): void {
-    const timeZone = this.session.device.info.timeZone();
-    const reminder = {
-      id: BACK_BY_NOTIFICATION,
-      channel: 'alerts',
-      title: 'Are you nearly back?',
-      body: `Your circle will be alerted at ${formatMoment(dueAt, timeZone, 'time')}. Tap to add time or say that you are back.`,
-      link: 'stridekin://back-by',
-    } as const;
-    const remindAt = dueAt - BACK_BY_REMINDER_MS;
-    Promise.allSettled([
-      remindAt > this.now()
-        ? this.notifications.schedule(reminder, remindAt)
-        : this.notifications.show(reminder),
-    ]);
   }
 }

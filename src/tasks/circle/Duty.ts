@@ -9,11 +9,14 @@ interface Routine {
   name: string;
   everyMs: number;
   onTick(): void;
+  /** Without it, the first fix brings a tick forward. */
   onFix?(fix: Fix): void;
 }
 
 /** A routine that goes on with the screen locked, for as long as it has a notice. */
 export class Duty {
+  /** Never one from long before the routine began, which could give away a home. */
+  newestFix: Fix | null = null;
   private notice: BackgroundNotice | null = null;
   private stops: Cancel[] = [];
 
@@ -30,6 +33,7 @@ export class Duty {
     const {name, everyMs, onTick} = this.routine;
     const earlier = this.stops;
     this.notice = notice;
+    this.newestFix = recentFix(this.session);
     this.stops = notice ? [device.clock.every(everyMs, onTick)] : [];
     if (notice?.usesLocation) {
       this.stops.push(location.watch(fix => this.takeFix(fix)));
@@ -44,8 +48,16 @@ export class Duty {
   }
 
   private takeFix(fix: Fix): void {
-    if (isRealFix(fix)) {
-      this.routine.onFix?.(fix);
+    if (!isRealFix(fix)) {
+      return;
+    }
+    const {onFix, onTick} = this.routine;
+    const isFirst = this.newestFix === null;
+    this.newestFix = fix;
+    if (onFix) {
+      onFix(fix);
+    } else if (isFirst) {
+      onTick();
     }
   }
 }

@@ -12,7 +12,7 @@ import {Observable} from '../Observable';
 import type {Session} from '../Session';
 import type {CircleSocket} from './CircleSocket';
 import {without, type CircleTask} from './CircleTask';
-import {Duty, recentFix} from './Duty';
+import {Duty} from './Duty';
 import {KeptState} from './KeptState';
 
 export interface RunningWorkout {
@@ -42,7 +42,6 @@ export class LiveSharing implements CircleTask {
   readonly endedIds = new Observable<string[]>([]);
   shareDuringWorkouts = false;
   private readonly duty: Duty;
-  private newestFix: Fix | null = null;
 
   constructor(
     private readonly session: Session,
@@ -54,7 +53,6 @@ export class LiveSharing implements CircleTask {
       name: 'sharing',
       everyMs: POSITION_INTERVAL_MS,
       onTick: () => this.report(),
-      onFix: fix => this.takeFix(fix),
     });
     this.state.subscribe(({share}) => this.duty.set(share && SHARING));
   }
@@ -66,7 +64,6 @@ export class LiveSharing implements CircleTask {
 
   start({endsWithWorkout = false} = {}): void {
     if (!this.state.get().share) {
-      this.newestFix = recentFix(this.session);
       this.state.change({
         share: {id: newId(), startedAt: this.now(), endsWithWorkout},
       });
@@ -120,14 +117,6 @@ export class LiveSharing implements CircleTask {
     });
   }
 
-  private takeFix(fix: Fix): void {
-    const isFirst = this.newestFix === null;
-    this.newestFix = fix;
-    if (isFirst) {
-      this.report();
-    }
-  }
-
   private transmit(): void {
     const {share, stopping} = this.state.get();
     stopping.forEach(shareId => this.socket.send({type: 'live:stop', shareId}));
@@ -142,14 +131,15 @@ export class LiveSharing implements CircleTask {
     if (share && this.now() - share.startedAt >= LONGEST_SHARE_MS) {
       return this.stop();
     }
-    this.reportedFix.set(this.newestFix);
-    if (share && this.newestFix) {
+    const fix = this.duty.newestFix;
+    this.reportedFix.set(fix);
+    if (share && fix) {
       this.socket.send({
         type: 'live:position',
         shareId: share.id,
         activity: workout?.activity,
         sentAt: this.now(),
-        ...reportFix(this.newestFix),
+        ...reportFix(fix),
       });
     }
   }

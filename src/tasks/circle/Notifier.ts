@@ -56,7 +56,7 @@ export class Notifier implements CircleTask {
     if (isUp || this.state.get().settled.includes(alert.id)) {
       return;
     }
-    this.alarms.set([...alarms, alert]);
+    this.alarms.set([alert, ...alarms]);
     if (this.rememberIfNew('shown', alert.id)) {
       this.session.device.vibration.buzz(ALARM_BUZZES);
       this.show(alarmNotification(alert));

@@ -7,7 +7,7 @@ import {
   NO_EMERGENCY_SERVICES,
 } from '@stridekin/core/circle/wording';
 import type {SystemNotification} from '../../device/notifications';
-import {BACK_BY_NOTIFICATION} from './BackByTimer';
+import {BACK_BY_NOTIFICATION} from './BackByReminder';
 
 export function alarmNotification(alert: Alert): SystemNotification {
   const where = alert.position

@@ -55,9 +55,14 @@ export function updateReads(session: Session, frame: ServerFrame): unknown {
       });
       return session.refresh(...READS[frame.topic]);
     case 'ready':
-    case 'sos:alert':
-    case 'inbox:item':
       return session.refresh(...READS.alerts, ...READS.circle);
+    case 'sos:alert':
+      return session.refresh(...READS.alerts, ...INBOX);
+    case 'inbox:item':
+      return session.refresh(
+        ...INBOX,
+        ...READS[frame.item.alertId ? 'alerts' : 'circle'],
+      );
     case 'sos:ack':
       return session.refresh(...READS.alerts);
   }

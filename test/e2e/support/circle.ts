@@ -22,6 +22,9 @@ export async function openOnCircle(openPhone, person) {
   return phone;
 }
 
+export const openAllOnCircle = (openPhone, people) =>
+  Promise.all(people.map(person => openOnCircle(openPhone, person)));
+
 export const sosButton = phone => phone.button('SOS, hold for 3 seconds');
 
 export const sharingSwitch = phone =>

@@ -60,7 +60,7 @@ function Alarm({alarm}: {alarm: Alert}) {
   );
 }
 
-/** Covers whatever is on screen with the oldest alert that awaits an answer. */
+/** Covers whatever is on screen with the newest alert that awaits an answer. */
 export function AlarmOverlay() {
   const {notifier} = useCircleTasks();
   const [alarm] = useObservable(notifier.alarms);

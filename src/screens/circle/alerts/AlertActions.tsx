@@ -37,6 +37,7 @@ interface AlertActionsProps {
 
 export function AlertActions({alert, onClose}: AlertActionsProps) {
   const navigation = useNavigation();
+  const isCancelled = alert.status === 'cancelled';
 
   function reply() {
     navigation.navigate('Conversation', {contactId: alert.athlete.id});
@@ -45,7 +46,7 @@ export function AlertActions({alert, onClose}: AlertActionsProps) {
 
   return (
     <>
-      {alert.status !== 'cancelled' && (
+      {!isCancelled && (
         <>
           <Offer alert={alert} />
           <Dialler />
@@ -54,7 +55,7 @@ export function AlertActions({alert, onClose}: AlertActionsProps) {
       <Inline>
         <Button
           fill
-          kind="quiet"
+          kind={isCancelled ? 'outline' : 'quiet'}
           icon="comment"
           label="Reply"
           onPress={reply}
@@ -62,7 +63,7 @@ export function AlertActions({alert, onClose}: AlertActionsProps) {
         {onClose && (
           <Button
             fill
-            kind="quiet"
+            kind={isCancelled ? 'primary' : 'quiet'}
             icon="times"
             label="Close"
             onPress={onClose}

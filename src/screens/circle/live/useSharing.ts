@@ -2,6 +2,7 @@ import {STALE_AFTER_MS} from '@stridekin/core/circle/limits';
 import {listInWords, plural} from '@stridekin/core/text';
 import {useCircle} from '../../../api/circle';
 import {useCircleTasks, useIsConnected} from '../../../contexts/CircleContext';
+import {useSession} from '../../../contexts/SessionContext';
 import {useObservable} from '../../../hooks/useObservable';
 import {useNow} from '../../../hooks/useTime';
 
@@ -26,6 +27,7 @@ export function useSharing() {
   const fix = useObservable(sharing.reportedFix);
   const circle = useCircle().data;
   const isConnected = useIsConnected();
+  const isBackgroundRefused = useObservable(useSession().background.isRefused);
   const now = useNow();
 
   const onServer = circle?.shareId;
@@ -40,7 +42,10 @@ export function useSharing() {
     if (!isConnected) {
       return 'no connection';
     }
-    return fix && now - fix.t <= STALE_AFTER_MS ? null : 'waiting for GPS';
+    if (!fix || now - fix.t > STALE_AFTER_MS) {
+      return 'waiting for GPS';
+    }
+    return isBackgroundRefused ? 'only while the app is open' : null;
   }
 
   return {

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {Contact} from '@stridekin/core/api/circle';
 import {useCircleChanges} from '../../../api/circle';
 import {Avatar} from '../../../components/Avatar';
-import {IconButton} from '../../../components/IconButton';
 import {ListRow, type ListRowProps} from '../../../components/ListRow';
-import {useDialogs} from '../../../contexts/DialogContext';
+import {useDialogs, type MenuItem} from '../../../contexts/DialogContext';
+import {OptionsButton} from './OptionsButton';
 
 interface ContactRowProps extends Pick<
   ListRowProps,
@@ -17,7 +17,7 @@ interface ContactRowProps extends Pick<
 
 export function ContactRow({contact, parting, ...row}: ContactRowProps) {
   const navigation = useNavigation();
-  const {confirm, showMenu} = useDialogs();
+  const {confirm} = useDialogs();
   const {endLink} = useCircleChanges();
 
   async function part() {
@@ -26,38 +26,27 @@ export function ContactRow({contact, parting, ...row}: ContactRowProps) {
     }
   }
 
-  const openMenu = () =>
-    showMenu({
-      title: contact.name,
-      items: [
-        {
-          label: 'Send a message',
-          icon: 'comment',
-          onPress: () =>
-            navigation.navigate('Conversation', {contactId: contact.id}),
-        },
-        {
-          label: parting.confirmLabel,
-          icon: 'user-minus',
-          destructive: true,
-          onPress: part,
-        },
-      ],
-    });
+  const options: MenuItem[] = [
+    {
+      label: 'Send a message',
+      icon: 'comment',
+      onPress: () =>
+        navigation.navigate('Conversation', {contactId: contact.id}),
+    },
+    {
+      label: parting.confirmLabel,
+      icon: 'user-minus',
+      destructive: true,
+      onPress: part,
+    },
+  ];
 
   return (
     <ListRow
       {...row}
       title={contact.name}
       leading={<Avatar name={contact.name} />}
-      controls={
-        <IconButton
-          icon="ellipsis-h"
-          color="text"
-          label={`Options for ${contact.name}`}
-          onPress={openMenu}
-        />
-      }
+      controls={<OptionsButton title={contact.name} items={options} />}
     />
   );
 }

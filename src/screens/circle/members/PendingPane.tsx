@@ -13,16 +13,16 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Heading} from '../../../components/Heading';
-import {IconButton} from '../../../components/IconButton';
 import {Inline} from '../../../components/Inline';
 import {ListRow} from '../../../components/ListRow';
 import {useServerNow} from '../../../contexts/CircleContext';
 import {useDevice} from '../../../contexts/DeviceContext';
-import {useDialogs} from '../../../contexts/DialogContext';
+import type {MenuItem} from '../../../contexts/DialogContext';
 import {useNotice} from '../../../contexts/NoticeContext';
 import {rowSurface} from '../../../theme';
 import {useOpenCircle} from '../useOpenCircle';
 import {InviteButton} from './InviteButton';
+import {OptionsButton} from './OptionsButton';
 
 function ReceivedCard({invite: {id, from}}: {invite: ReceivedInvite}) {
   const {permissions} = useDevice();
@@ -69,7 +69,6 @@ function ReceivedCard({invite: {id, from}}: {invite: ReceivedInvite}) {
 
 function SentRow({invite: sent}: {invite: SentInvite}) {
   const {invite, endLink} = useCircleChanges();
-  const {showMenu} = useDialogs();
   const showNotice = useNotice();
   const leftMs = Date.parse(sent.expiresAt) - useServerNow();
   const daysLeft = plural(Math.max(1, Math.round(leftMs / DAY_MS)), 'day');
@@ -79,33 +78,22 @@ function SentRow({invite: sent}: {invite: SentInvite}) {
     showNotice(`Invite sent again to ${sent.email}.`);
   }
 
-  const openMenu = () =>
-    showMenu({
-      title: sent.email,
-      items: [
-        {label: 'Resend invite', icon: 'paper-plane', onPress: resend},
-        {
-          label: 'Withdraw invite',
-          icon: 'times',
-          destructive: true,
-          onPress: () => endLink(sent.id),
-        },
-      ],
-    });
+  const options: MenuItem[] = [
+    {label: 'Resend invite', icon: 'paper-plane', onPress: resend},
+    {
+      label: 'Withdraw invite',
+      icon: 'times',
+      destructive: true,
+      onPress: () => endLink(sent.id),
+    },
+  ];
 
   return (
     <ListRow
       icon="envelope"
       title={sent.email}
       detail={leftMs > 0 ? `Invited · ${daysLeft} left` : 'Expired'}
-      controls={
-        <IconButton
-          icon="ellipsis-h"
-          color="text"
-          label={`Options for ${sent.email}`}
-          onPress={openMenu}
-        />
-      }
+      controls={<OptionsButton title={sent.email} items={options} />}
     />
   );
 }

@@ -17,7 +17,7 @@ import {cardSurface} from '../../../theme';
 import {SharingToggle} from '../live/SharingToggle';
 import {Dialler} from './Dialler';
 import {RecipientRow} from './RecipientRow';
-import {useSosProgress} from './useSosProgress';
+import {useOwnAlertIds, useSosProgress} from './useSosProgress';
 
 /** Shown offline too, since an emergency call may get through where data does not. */
 function PositionRow({report}: {report?: AlertReport}) {
@@ -53,6 +53,7 @@ export function SosScreen({route, navigation}: ScreenProps<'Sos'>) {
   const {sos, backBy} = useCircleTasks();
   const {confirm} = useDialogs();
   const {stage, report, description} = useSosProgress(id, {poll: true});
+  const ownAlertIds = useOwnAlertIds();
   const isOver = stage === 'cancelling' || report.data?.status === 'cancelled';
   const isOpen = description !== undefined && !isOver;
 
@@ -64,7 +65,8 @@ export function SosScreen({route, navigation}: ScreenProps<'Sos'>) {
       cancelLabel: 'Keep the alert',
     });
     if (isSure) {
-      sos.cancel(id);
+      // "I'm safe" answers for every alert, if the athlete sent several.
+      new Set([id, ...ownAlertIds]).forEach(each => sos.cancel(each));
       backBy.clearIfFired();
     }
   }

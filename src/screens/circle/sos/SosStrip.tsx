@@ -1,10 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useOpenAlerts} from '../../../api/alerts';
 import {StatusStrip} from '../../../components/StatusStrip';
-import {useAthlete} from '../../../contexts/AthleteContext';
-import {useCircleTasks} from '../../../contexts/CircleContext';
-import {useObservable} from '../../../hooks/useObservable';
-import {useSosProgress} from './useSosProgress';
+import {useOwnAlertIds, useSosProgress} from './useSosProgress';
 
 function StripFor({id}: {id: string}) {
   const navigation = useNavigation();
@@ -24,9 +20,6 @@ function StripFor({id}: {id: string}) {
 }
 
 export function SosStrip() {
-  const {sos, cancelling} = useObservable(useCircleTasks().sos.state);
-  const {id: ownId} = useAthlete();
-  const open = useOpenAlerts()?.find(alert => alert.athlete.id === ownId);
-  const id = sos?.id ?? cancelling[0] ?? open?.id;
+  const [id] = useOwnAlertIds();
   return id ? <StripFor id={id} /> : null;
 }

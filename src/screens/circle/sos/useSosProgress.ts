@@ -1,4 +1,5 @@
-import {useAlertReport} from '../../../api/alerts';
+import {useAlertReport, useOpenAlerts} from '../../../api/alerts';
+import {useAthlete} from '../../../contexts/AthleteContext';
 import {useCircleTasks} from '../../../contexts/CircleContext';
 import {useObservable} from '../../../hooks/useObservable';
 import {describeSos, type LocalStage} from './describeSos';
@@ -11,4 +12,14 @@ export function useSosProgress(id: string, {poll = false} = {}) {
   const enabled = stage === undefined || stage === 'stored';
   const report = useAlertReport(id, {enabled, poll});
   return {stage, report, description: describeSos(stage, report.data)};
+}
+
+/** The athlete's alerts that still stand for their circle, this phone's first. */
+export function useOwnAlertIds(): string[] {
+  const {sos, cancelling} = useObservable(useCircleTasks().sos.state);
+  const {id: ownId} = useAthlete();
+  const onServer = (useOpenAlerts() ?? [])
+    .filter(alert => alert.athlete.id === ownId)
+    .map(alert => alert.id);
+  return [...(sos ? [sos.id] : []), ...cancelling, ...onServer];
 }

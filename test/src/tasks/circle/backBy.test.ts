@@ -24,7 +24,7 @@ test('the server is kept told of the position, without a live share', async () =
 });
 
 test('the reminder comes five minutes early, moves with the timer and ends with it', async () => {
-  const {ana, dueAt} = await anaDueInAnHour();
+  const {ana, dueAt, pass} = await anaDueInAnHour();
   const reminders = () => [...ana.notifications.scheduled.values()];
   expect(reminders()).toEqual([dueAt - 5 * MINUTE_MS]);
 
@@ -32,6 +32,7 @@ test('the reminder comes five minutes early, moves with the timer and ends with 
   expect(reminders()).toEqual([dueAt + 10 * MINUTE_MS]);
 
   ana.circle.backBy.finish();
+  await pass(0);
   expect(reminders()).toEqual([]);
 });
 
@@ -55,6 +56,7 @@ test('a cancellation made offline keeps the app working until it is delivered', 
   ana.circle.backBy.finish();
   await pass(MINUTE_MS);
   expect(stateOn(ana).cancelling).toHaveLength(1);
+  expect(ana.notifications.scheduled.size).toBe(1);
   expect(ana.background.notice).toMatchObject({usesLocation: false});
 
   server.isDown = false;
