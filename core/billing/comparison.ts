@@ -1,6 +1,6 @@
 import type {TierBenefits} from '../tiers';
 
-export interface ComparisonRow {
+interface ComparisonRow {
   label: string;
   /** An amount in words, or whether the tier has it at all. */
   valueIn(benefits: TierBenefits): string | boolean;

@@ -1,5 +1,4 @@
 import {SECOND_MS} from '@stridekin/core/clock';
-import type {Tier} from '@stridekin/core/tiers';
 import {useState} from 'react';
 import {
   useBillingState,
@@ -36,14 +35,15 @@ export function SubscriptionScreen({route}: ScreenProps<'Subscription'>) {
   const {buy, restore, pendingTier} = useCheckout(needed);
   const state = useBillingState(pendingTier ? WHILE_PENDING : {});
   const sale = saleIn(store, useProducts(), state.data);
-  const [chosen, choose] = useState<Tier>(
-    needed ?? (tier === 'free' ? 'lite' : 'pro'),
-  );
+  const [picked, pick] = useState(needed);
 
+  const chosen = picked ?? (tier === 'free' ? 'lite' : tier);
   const subscription = state.data?.subscription;
+  const isOwned =
+    chosen === tier ||
+    (subscription?.store === store && subscription.nextTier === chosen);
   const isOpen = sale.status === 'open';
-  const canBuy =
-    isOpen && !isConfirming && ![tier, pendingTier].includes(chosen);
+  const canBuy = isOpen && !isOwned && !isConfirming && !pendingTier;
   const product = canBuy && sale.products.find(each => each.tier === chosen);
   const refresh = () => session.refresh();
 
@@ -81,7 +81,7 @@ export function SubscriptionScreen({route}: ScreenProps<'Subscription'>) {
         />
       )}
       {isOpen && (
-        <Offers products={sale.products} chosen={chosen} onChoose={choose} />
+        <Offers products={sale.products} chosen={chosen} onChoose={pick} />
       )}
       <TierTable highlighted={isOpen ? chosen : tier} />
       {state.data?.stores.includes(store) && (

@@ -11,7 +11,11 @@ function Value({tier, value}: {tier: Tier; value: string | boolean}) {
   const {name} = TIER_BENEFITS[tier];
   if (typeof value === 'string') {
     return (
-      <AppText variant="label" center aria-label={`${name}: ${value}`}>
+      <AppText
+        variant="label"
+        center
+        aria-label={`${name}: ${value}`}
+        style={styles.amount}>
         {value}
       </AppText>
     );
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
   subject: {flex: 2, paddingVertical: space.s, justifyContent: 'center'},
   cell: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   head: {borderTopLeftRadius: radius.small, borderTopRightRadius: radius.small},
+  amount: {padding: space.xs},
   highlighted: {backgroundColor: colors.row},
 });

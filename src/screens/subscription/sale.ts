@@ -1,7 +1,7 @@
 import type {BillingState} from '@stridekin/core/api/billing';
 import type {Product} from '../../device/billing';
 
-export type Sale =
+type Sale =
   | {status: 'open'; products: Product[]}
   | {status: 'loading' | 'unavailable' | 'billed_elsewhere'};
 
