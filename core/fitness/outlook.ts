@@ -72,7 +72,7 @@ function enduranceFinding(plan: Plan): Finding | undefined {
   const longestMin = Math.max(runs.doneMin, runs.comingMin);
   return {
     status: 'not_ready',
-    reason: `This plan will not prepare you for the distance. That takes a run of ${neededMin} minutes, and yours can safely reach ${longestMin} by race day.`,
+    reason: `This plan will not prepare you for the distance. That takes a run of ${neededMin} minutes, and without rushing yours reaches ${longestMin} by race day.`,
   };
 }
 

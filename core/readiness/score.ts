@@ -33,7 +33,10 @@ function wasHardDay({sessions, workouts}: RecentTraining, date: LocalDate) {
 
 function costsOf({sleep, soreness, afterHardDays}: Factors) {
   return [
-    {cause: sleep <= 2 ? 'poor sleep' : 'sleep', points: (5 - sleep) * 10},
+    {
+      cause: sleep <= 2 ? 'poor sleep' : 'less than your best sleep',
+      points: (5 - sleep) * 10,
+    },
     {cause: 'soreness', points: (soreness - 1) * 10},
     {
       cause: 'three hard days in a row',

@@ -1,9 +1,16 @@
 import type {LocalDate} from '@stridekin/core/calendar';
 import {planOn} from '@stridekin/core/plan/adapt/advance';
-import {applyChange} from '@stridekin/core/plan/changes';
-import type {Plan} from '@stridekin/core/plan/types';
+import {applyChange, type PlanChange} from '@stridekin/core/plan/changes';
+import type {Occasion, Plan} from '@stridekin/core/plan/types';
 import {stateOf, type Write} from '../tasks/outbox/writes';
 import {outcomeOf} from './workoutOverlay';
+
+declare module '../tasks/outbox/writes' {
+  interface WriteOptions {
+    /** What the write does to the plan, to be shown until the server has it. */
+    planChange?: {change: PlanChange; occasion: Occasion};
+  }
+}
 
 function withUnsyncedWorkouts(plan: Plan, writes: Write[]): Plan {
   const unsynced = outcomeOf(writes);

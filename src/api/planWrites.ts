@@ -16,13 +16,6 @@ import {useSession} from '../contexts/SessionContext';
 import {newId} from '../tasks/newId';
 import type {Session} from '../tasks/Session';
 
-declare module '../tasks/outbox/writes' {
-  interface WriteOptions {
-    /** What the write does to the plan, to be shown until the server has it. */
-    planChange?: {change: PlanChange; occasion: Occasion};
-  }
-}
-
 type Edit = PlanEdit | {type: 'clear_injury'};
 
 const LABELS: Record<PlanChange['type'], string> = {

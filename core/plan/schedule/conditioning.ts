@@ -16,10 +16,11 @@ export function placeConditioning(week: WeekBrief, cardio: Placed[]): Placed[] {
     .filter(({prescription}) => isDemanding(prescription))
     .map(({day}) => day);
 
-  // Sore legs would spoil a hard or long run on the next day.
+  // Two rounds leave legs sore enough to spoil the next day's hard or long run.
+  const isHeavy = week.buildMin >= TWO_ROUNDS_FROM_WEEKLY_MIN;
   const strengthDay =
     [...freeDays, ...otherDays.reverse()].find(
-      day => !demanding.includes((day + 1) % 7),
+      day => !isHeavy || !demanding.includes((day + 1) % 7),
     ) ?? longDay;
   const mobility: Placed = {
     day: freeDays.find(day => day !== strengthDay) ?? longDay,
@@ -28,8 +29,7 @@ export function placeConditioning(week: WeekBrief, cardio: Placed[]): Placed[] {
   if (week.phase === 'race') {
     return [mobility];
   }
-  const twoRounds =
-    week.phase === 'build' && week.buildMin >= TWO_ROUNDS_FROM_WEEKLY_MIN;
+  const twoRounds = isHeavy && week.phase === 'build';
   const targetMin = STRENGTH_ROUND_MIN * (twoRounds ? 2 : 1);
   return [
     {day: strengthDay, prescription: {kind: 'strength', targetMin}},

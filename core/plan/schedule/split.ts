@@ -10,10 +10,10 @@ const ONE_MORE_SESSION_FROM_MIN = [16, 30, 130, 220, 330];
 /** The longest session's percentage of a week of one session, two, and so on. */
 const LONGEST_PERCENT = {
   usual: [100, 56, 40, 34, 30, 24, 20],
-  endurance: [100, 60, 48, 42, 40, 40],
+  endurance: [100, 60, 48, 42, 40, 40, 20],
 };
 
-const ALWAYS_SAFE_MIN = 20;
+const ALWAYS_ALLOWED_MIN = 20;
 
 export interface WeekSize {
   count: number;
@@ -21,22 +21,36 @@ export interface WeekSize {
   longestMin: number;
 }
 
-/** A run far beyond the month's longest goes with injuries. */
-function longestAllowed(goal: Goal, load: Load, earlier: PlanWeek[]): number {
-  const {sessionCapMin} = limitsOf(goal);
-  // Three weeks back is within 30 days from every day of this one.
+/** Three weeks back is within 30 days from every day of the next week. */
+function recentLongestMin(earlier: PlanWeek[]): number {
   const recent = earlier.slice(-3).filter(week => week.phase !== 'lead_in');
-  if (recent.length === 0 || load.phase === 'return') {
-    return sessionCapMin;
-  }
-  const longest = Math.max(...recent.map(week => week.longestMin));
-  return clamp(Math.ceil((longest * 11) / 10), ALWAYS_SAFE_MIN, sessionCapMin);
+  const sinceReturn = recent.map(week => week.phase).lastIndexOf('return');
+  const counted = recent.slice(Math.max(0, sinceReturn));
+  return Math.max(0, ...counted.map(week => week.longestMin));
+}
+
+/** A run far beyond the month's longest goes with injuries. */
+function longestAllowed(goal: Goal, recentMin: number): number {
+  const {sessionCapMin} = limitsOf(goal);
+  const grownMin = Math.ceil((recentMin * 11) / 10);
+  return recentMin === 0
+    ? sessionCapMin
+    : clamp(grownMin, ALWAYS_ALLOWED_MIN, sessionCapMin);
+}
+
+/** While building, the long run never shrinks and grows towards the race's need. */
+function longestAim(goal: Goal, {phase}: Load, recentMin: number): number {
+  const neededMin = raceClassOf(goal)?.readyRunMin ?? 0;
+  return phase === 'build' && recentMin > 0
+    ? Math.max(recentMin, neededMin)
+    : 0;
 }
 
 /** How many cardio sessions a week has, and how long its longest is. */
 export function sizeOf(goal: Goal, load: Load, earlier: PlanWeek[]): WeekSize {
   const days = usableDayCount(goal);
-  const allowedMin = longestAllowed(goal, load, earlier);
+  const recentMin = load.phase === 'return' ? 0 : recentLongestMin(earlier);
+  const allowedMin = longestAllowed(goal, recentMin);
   const totalMin = Math.min(minutesOf(load), days * allowedMin);
 
   // Counted from the build week, so that lighter weeks keep the same days.
@@ -51,9 +65,15 @@ export function sizeOf(goal: Goal, load: Load, earlier: PlanWeek[]): WeekSize {
     Math.min(days, Math.floor(totalMin / SHORTEST_MIN)),
   );
 
-  const style = raceClassOf(goal)?.endurance ? 'endurance' : 'usual';
+  const shareMin = (style: keyof typeof LONGEST_PERCENT) =>
+    percentOf(totalMin, LONGEST_PERCENT[style][count - 1] ?? 0);
+  const wantedMin = clamp(
+    longestAim(goal, load, recentMin),
+    shareMin(raceClassOf(goal)?.endurance ? 'endurance' : 'usual'),
+    shareMin('endurance'),
+  );
   const longestMin = clamp(
-    percentOf(totalMin, LONGEST_PERCENT[style][count - 1] ?? 0),
+    wantedMin,
     Math.ceil(totalMin / count),
     Math.min(allowedMin, totalMin - (count - 1) * SHORTEST_MIN),
   );

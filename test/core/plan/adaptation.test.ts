@@ -103,7 +103,7 @@ describe('an injury', () => {
     expect(minutes).toEqual([77, 77, 84]);
     expect(between(plan.sessions, day(30), day(43)).some(isHard)).toBe(false);
     expect(explainChange(cardioOn(plan, day(34))).was).toBe(
-      'Long run · 48 min',
+      'Long run · 50 min',
     );
   });
 });

@@ -1,14 +1,41 @@
+import {addDays, type LocalDate} from '@stridekin/core/calendar';
 import {isoAt} from '@stridekin/core/clock';
+import {formatRelativeDay} from '@stridekin/core/dateText';
 import {outlookOf} from '@stridekin/core/fitness/outlook';
 import {planOn} from '@stridekin/core/plan/adapt/advance';
 import {applyChange} from '@stridekin/core/plan/changes';
+import {between, isOpen} from '@stridekin/core/plan/sessions';
+import type {Plan} from '@stridekin/core/plan/types';
+import {headlineOf} from '@stridekin/core/plan/wording';
 import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
+import {Card} from '../../../components/Card';
+import {Inline} from '../../../components/Inline';
 import {useDevice} from '../../../contexts/DeviceContext';
 import {Alternatives} from '../../training/goal/Alternatives';
 import {PlanOverview} from '../../training/goal/PlanOverview';
 import {answersFor, goalOf} from '../draft';
 import {wantsNoPlan, type AnswerProps, type Question} from './Question';
+
+function FirstDays({plan, today}: {plan: Plan; today: LocalDate}) {
+  const sessions = between(plan.sessions, today, addDays(today, 6));
+  return (
+    <Card title="Your next seven days">
+      {sessions.filter(isOpen).map(session => (
+        <Inline key={session.id} accessible>
+          <AppText variant="caption">
+            {formatRelativeDay(session.date, today)}
+          </AppText>
+          <AppText variant="label" fill style={styles.session}>
+            {headlineOf(session)}
+          </AppText>
+        </Inline>
+      ))}
+    </Card>
+  );
+}
 
 function PlanPreview({draft, today, plan: present, onChange}: AnswerProps) {
   const {clock} = useDevice();
@@ -37,6 +64,7 @@ function PlanPreview({draft, today, plan: present, onChange}: AnswerProps) {
         </>
       )}
       <PlanOverview plan={plan} />
+      <FirstDays plan={plan} today={today} />
     </>
   );
 }
@@ -47,3 +75,7 @@ export const previewQuestion: Question = {
   isSkipped: wantsNoPlan,
   Answer: PlanPreview,
 };
+
+const styles = StyleSheet.create({
+  session: {textAlign: 'right'},
+});
