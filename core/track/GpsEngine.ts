@@ -1,5 +1,6 @@
 import type {GpsActivity} from '../workout/activity';
 import type {Engine, EngineOptions, EngineStatus} from './Engine';
+import {metresBetween} from './geo';
 import type {Advance} from './gps/advances';
 import {Leg, type Ending} from './gps/Leg';
 import {OutlierGate, type Believed} from './gps/OutlierGate';
@@ -13,6 +14,8 @@ import {
 } from './signal';
 import type {RouteTotals} from './totals';
 import type {Fix, HeartRateSample, LatLon} from './types';
+
+const LONGEST_DRAWN_JUMP_M = 200;
 
 export interface GpsOptions extends EngineOptions {
   activity: GpsActivity;
@@ -108,7 +111,7 @@ export class GpsEngine implements Engine {
   private follow({fixes, jumped}: Believed) {
     const [first] = fixes;
     if (first && jumped) {
-      this.bridgeJump(first.t);
+      this.bridgeJump(first);
     }
     for (const fix of fixes) {
       if (!this.leg) {
@@ -120,17 +123,19 @@ export class GpsEngine implements Engine {
     }
   }
 
-  /** The athlete kept their pace, and no line joins the two places. */
-  private bridgeJump(t: number) {
+  /** The position leapt, but the athlete only kept their pace. */
+  private bridgeJump(to: Fix) {
     if (!this.leg?.hasSetOff) {
       this.leg = null;
       return;
     }
     const ending = this.endLeg();
-    const speedMps = this.isSignalLostBy(t) ? 0 : (ending?.speedMps ?? 0);
-    this.writeUnseen(t, !ending?.isStopped, speedMps);
-    this.writer.pause();
-    this.writer.resume(t);
+    const speedMps = this.isSignalLostBy(to.t) ? 0 : (ending?.speedMps ?? 0);
+    this.writeUnseen(to.t, !ending?.isStopped, speedMps);
+    if (metresBetween(ending?.last ?? to, to) > LONGEST_DRAWN_JUMP_M) {
+      this.writer.pause();
+      this.writer.resume(to.t);
+    }
   }
 
   private endLeg(): Ending | undefined {

@@ -3,8 +3,8 @@ import {sum} from '../numbers';
 const SAMPLES_REMEMBERED = 60;
 const FIRST_GUESS_WORTH = 3;
 
-/** One sharp turn or wild reading may count this many times the usual. */
-const MOST_SURPRISE = 4;
+/** The most that one sharp turn or wild reading can count for. */
+const MOST_SEEN = {metres: 2, jitters: 4};
 const LEAST_JITTER_M = 0.02;
 
 /** A normal variable's standard deviation over its mean absolute value. */
@@ -34,7 +34,8 @@ export class JitterMeter<Reading extends {t: number}> {
     if (this.recent.length < 4) {
       return;
     }
-    const seenM = Math.min(this.leftOverM(), MOST_SURPRISE * this.jitterM);
+    const mostM = MOST_SEEN.metres + MOST_SEEN.jitters * this.jitterM;
+    const seenM = Math.min(this.leftOverM(), mostM);
     this.count = Math.min(this.count + 1, SAMPLES_REMEMBERED);
     this.sigmaM += (seenM - this.sigmaM) / this.count;
     this.recent.shift();

@@ -59,12 +59,17 @@ export type EncodedRoute = z.infer<typeof encodedRouteSchema>;
 /** Its message can be shown to whoever sent the route. */
 export class MalformedRouteError extends Error {}
 
+function isPossible(value: number | null, {min, max}: Column): value is number {
+  return value !== null && value >= min && value <= max;
+}
+
 function encodeColumn(points: RoutePoint[], name: keyof RoutePoint): string {
-  const {scale, min, max, steady, rising} = COLUMNS[name];
+  const column = COLUMNS[name];
+  const {scale, steady, rising} = column;
   let previous = 0;
   let expectedDelta = 0;
   const deltas = points.map(({[name]: value}) => {
-    const isKnown = value !== null && value >= min && value <= max;
+    const isKnown = isPossible(value, column);
     if (!isKnown && !rising) {
       return null;
     }
@@ -79,7 +84,8 @@ function encodeColumn(points: RoutePoint[], name: keyof RoutePoint): string {
 }
 
 function decodeColumn(text: string, name: keyof RoutePoint, count: number) {
-  const {scale, min, max, steady, rising} = COLUMNS[name];
+  const column = COLUMNS[name];
+  const {scale, steady, rising} = column;
   const refusal = (fault: string) =>
     new MalformedRouteError(`The route's ${name} column ${fault}.`);
   const surprises = unpackIntegers(text, count);
@@ -96,7 +102,7 @@ function decodeColumn(text: string, name: keyof RoutePoint, count: number) {
     previous += delta;
     expectedDelta = steady ? delta : 0;
     const value = previous / scale;
-    if (value < min || value > max) {
+    if (!isPossible(value, column)) {
       throw refusal('holds an impossible value');
     }
     if (rising && delta < 0) {
@@ -104,6 +110,12 @@ function decodeColumn(text: string, name: keyof RoutePoint, count: number) {
     }
     return value;
   });
+}
+
+function withWholePosition(point: RoutePoint): RoutePoint {
+  const isWhole =
+    isPossible(point.lat, COLUMNS.lat) === isPossible(point.lon, COLUMNS.lon);
+  return isWhole ? point : {...point, lat: null, lon: null};
 }
 
 /** Joins the stretches past the limit, and drops surplus points evenly. */
@@ -126,7 +138,7 @@ function withinLimits(route: Route): Route {
  */
 export function encodeRoute(route: Route): EncodedRoute {
   const stretches = withinLimits(route);
-  const points = pointsOf(stretches);
+  const points = pointsOf(stretches).map(withWholePosition);
   const encoded: EncodedRoute = {
     version: 1,
     stretches: stretches.map(stretch => stretch.length),

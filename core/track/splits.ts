@@ -1,3 +1,4 @@
+import {sum} from '../numbers';
 import {METRES_PER_UNIT, type Units} from '../units';
 import {barePoint, endsOf, positionOf} from './points';
 import {sliceRoute, type Slice} from './slices';
@@ -29,10 +30,24 @@ export function toSplit({index, distanceM, movingS, avgHr, end}: Slice): Split {
   return {
     index,
     distanceM: Math.round(distanceM * 1000) / 1000,
-    durationS: Math.round(end.movingS) - Math.round(end.movingS - movingS),
+    durationS: Math.round(movingS),
     avgHr,
     end: positionOf(end),
   };
+}
+
+/** Rounding gains or loses a few seconds; the last splits give one back each. */
+function addingUp(slices: Slice[]): Split[] {
+  const splits = slices.map(toSplit);
+  const totalS = Math.round(sum(slices.map(slice => slice.movingS)));
+  const missingS = totalS - sum(splits.map(split => split.durationS));
+  const able = splits.filter(
+    split => split.durationS + Math.sign(missingS) >= 0,
+  );
+  for (const split of able.slice(able.length - Math.abs(missingS))) {
+    split.durationS += Math.sign(missingS);
+  }
+  return splits;
 }
 
 export function routeSplits(route: Route, units: Units): Split[] {
@@ -41,7 +56,7 @@ export function routeSplits(route: Route, units: Units): Split[] {
     return [];
   }
   const length = METRES_PER_UNIT[units];
-  return sliceRoute(route, {along: 'distanceM', length, count}).map(toSplit);
+  return addingUp(sliceRoute(route, {along: 'distanceM', length, count}));
 }
 
 /** Splits at one pace, for a workout that has only its totals. */

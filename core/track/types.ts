@@ -40,7 +40,7 @@ export interface RoutePoint {
   movingS: number;
 }
 
-/** Stretches of points in time order; a manual pause lies between two. */
+/** Stretches of points in time order, parted by manual pauses and GPS jumps. */
 export type Route = RoutePoint[][];
 
 /** Takes a route's points one at a time, in order. */

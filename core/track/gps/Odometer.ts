@@ -8,10 +8,8 @@ const AUTO_PAUSE_AFTER_S = 10;
 
 /** What each metre of jitter leaves in a smoothed path. */
 const PER_JITTER = {
-  /** Its usual speed across the direction of travel. */
-  swayMps: 0.25,
-  /** Its usual speed in any direction. */
-  wanderMps: 0.3,
+  /** The usual speed of its sway, on each axis. */
+  swayMps: 0.27,
   /** A speed that it seldom reaches. */
   feignedMps: 0.75,
   /** The size of the bends that it makes up. */
@@ -137,7 +135,7 @@ export class Odometer {
 
     const fixes = this.waiting.splice(0);
     const isMostlyNoise =
-      movingS < waitS || speedMps < PER_JITTER.wanderMps * this.jitterM;
+      movingS < waitS || speedMps < PER_JITTER.swayMps * this.jitterM;
     return isMostlyNoise
       ? straighten(from, fixes, movingS)
       : inHops(from, fixes, distanceM / (PER_JITTER.bendM * this.jitterM));

@@ -36,6 +36,8 @@ const NONE: Believed = {fixes: [], jumped: false};
  */
 export class OutlierGate {
   private trusted: Fix | null = null;
+  /** The first fix at the trusted place: receivers freeze, then catch up. */
+  private arrival: Fix | null = null;
   private doubted: Fix[] = [];
   private speedMps = 0;
   private leewayM = LEEWAY_M;
@@ -102,8 +104,8 @@ export class OutlierGate {
       return this.judgeDoubted(needed, neededForJump);
     }
     const jumped =
-      this.trusted !== null &&
-      !this.canReach(this.trusted, first, this.speedMps);
+      this.arrival !== null &&
+      !this.canReach(this.arrival, first, this.speedMps);
     if (this.doubted.length < (jumped ? neededForJump : needed)) {
       return NONE;
     }
@@ -112,7 +114,12 @@ export class OutlierGate {
   }
 
   private believe(fixes: Fix[], jumped: boolean): Believed {
-    this.trusted = fixes[fixes.length - 1] ?? null;
+    for (const fix of fixes) {
+      if (fix.lat !== this.arrival?.lat || fix.lon !== this.arrival.lon) {
+        this.arrival = fix;
+      }
+      this.trusted = fix;
+    }
     this.doubted = [];
     return {fixes, jumped};
   }

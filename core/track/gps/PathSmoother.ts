@@ -5,7 +5,7 @@ import type {Fix} from '../types';
 /** In a second, velocity changes by about this share of the speed… */
 const AGILITY = 0.06;
 /** …and someone slower can still set off at any moment. */
-const SLOWEST_ASSUMED_MPS = 3;
+const SLOWEST_ASSUMED_MPS = 3.5;
 
 /** Later fixes barely move a position that is this many smoothing times old. */
 const SETTLING_TIMES = 3;

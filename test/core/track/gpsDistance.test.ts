@@ -121,6 +121,13 @@ describe('bad fixes', () => {
     expect(routeLines(route)).toHaveLength(2);
   });
 
+  test('a receiver that freezes and catches up loses no ground and no time', () => {
+    const {lat, lon} = fiveK()[600];
+    const {distanceM, movingS} = record(spoil([600, 630], () => ({lat, lon})));
+    expectNear(distanceM, 5000, 2);
+    expect(movingS).toBeCloseTo(1250);
+  });
+
   test('two fixes a country apart are no distance', () => {
     const [first, second] = fiveK();
     expect(record([shifted(first, 500_000), second]).distanceM).toBe(0);
@@ -143,6 +150,13 @@ describe('in noise', () => {
   ])('at level %d a run is within %d per cent', (level, percent) => {
     const [noisy] = addNoise([laps(1500, 10 / 3, 150)], 7, level);
     expectNear(record(noisy).distanceM, 5000, 50 * percent);
+  });
+
+  test('the filter follows a signal that worsens and recovers', () => {
+    const clean = fiveK();
+    const [noisy] = addNoise([clean], 8);
+    const downtown = clean.map((fix, s) => (s % 500 < 250 ? fix : noisy[s]));
+    expectNear(record(downtown).distanceM, 5000, 75);
   });
 });
 
