@@ -5,7 +5,11 @@ import {Piscina} from 'piscina';
 import type {ParsedFile, ParseReply, ParseTask} from './parseFile';
 import {Refusal} from './Refusal';
 
-const THREAD_MEMORY_MB = 1024;
+// A file's samples all die together, so a roomy nursery saves copying them.
+const THREAD_MEMORY = {
+  maxYoungGenerationSizeMb: 192,
+  maxOldGenerationSizeMb: 1024,
+};
 
 /** Reads files in worker threads, so that no request or SOS waits for one. */
 export class FileParser {
@@ -42,7 +46,7 @@ export class FileParser {
       minThreads: 1,
       maxThreads: this.options.threads,
       idleTimeout: MINUTE_MS,
-      resourceLimits: {maxOldGenerationSizeMb: THREAD_MEMORY_MB},
+      resourceLimits: THREAD_MEMORY,
     });
     pool.on('error', err => this.app.log.error({err}, 'parser thread failed'));
     return pool;

@@ -13,7 +13,7 @@ const FILE_NAME_LIMIT = 120;
 
 type ImportRow = Selectable<Tables['imports']>;
 
-export interface Arrival {
+export interface ArrivedFile {
   userId: string;
   fileName: string;
   zipId?: string;
@@ -25,7 +25,7 @@ export type Ending = Pick<Import, 'status'> &
 
 export function logImport(
   db: Database,
-  {now, fileName, ...arrival}: Arrival,
+  {now, fileName, ...arrival}: ArrivedFile,
   {progress, workoutIds = [], ...ending}: Ending,
 ): Promise<ImportRow> {
   return db

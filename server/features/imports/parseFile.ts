@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {Arrival} from '@stridekin/core/workout/arrival';
 import {sha256} from '../../secrets';
 import {prepareWorkout, type PreparedWorkout} from '../workouts/prepare';
 import {toWorkouts} from './convert/toWorkouts';
@@ -23,31 +24,24 @@ export type ParseReply =
   ParsedFile | {code: RefusalCode; message: string; fault?: unknown};
 
 /** The workouts in a FIT, TCX or GPX file. Throws a `Refusal` if there is none. */
-export async function readWorkouts(
-  file: Uint8Array,
-  timeZone: string,
-  externalId?: string,
-) {
+export async function readWorkouts(task: ParseTask): Promise<Arrival[]> {
+  const {bytes: file, userId, timeZone} = task;
   const bytes = unpack(Buffer.from(file.buffer, file.byteOffset, file.length));
   const workouts = toWorkouts(await readRecordings(bytes, timeZone), timeZone);
-  const fileId = externalId ?? sha256(bytes).toString('hex');
+  const fileId = task.externalId ?? sha256(bytes).toString('hex');
   return workouts.map((workout, index) => ({
     ...workout,
-    source: 'import' as const,
+    id: randomUUID(),
+    userId,
+    source: 'import',
     externalId: index === 0 ? fileId : `${fileId}#${index + 1}`,
   }));
 }
 
 /** What a worker thread does: all the work that grows with a file's size. */
 export async function parseFile(task: ParseTask): Promise<ParseReply> {
-  const {bytes, userId, timeZone, externalId} = task;
   try {
-    const workouts = await readWorkouts(bytes, timeZone, externalId);
-    return {
-      workouts: workouts.map(workout =>
-        prepareWorkout({...workout, id: randomUUID(), userId}),
-      ),
-    };
+    return {workouts: (await readWorkouts(task)).map(prepareWorkout)};
   } catch (error) {
     if (error instanceof Refusal) {
       return {code: error.code, message: error.message};

@@ -180,8 +180,8 @@ it.each([
 it.each([
   ['Hills &amp; <![CDATA[<more>]]>', 'Hills & <more>'],
   ['Parkrun 2027-02-27', 'Parkrun 2027-02-27'],
-  ['Running 2/27/27 8:00 am', ''],
-  ['Untitled', ''],
+  ['Running 2/27/27 8:00 am', 'Morning run'],
+  ['Untitled', 'Morning run'],
   ['🏃'.repeat(150), '🏃'.repeat(100)],
 ])(
   'takes the title from a name that a person chose: %#',

@@ -1,8 +1,18 @@
+import {workoutFrom} from '@stridekin/core/workout/arrival';
 import {readWorkouts} from '../../../server/features/imports/parseFile';
 
 /** Reads a file for an athlete in Berlin, under one id whatever its bytes. */
-export const readAll = file =>
-  readWorkouts(Buffer.from(file), 'Europe/Berlin', 'file');
+export async function readAll(file) {
+  const arrivals = await readWorkouts({
+    bytes: Buffer.from(file),
+    userId: 'ana',
+    timeZone: 'Europe/Berlin',
+    externalId: 'file',
+  });
+  return arrivals
+    .map(arrival => workoutFrom({...arrival, id: 'workout'}))
+    .map(({workout, route}) => ({...workout, route}));
+}
 
 export async function readOne(file) {
   const workouts = await readAll(file);

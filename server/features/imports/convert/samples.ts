@@ -20,7 +20,7 @@ export function splitWhere<Item>(
   const groups: Item[][] = [];
   let start = 0;
   items.forEach((item, index) => {
-    const next = items.at(index + 1);
+    const next = items[index + 1];
     if (next === undefined || isBreak(item, next)) {
       groups.push(items.slice(start, index + 1));
       start = index + 1;

@@ -2,14 +2,15 @@ import {IMPORT_LIMITS} from '@stridekin/core/api/imports';
 import {FARTHEST_WORKOUT_M} from '@stridekin/core/api/workouts';
 import {isoAt} from '@stridekin/core/clock';
 import {listInWords} from '@stridekin/core/text';
+import {endsOf} from '@stridekin/core/track/points';
 import {rescaleRoute} from '@stridekin/core/track/rescale';
-import {routeTotals} from '@stridekin/core/track/totals';
 import type {Route} from '@stridekin/core/track/types';
 import {
   coversDistance,
   usesGps,
   type Activity,
 } from '@stridekin/core/workout/activity';
+import type {Arrival} from '@stridekin/core/workout/arrival';
 import {hasPosition, type Recording, type Sample} from '../formats/recording';
 import {asRefusal, damaged, Refusal} from '../Refusal';
 import {measureDistance} from './distance';
@@ -22,22 +23,10 @@ import {notesOf, titleOf} from './wording';
 
 const FASTEST_CLIMB_MPS = 1;
 
-export interface FileWorkout {
-  type: Activity;
-  startAt: string;
-  timeZone: string;
-  durationS: number;
-  movingS: number;
-  distanceM: number | null;
-  elevGainM: number | null;
-  avgHr: number | null;
-  maxHr: number | null;
-  effort: number | null;
-  title: string;
-  notes: string;
-  /** Empty when the file has totals but no samples. */
-  route: Route;
-}
+/** Heart rate and ascent that the device left out are later read off the route. */
+type FileWorkout = Omit<Arrival, 'id' | 'userId' | 'source'>;
+
+const movingTimeOf = (route: Route) => endsOf(route)?.last.movingS;
 
 /** Indoors, a barometer measures only the weather. */
 function forgetPlace(sample: Sample) {
@@ -55,7 +44,7 @@ function identify(recording: Recording, timing: Timing, hasGps: boolean) {
     );
   const assumed = activityNamed(recording.sport) ?? 'cycle';
   const first = measureAs(assumed);
-  const gpsMovingS = first.byGps ? routeTotals(first.route).movingS : undefined;
+  const gpsMovingS = first.byGps ? movingTimeOf(first.route) : undefined;
   const type = activityOf(recording, {
     distanceM: first.distanceM,
     movingS: timing.timerS ?? gpsMovingS ?? timing.durationS,
@@ -83,12 +72,11 @@ function toWorkout(recording: Recording, homeZone: string): FileWorkout {
     spreadTimer(route, timerS);
   }
 
-  const sampled = routeTotals(route);
   const {effort = 0, totals: stated} = recording;
   const {ascentM = NaN} = stated;
   const isSaneAscent = ascentM >= 0 && ascentM <= FASTEST_CLIMB_MPS * durationS;
-  const elevGainM = isSaneAscent ? ascentM : sampled.elevGainM;
-  const movingS = timerS ?? (sampled.movingS || durationS);
+  const elevGainM = isSaneAscent ? ascentM : null;
+  const movingS = timerS ?? (movingTimeOf(route) || durationS);
   return {
     type,
     startAt: isoAt(startAt),
@@ -97,8 +85,8 @@ function toWorkout(recording: Recording, homeZone: string): FileWorkout {
     movingS: Math.round(Math.min(movingS, durationS)),
     distanceM: hasDistance ? measured.distanceM : null,
     elevGainM: hasGps || route.length === 0 ? elevGainM : null,
-    avgHr: realHeartRate(stated.avgHr) ?? sampled.avgHr,
-    maxHr: realHeartRate(stated.maxHr) ?? sampled.maxHr,
+    avgHr: realHeartRate(stated.avgHr),
+    maxHr: realHeartRate(stated.maxHr),
     effort: effort >= 1 && effort <= 10 ? Math.round(effort) : null,
     title: titleOf(recording),
     notes: notesOf(recording),

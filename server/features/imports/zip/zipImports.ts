@@ -3,7 +3,7 @@ import {HOUR_MS, isoAt, MINUTE_MS} from '@stridekin/core/clock';
 import type {Database} from '../../../db/database';
 import {HttpError} from '../../../http/errors';
 import {enqueue, type Job} from '../../../jobs/enqueue';
-import {logImport, type Arrival} from '../importLog';
+import {logImport, type ArrivedFile} from '../importLog';
 import {notAWorkout} from '../Refusal';
 import {deleteArchive, storeArchive, type Archive} from './archiveBytes';
 import {NO_PROGRESS, queueMembers} from './progress';
@@ -59,7 +59,7 @@ export async function withMembers<Result>(
 export function startZipImport(
   db: Database,
   archive: Archive,
-  arrival: Arrival,
+  arrival: ArrivedFile,
 ) {
   return withMembers(db, archive, async (transaction, members) => {
     if (members.length === 0) {
