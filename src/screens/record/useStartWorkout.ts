@@ -26,7 +26,8 @@ export function useStartWorkout() {
   const {showMenu} = useDialogs();
   const askForLocation = useLocationAccess();
 
-  const showRecording = () => navigation.navigate('Recording');
+  const showRecording = () =>
+    navigation.navigate('Recording', undefined, {pop: true});
 
   function waysWithoutLocation(request: WorkoutRequest): MenuItem[] {
     const settings: MenuItem = {

@@ -17,7 +17,6 @@ const SLEEP_AFTER_PAUSE_MS = 15 * MINUTE_MS;
 export class ActiveWorkout {
   private readonly traces = {km: new LiveTrace('km'), mi: new LiveTrace('mi')};
   private readonly recording: Recording;
-  private isPaused = false;
   private wasInterrupted = false;
   private stops: Cancel[] = [];
   private cancelTick?: Cancel;
@@ -40,17 +39,15 @@ export class ActiveWorkout {
   /** Rebuilds it from storage, paused at the last moment that was stored. */
   async restore(): Promise<void> {
     const t = await this.journal.reopen(entry => this.recording.apply(entry));
-    if (!this.recording.status(t).paused) {
+    if (!this.recording.isPaused) {
       this.recording.apply({kind: 'pause', t});
       this.journal.append(t, {kind: 'pause', t});
     }
-    this.isPaused = true;
     this.wasInterrupted = true;
   }
 
   pause(): void {
-    if (!this.isPaused) {
-      this.isPaused = true;
+    if (!this.recording.isPaused) {
       this.cancelSleep = this.clock.after(SLEEP_AFTER_PAUSE_MS, () => {
         // While the disk is full, the running process is the only copy.
         if (!this.journal.isRefused) {
@@ -62,8 +59,7 @@ export class ActiveWorkout {
   }
 
   resume(): void {
-    if (this.isPaused) {
-      this.isPaused = false;
+    if (this.recording.isPaused) {
       this.wasInterrupted = false;
       this.cancelSleep?.();
       this.act({kind: 'resume', t: this.clock.now()});
@@ -123,13 +119,13 @@ export class ActiveWorkout {
   /** In a pause, samples keep signal and pulse on screen but are not stored. */
   private take(sample: Sample): void {
     this.recording.apply(sample);
-    if (!this.isPaused) {
+    if (!this.recording.isPaused) {
       this.journal.append(this.clock.now(), sample);
     }
   }
 
   private save(): void {
-    if (!this.isPaused) {
+    if (!this.recording.isPaused) {
       this.journal.append(this.clock.now());
     }
     this.journal.flush();
@@ -138,7 +134,7 @@ export class ActiveWorkout {
   /** Ticks fall on the timer's whole seconds, so that it never skips one. */
   private scheduleTick(): void {
     const {timerS} = this.recording.status(this.clock.now());
-    const pastMs = this.isPaused
+    const pastMs = this.recording.isPaused
       ? 0
       : Math.round(timerS * SECOND_MS) % SECOND_MS;
     this.cancelTick = this.clock.after(SECOND_MS - pastMs, () => {

@@ -17,6 +17,7 @@ const UNSENSED = {
 
 /** Adds entries up to a workout. The same entries always give the same one. */
 export class Recording {
+  isPaused = false;
   private readonly engine: GpsEngine | TreadmillEngine;
   private readonly guide: Guide | null;
   /** Null until the athlete ticks or unticks it. */
@@ -45,7 +46,7 @@ export class Recording {
         }
         break;
       case 'steps':
-        this.steps[entry.report.gait] += entry.report.steps;
+        this.steps[entry.report.gait] += this.isPaused ? 0 : entry.report.steps;
         if (engine instanceof TreadmillEngine) {
           engine.addSteps(entry.report);
         }
@@ -54,9 +55,11 @@ export class Recording {
         engine.addHeartRate(entry.reading);
         break;
       case 'pause':
+        this.isPaused = true;
         engine.pause(entry.t);
         break;
       case 'resume':
+        this.isPaused = false;
         engine.resume(entry.t);
         break;
       case 'skipStep':

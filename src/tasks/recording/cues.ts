@@ -5,7 +5,7 @@ import {usesGps} from '@stridekin/core/workout/activity';
 import {spokenSpeed, spokenTime} from './spoken';
 import type {LiveRecording} from './types';
 
-export interface Cue {
+interface Cue {
   sentence: string;
   buzzes: number;
 }
@@ -14,6 +14,14 @@ interface Change {
   before: LiveRecording;
   after: LiveRecording;
   units: Units;
+}
+
+const FIRST_FIX_DUE_S = 30;
+
+export function isFirstFixOverdue({activity, signal, timerS}: LiveRecording) {
+  return (
+    usesGps(activity) && signal === 'searching' && timerS >= FIRST_FIX_DUE_S
+  );
 }
 
 function currentStepCue({guide}: LiveRecording): Cue {
@@ -41,6 +49,16 @@ function pauseCue({before, after}: Change): Cue | null {
     };
   }
   return null;
+}
+
+/** With the phone in a pocket, nobody would see that nothing is measured. */
+function signalCue({before, after}: Change): Cue | null {
+  const isSilent = (recording: LiveRecording) =>
+    recording.signal === 'lost' || isFirstFixOverdue(recording);
+  const isRunning = !before.paused && !after.paused;
+  return isRunning && isSilent(after) && !isSilent(before)
+    ? {sentence: 'No GPS signal.', buzzes: 1}
+    : null;
 }
 
 function stepCue({before, after}: Change): Cue | null {
@@ -96,7 +114,7 @@ export function cuesBetween(
     const started = {sentence: 'Workout started.', buzzes: 1};
     return [after.guide ? currentStepCue(after) : started];
   }
-  return [pauseCue, stepCue, halfwayCue, splitCue].flatMap(
+  return [pauseCue, signalCue, stepCue, halfwayCue, splitCue].flatMap(
     cueFor => cueFor({before, after, units}) ?? [],
   );
 }

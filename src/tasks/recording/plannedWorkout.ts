@@ -1,15 +1,12 @@
 import type {Paces} from '@stridekin/core/fitness/paces';
 import {mainEffortOf, stepsOf} from '@stridekin/core/plan/steps';
-import type {PlannedSession, SessionStep} from '@stridekin/core/plan/types';
+import type {PlannedSession} from '@stridekin/core/plan/types';
 import {speedsFor, targetOf, titleOf} from '@stridekin/core/plan/wording';
 import type {Units} from '@stridekin/core/units';
 import {coversDistance} from '@stridekin/core/workout/activity';
 import {Failure} from '../Failure';
 import {spokenEffort, spokenPaceRange} from './spoken';
 import type {GuidedStep, WorkoutRequest} from './types';
-
-const exerciseOf = ({label}: SessionStep) =>
-  label.replace(/ \(round \d+\)$/, '');
 
 /** A planned session as steps to follow, worded for the screen and the voice. */
 export function plannedWorkout(
@@ -32,7 +29,7 @@ export function plannedWorkout(
       cue: speeds
         ? `Aim for ${spokenPaceRange(speeds, units)}.`
         : `${spokenEffort(target)}.`,
-      exercise: coversDistance(activity) ? undefined : exerciseOf(step),
+      exercise: coversDistance(activity) ? undefined : step.label,
       isWork: step.effort === workEffort,
     };
   });

@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {TextField} from '../../../components/forms/TextField';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useRecorder} from '../../../contexts/RecordingContext';
+import type {LiveRecording} from '../../../tasks/recording/types';
 
 /** The console's figure as it is typed. It counts as soon as it makes sense. */
 export function useConsoleEntry() {
@@ -34,7 +35,12 @@ export function useConsoleEntry() {
   return {text, error, type, check};
 }
 
-export type ConsoleEntry = ReturnType<typeof useConsoleEntry>;
+type ConsoleEntry = ReturnType<typeof useConsoleEntry>;
+
+export interface ConsoleProps {
+  recording: LiveRecording;
+  consoleEntry: ConsoleEntry;
+}
 
 export function ConsoleField({
   entry,

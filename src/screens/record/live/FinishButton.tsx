@@ -3,17 +3,11 @@ import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {Sheet} from '../../../components/Sheet';
 import {useAction} from '../../../hooks/useAction';
-import type {LiveRecording} from '../../../tasks/recording/types';
 import {isNearlyEmpty, needsConsoleFigure} from '../readings';
-import {ConsoleField, type ConsoleEntry} from './ConsoleField';
+import {ConsoleField, type ConsoleProps} from './ConsoleField';
 import {useEnding} from './useEnding';
 
-interface FinishButtonProps {
-  recording: LiveRecording;
-  consoleEntry: ConsoleEntry;
-}
-
-export function FinishButton({recording, consoleEntry}: FinishButtonProps) {
+export function FinishButton({recording, consoleEntry}: ConsoleProps) {
   const {finish, askToFinish} = useEnding(recording);
   const [isAskingConsole, setIsAskingConsole] = useState(false);
   const isConfirmed = useRef(false);

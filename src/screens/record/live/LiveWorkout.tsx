@@ -1,35 +1,37 @@
 import {coversDistance, usesGps} from '@stridekin/core/workout/activity';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Inline} from '../../../components/Inline';
 import {Screen} from '../../../components/Screen';
 import {useKeepAwake} from '../../../hooks/useKeepAwake';
+import {useSize} from '../../../hooks/useSize';
 import type {LiveRecording} from '../../../tasks/recording/types';
 import {BackByChip} from '../../circle/backBy/BackByLinks';
 import {LivePill} from '../../circle/live/LivePill';
-import {SosButton} from '../../circle/sos/SosButton';
-import {SosCaveat} from '../../circle/sos/SosCaveat';
 import {SosStrip} from '../../circle/sos/SosStrip';
 import {nameOf} from '../readings';
 import {Checklist} from './Checklist';
 import {useConsoleEntry} from './ConsoleField';
-import {FinishButton} from './FinishButton';
+import {Controls} from './Controls';
 import {LiveMap} from './LiveMap';
 import {MuteButton} from './MuteButton';
 import {OutdoorFigures} from './OutdoorFigures';
-import {PauseButton} from './PauseButton';
 import {RecordingBanners} from './RecordingBanners';
 import {StepCard} from './StepCard';
 import {TimerRing} from './TimerRing';
 import {TreadmillCards} from './TreadmillCards';
 import {useEnding} from './useEnding';
 
+const ROOMY_HEIGHT = 620;
+/** The timer ring's share of the screen's height. */
+const RING_SHARES = {guided: 0.27, free: 0.3};
+
 export function LiveWorkout({recording}: {recording: LiveRecording}) {
   useKeepAwake();
+  const {height, onLayout} = useSize();
   const consoleEntry = useConsoleEntry();
   const {askToDiscard} = useEnding(recording);
   const {activity, guide, paused, isEnding} = recording;
-  const isOutdoors = usesGps(activity);
 
   const actions = (
     <>
@@ -45,49 +47,50 @@ export function LiveWorkout({recording}: {recording: LiveRecording}) {
       <MuteButton />
     </>
   );
-  const controls = (
+  const step = guide && (
+    <StepCard guide={guide} showsNext={height >= ROOMY_HEIGHT} />
+  );
+  const outdoors = (
     <>
-      <Inline gap="xl" style={styles.centred}>
-        <SosButton />
-        <PauseButton recording={recording} />
-        <FinishButton recording={recording} consoleEntry={consoleEntry} />
+      <LiveMap recording={recording} />
+      {step}
+      <OutdoorFigures recording={recording} />
+      <Inline style={styles.centred}>
+        <BackByChip />
       </Inline>
-      <SosCaveat />
+    </>
+  );
+  const indoors = (
+    <>
+      <TimerRing
+        recording={recording}
+        size={Math.round(height * RING_SHARES[guide ? 'guided' : 'free'])}
+      />
+      {step}
+      {coversDistance(activity) ? (
+        <TreadmillCards recording={recording} consoleEntry={consoleEntry} />
+      ) : (
+        <Checklist exercises={recording.exercises} />
+      )}
     </>
   );
 
   return (
-    <Screen
-      alignLeft
-      title={nameOf(recording)}
-      actions={actions}
-      footer={controls}>
-      <SosStrip />
-      <RecordingBanners recording={recording} />
-      {isOutdoors ? (
-        <LiveMap recording={recording} />
-      ) : (
-        <TimerRing recording={recording} />
-      )}
-      {guide && <StepCard guide={guide} />}
-      {isOutdoors && (
-        <>
-          <OutdoorFigures recording={recording} />
-          <Inline style={styles.centred}>
-            <BackByChip />
-          </Inline>
-        </>
-      )}
-      {activity === 'treadmill' && (
-        <TreadmillCards recording={recording} consoleEntry={consoleEntry} />
-      )}
-      {!coversDistance(activity) && (
-        <Checklist exercises={recording.exercises} />
-      )}
-    </Screen>
+    <View onLayout={onLayout} style={styles.fill}>
+      <Screen
+        alignLeft
+        title={nameOf(recording)}
+        actions={actions}
+        footer={<Controls recording={recording} consoleEntry={consoleEntry} />}>
+        <SosStrip />
+        <RecordingBanners recording={recording} />
+        {usesGps(activity) ? outdoors : indoors}
+      </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: {flex: 1},
   centred: {justifyContent: 'center'},
 });

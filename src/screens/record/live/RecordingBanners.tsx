@@ -3,6 +3,7 @@ import {Banner} from '../../../components/Banner';
 import {useSession} from '../../../contexts/SessionContext';
 import {useObservable} from '../../../hooks/useObservable';
 import {usePermission} from '../../../hooks/usePermission';
+import {isFirstFixOverdue} from '../../../tasks/recording/cues';
 import type {LiveRecording} from '../../../tasks/recording/types';
 import {LocationBanner} from '../LocationBanner';
 
@@ -30,6 +31,14 @@ export function RecordingBanners({recording}: {recording: LiveRecording}) {
           tone="warning"
           title="Keep this screen open"
           message="Your phone is not letting Stridekin record in the background."
+        />
+      )}
+      {location.state === 'granted' && isFirstFixOverdue(recording) && (
+        <Banner
+          tone="warning"
+          icon="satellite-dish"
+          title="No GPS signal yet"
+          message="Check that your phone’s location is switched on, and find some open sky."
         />
       )}
       {usesGps(recording.activity) && <LocationBanner {...location} />}

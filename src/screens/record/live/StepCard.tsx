@@ -11,7 +11,12 @@ import {useRecorder} from '../../../contexts/RecordingContext';
 import type {GuideProgress} from '../../../tasks/recording/types';
 import {space} from '../../../theme';
 
-export function StepCard({guide}: {guide: GuideProgress}) {
+interface StepCardProps {
+  guide: GuideProgress;
+  showsNext: boolean;
+}
+
+export function StepCard({guide, showsNext}: StepCardProps) {
   const {skipStep} = useRecorder();
   const {step, next, leftS} = guide;
   if (!step) {
@@ -26,20 +31,24 @@ export function StepCard({guide}: {guide: GuideProgress}) {
   return (
     <Card style={styles.card}>
       <Inline gap="xs">
-        <View accessible aria-live="polite" style={styles.words}>
-          <AppText variant="strong">{step.label}</AppText>
+        <View style={styles.words}>
+          <Inline>
+            <AppText aria-live="polite" variant="strong" fill>
+              {step.label}
+            </AppText>
+            <AppText variant="figure" color="navy">
+              {formatStopwatch(leftS)}
+              <AppText variant="label" color="navy">
+                {' left'}
+              </AppText>
+            </AppText>
+          </Inline>
           {!!step.target && (
             <AppText variant="caption" color="text">
               {step.target}
             </AppText>
           )}
         </View>
-        <AppText variant="figure" color="navy">
-          {formatStopwatch(leftS)}
-          <AppText variant="label" color="navy">
-            {' left'}
-          </AppText>
-        </AppText>
         <IconButton
           icon="step-forward"
           label="Skip this step"
@@ -47,7 +56,7 @@ export function StepCard({guide}: {guide: GuideProgress}) {
         />
       </Inline>
       <Meter label="This step" share={1 - leftS / step.seconds} />
-      {next && (
+      {showsNext && next && (
         <AppText variant="small">
           Next: {next.label} · {formatStepTime(next.seconds)}
         </AppText>

@@ -3,21 +3,21 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {LineDrawing} from '../../../components/LineDrawing';
 import {Ring} from '../../../components/Ring';
-import {useSize} from '../../../hooks/useSize';
 import type {LiveRecording} from '../../../tasks/recording/types';
 import {pauseWords, shownSeconds} from '../readings';
 
-const LARGEST_SIZE = 260;
+interface TimerRingProps {
+  recording: LiveRecording;
+  size: number;
+}
 
 /** Goes round once in a guided session, and once a minute in a free one. */
-export function TimerRing({recording}: {recording: LiveRecording}) {
-  const {width, onLayout} = useSize();
-  const size = Math.min(LARGEST_SIZE, Math.round(width * 0.62));
+export function TimerRing({recording, size}: TimerRingProps) {
   const {guide, paused} = recording;
   const drawing = guide?.step?.drawing;
   const seconds = Math.round(shownSeconds(recording));
   return (
-    <View accessible role="timer" onLayout={onLayout} style={styles.frame}>
+    <View accessible role="timer" style={styles.frame}>
       {size > 0 && (
         <Ring
           size={size}
@@ -41,5 +41,5 @@ export function TimerRing({recording}: {recording: LiveRecording}) {
 }
 
 const styles = StyleSheet.create({
-  frame: {alignItems: 'center'},
+  frame: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
 });

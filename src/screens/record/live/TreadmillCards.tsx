@@ -3,16 +3,10 @@ import {Banner} from '../../../components/Banner';
 import {Card} from '../../../components/Card';
 import {Figures} from '../../../components/Figures';
 import {useAthlete} from '../../../contexts/AthleteContext';
-import type {LiveRecording} from '../../../tasks/recording/types';
 import {sensesNoSteps} from '../readings';
-import {ConsoleField, type ConsoleEntry} from './ConsoleField';
+import {ConsoleField, type ConsoleProps} from './ConsoleField';
 
-interface TreadmillCardsProps {
-  recording: LiveRecording;
-  consoleEntry: ConsoleEntry;
-}
-
-export function TreadmillCards({recording, consoleEntry}: TreadmillCardsProps) {
+export function TreadmillCards({recording, consoleEntry}: ConsoleProps) {
   const {units} = useAthlete();
   const {distanceM, speedMps, cadence} = recording;
   const isEstimate = !recording.console;

@@ -5,10 +5,8 @@ import {
   usesGps,
   type Activity,
 } from '@stridekin/core/workout/activity';
-import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {Heading} from '../../../components/Heading';
 import {ACTIVITY_ICONS, Icon} from '../../../components/Icon';
 import {Inline} from '../../../components/Inline';
 import {Tappable} from '../../../components/Tappable';
@@ -20,15 +18,12 @@ interface ActivityPickerProps {
   value: Activity;
   onChange(activity: Activity): void;
   isGpsDisabled: boolean;
-  /** Shown beside the outdoor types. */
-  signal: ReactNode;
 }
 
 export function ActivityPicker({
   value,
   onChange,
   isGpsDisabled,
-  signal,
 }: ActivityPickerProps) {
   function tileFor(activity: Activity) {
     const isChosen = activity === value;
@@ -53,13 +48,7 @@ export function ActivityPicker({
   }
   return (
     <View role="radiogroup" aria-label="Type of workout" style={styles.groups}>
-      <View style={styles.heading}>
-        <Heading title="Outdoors" aside={signal} />
-      </View>
       <Inline wrap>{GPS_ACTIVITIES.map(tileFor)}</Inline>
-      <View style={styles.heading}>
-        <Heading title="Indoors" />
-      </View>
       <Inline wrap>{INDOOR_ACTIVITIES.map(tileFor)}</Inline>
     </View>
   );
@@ -67,7 +56,6 @@ export function ActivityPicker({
 
 const styles = StyleSheet.create({
   groups: {gap: space.s},
-  heading: {minHeight: 28, justifyContent: 'center'},
   tile: {
     ...cardSurface,
     flexGrow: 1,

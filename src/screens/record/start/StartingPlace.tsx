@@ -1,12 +1,13 @@
 import {SECOND_MS} from '@stridekin/core/clock';
-import {signalQuality} from '@stridekin/core/track/signal';
+import {isUsableFix, signalQuality} from '@stridekin/core/track/signal';
 import type {Fix} from '@stridekin/core/track/types';
 import {useEffect, useState, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 import {useSession} from '../../../contexts/SessionContext';
+import type {MapMarker} from '../../../device/views';
 import {useIsOnScreen} from '../../../hooks/useIsOnScreen';
 import {useNow} from '../../../hooks/useTime';
-import {SignalPill} from '../SignalPill';
+import {SignalMap} from '../SignalMap';
 
 function onAppStateChange(onChange: () => void) {
   const subscription = AppState.addEventListener('change', onChange);
@@ -15,8 +16,13 @@ function onAppStateChange(onChange: () => void) {
 
 const isInForeground = () => AppState.currentState === 'active';
 
+function markerAt(fix: Fix): MapMarker {
+  const kind = isUsableFix(fix) ? 'position' : 'stalePosition';
+  return {kind, lat: fix.lat, lon: fix.lon};
+}
+
 /** Warms the receiver up before Start, but only while the athlete is looking. */
-export function GpsSignal() {
+export function StartingPlace() {
   const {location} = useSession();
   const isOnScreen = useIsOnScreen();
   const isAppInFront = useSyncExternalStore(onAppStateChange, isInForeground);
@@ -30,5 +36,12 @@ export function GpsSignal() {
     setFix(null);
   }, [isAppInFront, isOnScreen, location]);
 
-  return <SignalPill signal={signalQuality(fix, now)} />;
+  return (
+    <SignalMap
+      label="Map of where you are"
+      lines={[]}
+      markers={fix ? [markerAt(fix)] : []}
+      signal={signalQuality(fix, now)}
+    />
+  );
 }
