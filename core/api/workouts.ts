@@ -33,7 +33,7 @@ const heartRateField = z.number().min(1).max(300);
 const stepCountField = z.int().min(0).max(10_000_000);
 const effortField = z.int().min(1).max(10);
 export const titleField = textField('The title', TITLE_LIMIT);
-export const notesField = textField('The notes', NOTES_LIMIT);
+const notesField = textField('The notes', NOTES_LIMIT);
 
 const exerciseSchema = z.object({name: z.string(), done: z.boolean()});
 const stepsSchema = z.object({walk: stepCountField, run: stepCountField});
@@ -99,8 +99,6 @@ const detailSchema = workoutSchema.extend({
     }),
   ),
 });
-
-export type WorkoutDetail = z.output<typeof detailSchema>;
 
 /** Past the tier's history window, a list names a workout but gives no figures. */
 const listedSchema = z.discriminatedUnion('locked', [

@@ -81,6 +81,14 @@ function routeIdOf({workout, route}: RoutedWorkout): string | null {
   return [workout.id, ...marks.map(mark => mark.toString(36))].join('.');
 }
 
+function readFromRoute(routed: RoutedWorkout): Partial<Workout> {
+  // Offline, a phone may edit a workout whose route it has not fetched.
+  const isRouteAway = routed.workout.routeId && routed.route.length === 0;
+  return isRouteAway
+    ? {}
+    : {bestEfforts: bestEffortsOf(routed), routeId: routeIdOf(routed)};
+}
+
 /** Changes some fields, and brings those that follow from them up to date. */
 export function revise(
   before: RoutedWorkout,
@@ -97,8 +105,7 @@ export function revise(
       ...workout,
       title: isUnnamed ? defaultTitle(workout) : workout.title,
       date: localDateAt(Date.parse(workout.startAt), workout.timeZone),
-      bestEfforts: bestEffortsOf({workout, route}),
-      routeId: routeIdOf({workout, route}),
+      ...readFromRoute({workout, route}),
     },
   };
 }

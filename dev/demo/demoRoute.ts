@@ -25,7 +25,8 @@ export function demoRoute(outing: Outing): Route {
     const turn = (2 * Math.PI * index) / POINTS;
     const uphill = Math.sin(turn) + 0.6 * Math.cos(3 * turn);
     const surge = surges ? 0.14 * Math.tanh(4 * Math.sin(5 * turn - 1)) : 0;
-    const wobble = 0.012 * Math.sin(1.7 * index + start);
+    const wobble =
+      0.02 * Math.sin(0.53 * index + start) * Math.sin(0.19 * index);
     const warmingUp = 0.3 * Math.exp((-index * stepS) / 120);
     const work = 1 + 0.03 * uphill + 0.6 * surge + wobble - warmingUp;
     points.push({

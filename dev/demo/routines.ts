@@ -109,7 +109,7 @@ const ben: Routine = {
       days: [7],
       type: 'run',
       hour: 8,
-      minutes: 108,
+      minutes: 114,
       speedMps: 3.1,
       bpm: 140,
       effort: 6,

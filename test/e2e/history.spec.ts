@@ -1,7 +1,7 @@
 import {expect, test} from './support/fixtures';
 import {recordWorkout} from './support/workouts';
 
-test('History pages back week by week and filters by type', async ({
+test('Home leads to History, which pages back by week and filters by type', async ({
   newAthlete,
   openPhone,
 }) => {
@@ -12,7 +12,10 @@ test('History pages back week by week and filters by type', async ({
     await recordWorkout(athlete, {daysAgo, route: []});
   }
   const phone = await openPhone(athlete);
-  await phone.openLink('stridekin://history');
+  await expect(phone.button(/^[67] weeks Streak/)).toBeVisible();
+  await phone.tap(/: 1 workout · 10\.0 km/);
+  await expect(phone.text('Today: 1 workout · 10.0 km · 25 min')).toBeVisible();
+  await phone.tap('History');
 
   await expect(phone.heading('This week')).toBeVisible();
   await expect(phone.text('1 workout · 10.0 km · 25 min')).toBeVisible();

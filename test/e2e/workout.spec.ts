@@ -19,6 +19,12 @@ const test = base.extend({
 const splitsOn = phone =>
   phone.page.getByRole('list', {name: 'Splits'}).getByRole('listitem');
 
+async function reopen(phone, row) {
+  await phone.relaunch();
+  await phone.tap('History');
+  await phone.tap(row);
+}
+
 async function pickOption(phone, option) {
   await phone.tap('Workout options');
   await phone.answer(option);
@@ -52,14 +58,11 @@ test('a run shows its map, splits, charts and zones, in either unit', async ({
   await expect(phone.text('Personal best')).toHaveCount(3);
 
   await athlete.patch('/account', {units: 'mi'});
-  await phone.relaunch();
-  await expect(phone.heading(/, Sam$/)).toBeVisible();
-  await phone.openLink('stridekin://history');
-  await phone.tap(/3\.11 mi · 25:00 · 8:03 \/mi/);
+  await reopen(phone, /3\.11 mi · 25:00 · 8:03 \/mi/);
   await expect(splitsOn(phone)).toHaveCount(4);
 });
 
-test('edits made offline show at once and reach the server later', async ({
+test('edits made offline show at once, outlive a relaunch and reach the server later', async ({
   openWorkout,
 }) => {
   const {phone, stored} = await openWorkout({});
@@ -80,6 +83,7 @@ test('edits made offline show at once and reach the server later', async ({
   await phone.tap('Save');
 
   await expect(phone.heading('Round the lake')).toBeVisible();
+  await reopen(phone, /Round the lake.*Waiting/);
   await expect(phone.text(/· Waiting to sync/)).toBeVisible();
   await expect(splitsOn(phone).first()).toHaveText(/12\.0$/);
   await phone.inspect('workout-waiting');

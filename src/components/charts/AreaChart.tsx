@@ -1,8 +1,7 @@
-import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
-import {useSize} from '../../hooks/useSize';
 import type {ColorName} from '../../theme';
-import {CHART_HEIGHT, chartTheme} from './chartTheme';
+import {ChartFrame} from './ChartFrame';
+import {chartTheme} from './chartTheme';
 
 type Point = {x: number; y: number | null};
 
@@ -33,11 +32,10 @@ function roundLabels(points: Point[]): Map<number, string> {
 }
 
 export function AreaChart({label, points, range, ...props}: AreaChartProps) {
-  const {width, onLayout} = useSize();
   const xLabels = roundLabels(points);
   return (
-    <View onLayout={onLayout} style={styles.frame}>
-      {width > 0 && (
+    <ChartFrame>
+      {size => (
         <LineChart
           accessibilityLabel={label}
           data={points}
@@ -58,14 +56,9 @@ export function AreaChart({label, points, range, ...props}: AreaChartProps) {
           }}
           crosshair
           theme={chartTheme(props.color)}
-          width={width}
-          height={CHART_HEIGHT}
+          {...size}
         />
       )}
-    </View>
+    </ChartFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {height: CHART_HEIGHT},
-});

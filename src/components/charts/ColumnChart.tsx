@@ -1,7 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import {BarChart} from 'react-native-chart-kit/v2';
-import {useSize} from '../../hooks/useSize';
-import {CHART_HEIGHT, chartTheme} from './chartTheme';
+import {ChartFrame} from './ChartFrame';
+import {chartTheme} from './chartTheme';
 
 interface ColumnChartProps {
   /** What a screen reader says in place of the picture. */
@@ -14,11 +13,10 @@ interface ColumnChartProps {
 const THEME = chartTheme('navy');
 
 export function ColumnChart({label, columns, onSelect}: ColumnChartProps) {
-  const {width, onLayout} = useSize();
   const highest = Math.max(1, ...columns.map(column => column.value));
   return (
-    <View onLayout={onLayout} style={styles.frame}>
-      {width > 0 && (
+    <ChartFrame>
+      {size => (
         <BarChart
           accessibilityLabel={label}
           data={columns}
@@ -34,14 +32,9 @@ export function ColumnChart({label, columns, onSelect}: ColumnChartProps) {
           selectionAnimation={false}
           barRadius={3}
           theme={THEME}
-          width={width}
-          height={CHART_HEIGHT}
+          {...size}
         />
       )}
-    </View>
+    </ChartFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {height: CHART_HEIGHT},
-});

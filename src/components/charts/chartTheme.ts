@@ -1,7 +1,5 @@
 import {colors, SVG_FONT, typography, type ColorName} from '../../theme';
 
-export const CHART_HEIGHT = 180;
-
 export const chartTheme = (color: ColorName) => ({
   background: colors.white,
   plotBackground: colors.white,

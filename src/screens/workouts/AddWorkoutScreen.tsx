@@ -5,12 +5,11 @@ import {coversDistance} from '@stridekin/core/workout/activity';
 import {typedWorkoutSchema} from '@stridekin/core/workout/typed';
 import {useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
 import {saveWorkout} from '../../api/workoutWrites';
 import {Button} from '../../components/Button';
 import {DateField, TimeField} from '../../components/forms/DateField';
+import {DurationFields} from '../../components/forms/DurationFields';
 import {FormText} from '../../components/forms/TextField';
-import {Inline} from '../../components/Inline';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
 import {useDevice} from '../../contexts/DeviceContext';
@@ -20,12 +19,6 @@ import {useToday} from '../../hooks/useTime';
 import type {ScreenProps} from '../../navigation/routes';
 import {newId} from '../../tasks/newId';
 import {TypeField} from './typeChoices';
-
-const DURATION_FIELDS = [
-  {name: 'hours', label: 'Hours'},
-  {name: 'minutes', label: 'Minutes'},
-  {name: 'seconds', label: 'Seconds'},
-] as const;
 
 const blankForm = (wallTime: string) => ({
   type: 'run' as const,
@@ -87,18 +80,7 @@ export function AddWorkoutScreen({navigation}: ScreenProps<'AddWorkout'>) {
         onChange={time.onChange}
         error={formState.errors.time?.message}
       />
-      <Inline style={styles.duration}>
-        {DURATION_FIELDS.map(field => (
-          <View key={field.name} style={styles.part}>
-            <FormText
-              {...field}
-              control={control}
-              placeholder="0"
-              inputMode="numeric"
-            />
-          </View>
-        ))}
-      </Inline>
+      <DurationFields control={control} />
       {coversDistance(type.value) && (
         <FormText
           control={control}
@@ -113,8 +95,3 @@ export function AddWorkoutScreen({navigation}: ScreenProps<'AddWorkout'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  duration: {alignItems: 'flex-start'},
-  part: {flex: 1},
-});

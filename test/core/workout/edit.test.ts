@@ -131,6 +131,15 @@ describe('best efforts', () => {
     });
   });
 
+  it('stand when a workout is edited without its route at hand', () => {
+    const bestEfforts = [{effort: '1k', distanceM: 1000, elapsedS: 240}];
+    const workout = {...aWorkout().workout, bestEfforts};
+    expect(applyEdit({workout, route: []}, {effort: 5}).workout).toEqual({
+      ...workout,
+      effort: 5,
+    });
+  });
+
   it('leave out speeds that nobody can run', () => {
     expect(aWorkout({durationS: 400}).workout.bestEfforts).toEqual([]);
   });

@@ -12,9 +12,12 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {Figures, type Figure} from '../../../components/Figures';
 import {useAthlete} from '../../../contexts/AthleteContext';
+import {useSize} from '../../../hooks/useSize';
+
+const FOUR_FIGURES_WIDTH = 340;
 
 function mainFigures(workout: Workout, units: Units): Figure[] {
-  const {type, distanceM, distanceEstimated, movingS, avgHr} = workout;
+  const {type, distanceM, distanceEstimated, movingS} = workout;
   const hasDistance = distanceM !== null;
   const tempo = tempoOf(type, units);
   const figures = [
@@ -24,34 +27,41 @@ function mainFigures(workout: Workout, units: Units): Figure[] {
     },
     {value: formatStopwatch(movingS), label: hasDistance ? 'Moving' : 'Time'},
     hasDistance && {value: tempo.figure(speedOf(workout)), label: tempo.unit},
-    avgHr !== null && {value: String(avgHr), label: 'Avg bpm'},
   ];
   return figures.filter(figure => figure !== false);
 }
 
-function lesserFigures(workout: Workout, units: Units): string {
+function lesserFigures(workout: Workout, units: Units): string[] {
   const {type, durationS, movingS, elevGainM, maxHr, steps} = workout;
   const stepCount = steps ? steps.walk + steps.run : 0;
   const figures = [
+    maxHr !== null && `Max ${maxHr} bpm`,
     durationS > movingS && `${formatStopwatch(durationS)} with pauses`,
     usesGps(type) &&
       elevGainM !== null &&
       `${formatHeight(elevGainM, units)} ascent`,
-    maxHr !== null && `${maxHr} bpm at most`,
     stepCount > 0 && plural(stepCount, 'step'),
   ];
-  return figures.filter(Boolean).join(' · ');
+  return figures.filter(figure => figure !== false);
 }
 
 export function FiguresCard({workout}: {workout: Workout}) {
   const {units} = useAthlete();
+  const {width, onLayout} = useSize();
+  const main = mainFigures(workout, units);
   const lesser = lesserFigures(workout, units);
+  const isNarrow = width > 0 && width < FOUR_FIGURES_WIDTH;
+  if (workout.avgHr !== null && isNarrow) {
+    lesser.unshift(`Avg ${workout.avgHr} bpm`);
+  } else if (workout.avgHr !== null) {
+    main.push({value: String(workout.avgHr), label: 'Avg bpm'});
+  }
   return (
-    <Card>
-      <Figures figures={mainFigures(workout, units)} />
-      {lesser !== '' && (
+    <Card onLayout={onLayout}>
+      <Figures figures={main} />
+      {lesser.length > 0 && (
         <AppText variant="caption" center>
-          {lesser}
+          {lesser.join(' · ')}
         </AppText>
       )}
     </Card>

@@ -17,23 +17,32 @@ const SHOWN_AT_FIRST = 14;
 const speedOfSplit = ({distanceM, durationS}: Split) =>
   speedOf({distanceM, movingS: durationS}) ?? 0;
 
+/** None stands out when all are equal. */
+function fastestOf(splits: Split[]): Split | undefined {
+  const speeds = splits.map(speedOfSplit);
+  const top = Math.max(...speeds);
+  return top > Math.min(...speeds) ? splits[speeds.indexOf(top)] : undefined;
+}
+
 export function SplitsCard({type, splits}: {type: Activity; splits: Split[]}) {
   const {units} = useAthlete();
   const [showsAll, setShowsAll] = useState(false);
   const tempo = tempoOf(type, units);
   const topSpeed = Math.max(...splits.map(speedOfSplit));
-  const fastest = splits.filter(split => speedOfSplit(split) === topSpeed);
+  const isWhole = (split: Split) => toUnits(split.distanceM, units) >= 0.995;
+  const fastest = fastestOf(splits.filter(isWhole));
   const hasHeartRate = splits.some(split => split.avgHr !== null);
   const shown = showsAll ? splits : splits.slice(0, SHOWN_AT_FIRST);
 
   function drawSplit(split: Split) {
     const speed = speedOfSplit(split);
-    const isFastest = fastest.length < splits.length && split === fastest[0];
-    const isPartial = toUnits(split.distanceM, units) < 0.995;
+    const isFastest = split === fastest;
     return (
       <Inline key={split.index} role="listitem" accessible>
         <AppText variant="caption" style={styles.name}>
-          {isPartial ? distanceFigure(split.distanceM, units) : split.index}
+          {isWhole(split)
+            ? split.index
+            : distanceFigure(split.distanceM, units)}
         </AppText>
         <View style={styles.lane}>
           <View

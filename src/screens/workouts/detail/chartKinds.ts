@@ -46,10 +46,10 @@ function tempoKind(type: Activity, units: Units): ChartKind {
     name,
     unit,
     color: 'navy',
-    // Negative seconds put the faster pace higher up.
-    read: ({speedMps}) => speedMps && -METRES_PER_UNIT[units] / speedMps,
-    format: value => formatStopwatch(Math.abs(value)),
-    leastSpan: 80,
+    // Negative minutes put the faster pace higher up.
+    read: ({speedMps}) => speedMps && -METRES_PER_UNIT[units] / speedMps / 60,
+    format: value => formatStopwatch(Math.abs(value) * 60),
+    leastSpan: 1.5,
     outliers: 0.03,
   };
 }

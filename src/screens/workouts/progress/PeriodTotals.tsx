@@ -1,5 +1,5 @@
 import {plural} from '@stridekin/core/text';
-import {distanceFigure, formatMinutes} from '@stridekin/core/units';
+import {distanceFigure} from '@stridekin/core/units';
 import {coversDistance, type Activity} from '@stridekin/core/workout/activity';
 import type {Period} from '@stridekin/core/workout/periods';
 import {addUp, tallyOf, type Tally} from '@stridekin/core/workout/totals';
@@ -17,6 +17,11 @@ interface PeriodTotalsProps {
   type?: Activity;
 }
 
+const timeFigure = (minutes: number) =>
+  minutes < 120
+    ? {value: minutes.toFixed(0), label: 'Minutes'}
+    : {value: (minutes / 60).toFixed(1), label: 'Hours'};
+
 function Totals({
   period,
   type,
@@ -31,7 +36,7 @@ function Totals({
         figures={[
           {value: String(count), label: count === 1 ? 'Workout' : 'Workouts'},
           {value: distanceFigure(distanceM, units, 1), label: units},
-          {value: formatMinutes(movingS / 60), label: 'Active'},
+          timeFigure(movingS / 60),
         ]}
       />
       <PeriodChart
