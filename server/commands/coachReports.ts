@@ -1,0 +1,4 @@
+import {reportsCommand} from '../features/coach/reportsCommand';
+import {runCommand} from './runCommand';
+
+runCommand(reportsCommand);
