@@ -1,11 +1,14 @@
-import {sql, type NotNull} from 'kysely';
+import {sql, type Expression, type NotNull} from 'kysely';
 import type {Database} from '../../db/database';
 
 /** What a circle calls the joined row of `users`. */
 export const contactName = sql<string>`coalesce(nullif(users.display_name, ''), users.email)`;
 
 /** The ids of those who watch over the athlete, to run or use as a subquery. */
-export function memberIdsOf(db: Database, athleteId: string) {
+export function memberIdsOf(
+  db: Database,
+  athleteId: string | Expression<string>,
+) {
   return db
     .selectFrom('circleLinks')
     .innerJoin('users as member', 'member.id', 'circleLinks.memberId')

@@ -44,8 +44,8 @@ export function toSentInvite(
   };
 }
 
-/** The invites that an address can still accept, with who sent each. */
-export function selectInvitesTo(db: Database, email: string, now: number) {
+/** The invites that these addresses can still accept, with who sent each. */
+export function selectInvitesTo(db: Database, emails: string[], now: number) {
   return db
     .selectFrom('circleLinks')
     .innerJoin('users', 'users.id', 'circleLinks.ownerId')
@@ -55,19 +55,19 @@ export function selectInvitesTo(db: Database, email: string, now: number) {
       'users.email',
       contactName.as('name'),
     ])
-    .where('inviteEmail', '=', email)
+    .where('inviteEmail', 'in', emails)
     .where('status', '=', 'pending')
     .where('invitedAt', '>', isoAt(now - INVITE_LIFETIME_MS))
     .where('users.deletedAt', 'is', null);
 }
 
-/** Puts open invites in the inbox of the address's account, once it has one. */
+/** Puts open invites in the inbox of each address's account, once it has one. */
 export async function announceInvites(
   db: Database,
-  email: string,
+  emails: string[],
   now: number,
 ) {
-  const invites = await selectInvitesTo(db, email, now)
+  const invites = await selectInvitesTo(db, emails, now)
     .innerJoin('users as invited', 'invited.email', 'inviteEmail')
     .leftJoin('inboxItems', 'inboxItems.linkId', 'circleLinks.id')
     .select(['invited.id as userId', 'invitedAt'])
@@ -154,7 +154,7 @@ export async function invite(
       .returningAll()
       .executeTakeFirstOrThrow();
     await withdrawNotices(transaction, link.id);
-    await announceInvites(transaction, email, now);
+    await announceInvites(transaction, [email], now);
     await enqueue(transaction, INVITE_MAIL, {
       linkId: link.id,
       userId: owner.id,

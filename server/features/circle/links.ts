@@ -38,7 +38,7 @@ export async function readCircle(
     .where('status', '=', 'pending')
     .orderBy('inviteEmail')
     .execute();
-  const received = await selectInvitesTo(db, user.email, now)
+  const received = await selectInvitesTo(db, [user.email], now)
     .orderBy('invitedAt', 'desc')
     .execute();
   return {

@@ -1,11 +1,11 @@
 import type {LiveView} from '@stridekin/core/api/circle';
-import type {ServerFrame} from '@stridekin/core/api/socket';
+import type {NotNull} from 'kysely';
 import type {Database} from '../../db/database';
 import {notFound} from '../../http/errors';
 import {contactName} from '../circle/contacts';
 
-/** Each athlete whom the member watches over, with their running share. */
-export function selectWatched(db: Database, memberId: string) {
+/** Each athlete whom these members watch over, with their running share. */
+export function selectWatched(db: Database, ...memberIds: string[]) {
   return db
     .selectFrom('circleLinks')
     .innerJoin('users', 'users.id', 'circleLinks.ownerId')
@@ -17,10 +17,11 @@ export function selectWatched(db: Database, memberId: string) {
       contactName.as('name'),
       'circleLinks.id as linkId',
       'liveSessions.id as shareId',
+      'memberId',
       'activity',
       'position',
     ])
-    .where('memberId', '=', memberId)
+    .where('memberId', 'in', memberIds)
     .where('status', '=', 'active')
     .where('users.deletedAt', 'is', null);
 }
@@ -39,12 +40,13 @@ export async function readLiveView(
   return {athlete: {id, name}, sharing: shareId !== null, activity, position};
 }
 
-export async function positionsSharedWith(
-  db: Database,
-  memberId: string,
-): Promise<ServerFrame[]> {
-  const watched = await selectWatched(db, memberId).execute();
-  return watched.flatMap(({id, activity, position}) =>
-    position ? {type: 'live:position', userId: id, activity, ...position} : [],
-  );
+export async function positionsSharedWith(db: Database, memberIds: string[]) {
+  const shares = await selectWatched(db, ...memberIds)
+    .where('position', 'is not', null)
+    .$narrowType<{position: NotNull}>()
+    .execute();
+  return shares.map(({memberId, id: userId, activity, position}) => ({
+    memberId,
+    frame: {type: 'live:position', userId, activity, ...position} as const,
+  }));
 }

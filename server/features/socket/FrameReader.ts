@@ -9,11 +9,11 @@ import {z} from 'zod';
 import type {Database} from '../../db/database';
 import {HttpError} from '../../http/errors';
 import {findCaller} from '../auth/accessTokens';
-import {announceInvites} from '../circle/invites';
-import {positionsSharedWith} from '../live/liveViews';
-import {answerFrame} from './answerFrame';
+import {batched} from './batched';
 import type {Connection, Sender} from './Connection';
+import {frameAnswerer, type FrameAnswerer} from './frameAnswerer';
 import type {Hub} from './Hub';
+import {welcome, type Arrival} from './welcome';
 
 /** After a database restart, the pool may hand out dead connections first. */
 const TRIES = 3;
@@ -37,12 +37,19 @@ async function withRetries<Result>(work: () => Promise<Result>) {
 
 /** Signs a socket in by its first frame, and answers the ones that follow. */
 export class FrameReader {
+  private readonly answerFrame: FrameAnswerer;
+  private readonly welcome: (arrival: Arrival) => Promise<void>;
+
   constructor(
     private readonly db: Database,
     private readonly hub: Hub,
     private readonly clock: Clock,
     private readonly log: FastifyBaseLogger,
-  ) {}
+  ) {
+    this.answerFrame = frameAnswerer(db);
+    // After a deploy, every phone comes back at once.
+    this.welcome = batched(arrivals => welcome(db, hub, arrivals, clock.now()));
+  }
 
   async read(connection: Connection, text: string): Promise<void> {
     if (connection.isSignedOut) {
@@ -78,11 +85,7 @@ export class FrameReader {
     if (connection.isOpen) {
       hub.join(connection, connection.sender);
       connection.send({type: 'ready', now: clock.now()});
-      await hub.confirm([connection], clock.now());
-      await hub.sendUnacknowledged([user.id]);
-      await announceInvites(db, user.email, clock.now());
-      const positions = await positionsSharedWith(db, user.id);
-      positions.forEach(position => connection.send(position));
+      await this.welcome({connection, user});
     }
   }
 
@@ -93,7 +96,7 @@ export class FrameReader {
   ) {
     try {
       const answer = await withRetries(() =>
-        answerFrame(this.db, sender, frame, this.clock.now()),
+        this.answerFrame(sender, frame, this.clock.now()),
       );
       if (answer) {
         connection.send(answer);

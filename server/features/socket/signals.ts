@@ -26,10 +26,13 @@ export function signalChange(
 }
 
 /** A frame's signal as part of another statement, for a query of user ids. */
-export function frameSignal(frame: ServerFrame, userIds: Expression<unknown>) {
+export function frameSignal(
+  frame: Expression<ServerFrame>,
+  userIds: Expression<unknown>,
+) {
   return sql`pg_notify(${SIGNAL_CHANNEL}, json_build_object(
     'kind', 'frame',
     'userIds', array${userIds},
-    'frame', ${JSON.stringify(frame)}::json
+    'frame', ${frame}
   )::text)`;
 }

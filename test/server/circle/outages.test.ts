@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {isoAt} from '@stridekin/core/clock';
 import {forkInstance} from '../../../dev/server/forkInstance';
-import {circleOf, connect, eventually} from '../../support/circle';
+import {circleOf, connect, eventually, joinCircle} from '../../support/circle';
 import {twoInstancesForThisFile} from './twoInstances';
 
 const server = twoInstancesForThisFile();
@@ -88,4 +88,34 @@ test('the sweep delivers an item whose signal never came', async () => {
       {item: {text: 'Unannounced'}},
     ]),
   );
+});
+
+test('an SOS gets through while more positions are stuck than the pool has connections', async () => {
+  const [ana, ben] = await circleOf(server, 'Ben');
+  const member = await connect(server.here, ben);
+  const phone = await connect(server.here, ana);
+  const runner = await server.signIn();
+  await joinCircle(runner, ben);
+  const crowd = await Promise.all(
+    Array.from({length: 15}, () => connect(server.here, runner)),
+  );
+  await crowd[0].ask({type: 'live:start', shareId: randomUUID()}, 'live:ack');
+
+  await server.db.transaction().execute(async blocker => {
+    await blocker.selectFrom('liveSessions').selectAll().forUpdate().execute();
+    crowd.forEach((each, lat) =>
+      each.send({
+        type: 'live:position',
+        lat,
+        lon: 0,
+        at: server.clock.now() - 100 + lat,
+      }),
+    );
+    raise(phone, newIds(1));
+    await member.first('sos:alert');
+  });
+
+  await Promise.all(crowd.map(each => each.settle()));
+  const {body} = await ben.get(`/circle/live/${runner.id}`);
+  expect(body.position.lat).toBe(14);
 });
