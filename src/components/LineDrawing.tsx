@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
+import Svg, {G, Path} from 'react-native-svg';
 import type {Drawing} from '../tasks/recording/types';
 import {colors} from '../theme';
 
@@ -8,14 +8,16 @@ export function LineDrawing({drawing, size}: {drawing: Drawing; size: number}) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={drawing.viewBox}>
-        <Path
-          d={drawing.path}
+        <G
           fill="none"
-          stroke={colors.navy}
           strokeWidth={drawing.strokeWidth}
           strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+          strokeLinejoin="round">
+          {!!drawing.backPath && (
+            <Path d={drawing.backPath} stroke={colors.sky} />
+          )}
+          <Path d={drawing.path} stroke={colors.navy} />
+        </G>
       </Svg>
     </View>
   );

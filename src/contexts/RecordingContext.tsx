@@ -1,5 +1,5 @@
-import {useEffect, type PropsWithChildren} from 'react';
-import {useObservable} from '../hooks/useObservable';
+import {useEffect, useSyncExternalStore, type PropsWithChildren} from 'react';
+import {useIsInBackground} from '../hooks/useIsInBackground';
 import {createAnnouncer} from '../tasks/recording/Announcer';
 import {createRecorder} from '../tasks/recording/Recorder';
 import {useAthlete} from './AthleteContext';
@@ -23,5 +23,13 @@ export function RecordingProvider({children}: PropsWithChildren) {
 
 export const useRecorder = () => useSession().task(createRecorder);
 
-/** The workout under way, renewed every second. */
-export const useLiveRecording = () => useObservable(useRecorder().live);
+const ignoreChanges = () => () => {};
+
+/** The workout under way, renewed every second while anyone can see it. */
+export function useLiveRecording() {
+  const {subscribe, get} = useRecorder().live;
+  return useSyncExternalStore(
+    useIsInBackground() ? ignoreChanges : subscribe,
+    get,
+  );
+}

@@ -57,6 +57,34 @@ test('a planned session leads through its steps on screen, by voice and by vibra
   expect(await phone.outputs('vibration')).toContain('4×');
 });
 
+test('behind a locked screen the cues go on, and the screen catches up', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const phone = await openPhone(await newRunner(newAthlete));
+  const setVisibility = state =>
+    phone.page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await phone.setPermissions(LOCATION_ALLOWED);
+  await phone.tap('Start session');
+  await expect(phone.button('Pause')).toBeVisible();
+
+  await setVisibility('hidden');
+  await phone.travel('run', 2020);
+  expect(await phone.outputs('speech')).toContainEqual(
+    expect.stringMatching(/^Run 1 of/),
+  );
+  await expect(phone.text('0.00', {exact: true})).toBeVisible();
+
+  await setVisibility('visible');
+  await expect(phone.text(/^2\.0\d$/)).toBeVisible();
+});
+
 test('without location, a planned run moves to the treadmill', async ({
   newAthlete,
   openPhone,

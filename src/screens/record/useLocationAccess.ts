@@ -7,8 +7,7 @@ const ASKED_KEY = 'askedForBackgroundLocation';
 export const LOCATION_PROBLEMS = {
   denied: {
     title: 'Location is off',
-    message:
-      'Run, Walk, Cycle and Trek need your location to measure the route. Allow it in Settings. Indoor workouts work without it.',
+    message: 'Outdoor workouts need it to measure your route.',
   },
   approximate: {
     title: 'Location is only approximate',

@@ -11,6 +11,8 @@ import type {Activity} from '@stridekin/core/workout/activity';
 export interface Drawing {
   viewBox: string;
   path: string;
+  /** Drawn first and paler: the floor, and limbs on the far side. */
+  backPath?: string;
   strokeWidth: number;
 }
 

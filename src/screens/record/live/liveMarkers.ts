@@ -13,9 +13,10 @@ export function liveMarkers(
   if (start) {
     markers.push({...start, kind: 'start'});
   }
-  if (position) {
-    const isStale = signal === 'lost' || signal === 'weak';
-    markers.push({...position, kind: isStale ? 'stalePosition' : 'position'});
+  const lastKnown = position ?? lines.at(-1)?.at(-1);
+  if (lastKnown) {
+    const isStale = !position || signal === 'lost' || signal === 'weak';
+    markers.push({...lastKnown, kind: isStale ? 'stalePosition' : 'position'});
   }
   return markers;
 }

@@ -19,6 +19,7 @@ export function useEnding(recording: LiveRecording) {
       id,
       justFinished: true,
     });
+    // Only this screen is replaced, even if an SOS has covered it meanwhile.
     navigation.dispatch({
       ...showSummary,
       source: key,

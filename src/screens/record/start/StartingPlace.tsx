@@ -1,20 +1,13 @@
 import {SECOND_MS} from '@stridekin/core/clock';
 import {isUsableFix, signalQuality} from '@stridekin/core/track/signal';
 import type {Fix} from '@stridekin/core/track/types';
-import {useEffect, useState, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {useEffect, useState} from 'react';
 import {useSession} from '../../../contexts/SessionContext';
 import type {MapMarker} from '../../../device/views';
+import {useIsInBackground} from '../../../hooks/useIsInBackground';
 import {useIsOnScreen} from '../../../hooks/useIsOnScreen';
 import {useNow} from '../../../hooks/useTime';
 import {SignalMap} from '../SignalMap';
-
-function onAppStateChange(onChange: () => void) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-const isInForeground = () => AppState.currentState === 'active';
 
 function markerAt(fix: Fix): MapMarker {
   const kind = isUsableFix(fix) ? 'position' : 'stalePosition';
@@ -25,16 +18,16 @@ function markerAt(fix: Fix): MapMarker {
 export function StartingPlace() {
   const {location} = useSession();
   const isOnScreen = useIsOnScreen();
-  const isAppInFront = useSyncExternalStore(onAppStateChange, isInForeground);
+  const isInBackground = useIsInBackground();
   const [fix, setFix] = useState<Fix | null>(null);
   const now = useNow(5 * SECOND_MS);
 
   useEffect(() => {
-    if (isOnScreen && isAppInFront) {
+    if (isOnScreen && !isInBackground) {
       return location.watch(setFix);
     }
     setFix(null);
-  }, [isAppInFront, isOnScreen, location]);
+  }, [isInBackground, isOnScreen, location]);
 
   return (
     <SignalMap
