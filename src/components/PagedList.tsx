@@ -10,7 +10,7 @@ import {usePullToRefresh} from './usePullToRefresh';
 interface PagedListProps<Item> {
   list: Paged<Item>;
   renderRow(item: Item, index: number): ReactElement | null;
-  empty: EmptyStateProps;
+  empty?: EmptyStateProps;
   /** Scrolls with the list, above its rows. */
   header?: ReactNode;
 }
@@ -39,7 +39,7 @@ export function PagedList<Item extends {id: string}>({
         header ? <View style={styles.header}>{header}</View> : null
       }
       ListEmptyComponent={
-        list.data ? <EmptyState {...empty} /> : <NotLoaded {...list} />
+        list.data ? empty && <EmptyState {...empty} /> : <NotLoaded {...list} />
       }
       ListFooterComponent={list.hasMore ? <More {...list} /> : null}
       onEndReached={list.hasMore ? list.loadMore : undefined}

@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {localHourAt} from '@stridekin/core/timeZone';
 import {AdCard} from '../../components/AdCard';
+import {IconButton} from '../../components/IconButton';
 import {Inline} from '../../components/Inline';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
@@ -15,6 +17,7 @@ import {StreakTile} from '../workouts/progress/StreakTile';
 import {greeting} from './greeting';
 
 export function HomeTab() {
+  const navigation = useNavigation();
   const session = useSession();
   const {displayName, timeZone} = useAthlete();
   const hour = localHourAt(useNow(), timeZone);
@@ -24,7 +27,16 @@ export function HomeTab() {
       subtitle={useGoalLine()}
       alignLeft
       onRefresh={() => session.refresh()}
-      actions={<InboxButton />}>
+      actions={
+        <>
+          <IconButton
+            icon="trophy"
+            label="Events"
+            onPress={() => navigation.navigate('Events')}
+          />
+          <InboxButton />
+        </>
+      }>
       <ReconnectBanner />
       <ReadinessHero />
       <TodayCard />

@@ -1,0 +1,110 @@
+import type {EventDetail, EventSummary} from '@stridekin/core/api/events';
+import type {Page, PageQuery} from '@stridekin/core/api/paging';
+import type {LocalDate} from '@stridekin/core/calendar';
+import {eventStatusOn} from '@stridekin/core/events/status';
+import type {Database} from '../../db/database';
+import {newestFirst} from '../../db/paging';
+import {notFound} from '../../http/errors';
+import {circleContactIds} from '../circle/contacts';
+import {scoresFor} from './standings';
+
+export interface Viewer {
+  id: string;
+  today: LocalDate;
+}
+
+function participants(db: Database) {
+  return db
+    .selectFrom('eventParticipants')
+    .innerJoin('users', 'users.id', 'eventParticipants.userId')
+    .where('removed', '=', false)
+    .where('users.deletedAt', 'is', null);
+}
+
+function eventIdsOfAcquaintances(db: Database, userId: string) {
+  return participants(db)
+    .select('eventId')
+    .where('userId', 'in', circleContactIds(db, userId));
+}
+
+/** Every event but those that the viewer was removed from. */
+function eventsOpenTo(db: Database, viewer: Viewer) {
+  return db
+    .selectFrom('events')
+    .innerJoin('users as owner', 'owner.id', 'events.ownerId')
+    .leftJoin('eventParticipants as own', join =>
+      join
+        .onRef('own.eventId', '=', 'events.id')
+        .on('own.userId', '=', viewer.id),
+    )
+    .where('own.removed', 'is not', true)
+    .selectAll('events')
+    .select(({eb, ref}) => [
+      'owner.displayName as ownerName',
+      eb('own.userId', 'is not', null).$castTo<boolean>().as('joined'),
+      participants(db)
+        .select(({fn}) => fn.countAll<number>().as('count'))
+        .where('eventId', '=', ref('events.id'))
+        .$asScalar()
+        .$notNull()
+        .as('participantCount'),
+    ]);
+}
+
+export async function pageOfEvents(
+  db: Database,
+  viewer: Viewer,
+  query: PageQuery & {scope: 'joined' | 'discover'},
+): Promise<Page<EventSummary>> {
+  const open = eventsOpenTo(db, viewer);
+  const events =
+    query.scope === 'joined'
+      ? open.where('own.userId', '=', viewer.id)
+      : open
+          .where('own.userId', 'is', null)
+          .where('events.id', 'in', eventIdsOfAcquaintances(db, viewer.id))
+          .where('endedAt', 'is', null)
+          .where('endDate', '>=', viewer.today);
+  const {items, nextCursor} = await newestFirst(
+    events,
+    {time: 'events.createdAt', id: 'events.id', timeOf: row => row.createdAt},
+    query,
+  );
+  return {
+    items: items.map(row => ({
+      ...row,
+      status: eventStatusOn(row, viewer.today),
+    })),
+    nextCursor,
+  };
+}
+
+/** An event that the viewer, or someone they know, has joined. */
+export async function requireEvent(db: Database, viewer: Viewer, id: string) {
+  const row = await eventsOpenTo(db, viewer)
+    .where('events.id', '=', id)
+    .where(({eb, or}) =>
+      or([
+        eb('own.userId', 'is not', null),
+        eb('events.id', 'in', eventIdsOfAcquaintances(db, viewer.id)),
+      ]),
+    )
+    .executeTakeFirst();
+  if (!row) {
+    throw notFound('event');
+  }
+  return {...row, status: eventStatusOn(row, viewer.today)};
+}
+
+export async function eventDetail(
+  db: Database,
+  viewer: Viewer,
+  id: string,
+): Promise<EventDetail> {
+  const event = await requireEvent(db, viewer, id);
+  return {
+    ...event,
+    ...(await scoresFor(db, event, viewer.id)),
+    joinCode: event.joined ? event.joinCode : null,
+  };
+}

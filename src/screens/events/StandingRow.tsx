@@ -1,0 +1,42 @@
+import type {Standing} from '@stridekin/core/api/events';
+import {formatDate} from '@stridekin/core/dateText';
+import type {Scale} from '@stridekin/core/events/wording';
+import {AppText} from '../../components/AppText';
+import {Avatar} from '../../components/Avatar';
+import {Inline} from '../../components/Inline';
+import {ListRow} from '../../components/ListRow';
+import {Pill} from '../../components/Pill';
+import {useAthlete} from '../../contexts/AthleteContext';
+
+export function StandingRow({
+  standing,
+  scale,
+}: {
+  standing: Standing;
+  scale: Scale;
+}) {
+  const {id, rank, displayName, total, bestValue, bestDate} = standing;
+  const isOwn = id === useAthlete().id;
+  return (
+    <ListRow
+      leading={
+        <Inline>
+          <AppText variant="strong">{bestDate ? rank : '–'}</AppText>
+          <Avatar name={displayName} size={32} />
+        </Inline>
+      }
+      title={isOwn ? 'You' : displayName}
+      detail={
+        bestDate ? `${scale.format(total)} in all` : 'Nothing counted yet'
+      }
+      trailing={
+        bestDate && (
+          <Pill
+            label={`${scale.figure(bestValue)} · ${formatDate(bestDate, 'short')}`}
+            color={isOwn ? 'amber' : 'paleAmber'}
+          />
+        )
+      }
+    />
+  );
+}
