@@ -3,10 +3,12 @@ import autoload from '@fastify/autoload';
 import {systemClock} from '@stridekin/core/clock';
 import {buildApp} from '../../server/app';
 import type {Environment} from '../../server/environment';
+import {configuredCoach} from '../../server/features/coach/chatCompletions';
 import {createSmtpMailer} from '../../server/mail/smtpMailer';
 import {serve} from '../../server/serve';
 import {readSettings} from '../../server/settings';
 import {localVerifier} from '../billing/localVerifier';
+import {scriptedCoach} from '../coach/scriptedCoach';
 import {seedDemoAccounts} from '../demo/seedDemoAccounts';
 import {openMailbox} from './mailbox';
 
@@ -24,6 +26,7 @@ export async function startDevServer(environment: Environment) {
   const app = await buildApp(settings, {
     clock: systemClock,
     mailer: createSmtpMailer(settings),
+    coachModel: configuredCoach(environment, systemClock) ?? scriptedCoach,
     receiptVerifiers: [localVerifier],
   });
   app.addHook('onClose', mailbox.close);
