@@ -31,6 +31,7 @@ export const settingsSchema = z.object({
   reminderTime: z.iso.time({precision: -1}).nullable(),
   /** Notifications for circle messages and invites. An SOS always notifies. */
   notifyCircle: z.boolean(),
+  communityRulesAccepted: z.boolean(),
 });
 
 export type Settings = z.output<typeof settingsSchema>;
@@ -42,6 +43,7 @@ export const userSchema = settingsSchema.extend({
   displayName: z.string(),
   tier: z.enum(TIERS),
   tierRenewsAt: z.string().nullable(),
+  routeMarginM: z.number(),
   createdAt: z.string(),
 });
 

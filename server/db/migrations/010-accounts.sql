@@ -13,6 +13,9 @@ create table users (
   share_during_workouts boolean not null default false,
   reminder_time text,
   notify_circle boolean not null default true,
+  community_rules_accepted boolean not null default false,
+  -- Widens the hidden ends of shared routes. Only the athlete's own app knows it.
+  route_margin_m smallint not null default floor(random() * 200),
   -- The verified expiries, from which the tier is derived at each read.
   lite_until timestamptz,
   pro_until timestamptz,

@@ -9,6 +9,7 @@ declare module '../../db/tables' {
     users: SettingColumns & {
       id: Generated<string>;
       email: string;
+      routeMarginM: Generated<number>;
       liteUntil: Timestamp | null;
       proUntil: Timestamp | null;
       createdAt: Timestamp;

@@ -5,7 +5,7 @@ import {eventStatusOn} from '@stridekin/core/events/status';
 import type {Database} from '../../db/database';
 import {newestFirst} from '../../db/paging';
 import {notFound} from '../../http/errors';
-import {circleContactIds} from '../circle/contacts';
+import {blockedIds, knownIds} from '../people/known';
 import {scoresFor} from './standings';
 
 export interface Viewer {
@@ -24,7 +24,9 @@ function participants(db: Database) {
 function eventIdsOfAcquaintances(db: Database, userId: string) {
   return participants(db)
     .select('eventId')
-    .where('userId', 'in', circleContactIds(db, userId));
+    .where('userId', 'in', knownIds(db, userId))
+    .innerJoin('events as theirs', 'theirs.id', 'eventId')
+    .where('theirs.ownerId', 'not in', blockedIds(db, userId));
 }
 
 /** Every event but those that the viewer was removed from. */

@@ -3,6 +3,7 @@ import {eventStatusOn} from '@stridekin/core/events/status';
 import type {Database} from '../../db/database';
 import {conflict, forbidden, HttpError} from '../../http/errors';
 import {enforceLimit, type RateLimit} from '../../http/rateLimit';
+import {blockedIds} from '../people/known';
 import type {Viewer} from './events';
 import type {EventRow} from './tables';
 
@@ -54,6 +55,7 @@ export async function requireEventByCode(
     .selectFrom('events')
     .selectAll()
     .where('joinCode', '=', code)
+    .where('ownerId', 'not in', blockedIds(db, viewer.id))
     .executeTakeFirst();
   if (!event) {
     throw new HttpError(

@@ -33,7 +33,13 @@ export class WriteLog {
     }
     this.writes.set(stored);
     const oldest = this.clock.now() - KEEP_DELIVERED_MS;
-    await this.forget(({deliveredAt = Infinity}) => deliveredAt < oldest);
+    // A story that is still unsent needs its photo, however long ago that went.
+    const unsent = stored.filter(write => write.deliveredAt === undefined);
+    const openEntities = new Set(unsent.map(write => write.entity));
+    await this.forget(
+      ({deliveredAt = Infinity, entity}) =>
+        deliveredAt < oldest && !openEntities.has(entity),
+    );
   }
 
   async append(draft: Omit<Write, 'queuedAt'>): Promise<void> {
