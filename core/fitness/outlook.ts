@@ -45,7 +45,7 @@ export function longestRunsBefore(plan: Plan, raceDate: LocalDate) {
   );
   return {
     coming,
-    doneMin: Math.floor(Math.max(0, ...doneS) / 60),
+    doneMin: Math.round(Math.max(0, ...doneS) / 60),
     comingMin: Math.max(0, ...coming.map(session => session.targetMin)),
   };
 }

@@ -1,5 +1,6 @@
 import {addDays, daysBetween, weekdayOf, type LocalDate} from '../calendar';
 import {formatDate} from '../dateText';
+import {holdsBack} from '../readiness/score';
 import {
   CALM_DAYS,
   percentOf,
@@ -152,6 +153,13 @@ function concernsAbout(session: PlannedSession, plan: Plan): string[] {
     (daysToRace <= SHORT_DAYS && session.targetMin > SHORT_DAY_MIN)
   ) {
     concerns.push(`${nameWithDay(session)} could leave you tired on race day.`);
+  }
+  const isRecovering =
+    date < plan.hardFrom || (plan.checkIn && holdsBack(plan.checkIn, date));
+  if (isRecovering && isHard(session)) {
+    concerns.push(
+      `${nameWithDay(session)} would come before you have recovered.`,
+    );
   }
   if (!daysAvailable.includes(weekdayOf(date))) {
     const weekday = formatDate(date, 'weekdayLong');

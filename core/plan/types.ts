@@ -66,6 +66,7 @@ const changeSchema = z.object({
     'return',
     'rebuilding',
     'new_days',
+    'recovery',
   ]),
   on: z.string(),
   was: prescriptionSchema,

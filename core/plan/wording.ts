@@ -61,6 +61,7 @@ const CHANGE_REASONS: Record<ChangeCause, string> = {
   return: 'You are coming back from a break, so two weeks stay gentle.',
   rebuilding: 'The plan builds up again from where you restarted.',
   new_days: 'You changed your training days.',
+  recovery: 'You ran hard or long on the day before.',
 };
 
 export const titleOf = ({kind}: Prescription) => SESSION_KINDS[kind].title;

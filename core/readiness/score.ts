@@ -1,5 +1,6 @@
 import {addDays, type LocalDate} from '../calendar';
 import {clamp, sum} from '../numbers';
+import {CHECK_IN_REACH_DAYS} from '../plan/limits';
 import {between, isHard} from '../plan/sessions';
 import type {CheckIn, Plan} from '../plan/types';
 import {capitalise, listInWords} from '../text';
@@ -65,6 +66,11 @@ export function scoreCheckIn(
 }
 
 export const isVerySore = ({soreness}: CheckIn) => soreness >= VERY_SORE;
+
+/** True when a low score rules out hard work on the date. */
+export const holdsBack = (checkIn: CheckIn, date: LocalDate) =>
+  checkIn.score < LOW_SCORE &&
+  date <= addDays(checkIn.date, CHECK_IN_REACH_DAYS);
 
 /** True when the plan will adapt, or will offer to. */
 export const needsAttention = (checkIn: CheckIn) =>

@@ -4,6 +4,7 @@ import {DAY_MS, isoAt} from '../../core/clock';
 import {formatDate} from '../../core/dateText';
 import {DEMO_PEOPLE} from '../../dev/demo/people';
 import {expect, test, timeZone, today} from './support/fixtures';
+import {finishRecording, LOCATION_ALLOWED} from './support/recording';
 
 const day = offset => addDays(today(), offset);
 const planOf = async athlete => (await athlete.get('/plan')).body;
@@ -85,6 +86,31 @@ test('acceptance 6: an injury rests tomorrow’s hard session, with the notice',
   await expect.poll(async () => (await planOf(athlete)).injury).toBeNull();
 });
 
+test('Home starts today’s session, and ticks it before the run has synced', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const athlete = await newAthlete();
+  await setGoal(athlete, {daysAvailable: [1, 2, 3, 4, 5, 6, 7]});
+  const phone = await openPhone(athlete);
+  await expect(phone.text(/^5K on .* · week 1 of 8$/)).toBeVisible();
+  await phone.inspect('home-before-check-in');
+  await phone.tap(/^Readiness Check in/);
+  await phone.tap('Save check-in');
+  await expect(phone.button('Readiness 90 Good day to push')).toBeVisible();
+
+  await phone.setOnline(false);
+  await phone.setPermissions(LOCATION_ALLOWED);
+  await phone.tap('Start session');
+  await expect(phone.button('Pause')).toBeVisible();
+  await phone.travel('run', 1000);
+  await finishRecording(phone);
+  await phone.tap('Done');
+  await phone.openTab('Home');
+  await expect(phone.button(/ km · .*Done/)).toBeVisible();
+  await phone.inspect('home-session-done');
+});
+
 test('a low score eases the plan offline, and the server agrees later', async ({
   newAthlete,
   openPhone,
@@ -159,6 +185,7 @@ test('a recent race turns words into paces and gives a forecast', async ({
   await phone.inspect('race-result');
   await phone.field('Minutes').fill('24');
   await phone.field('Seconds').fill('8');
+  await expect(phone.text('That would be a world record')).toBeHidden();
   await phone.tap('Save result');
   await expect(phone.text('5.0 km in 24:08')).toBeVisible();
   await phone.inspect('paces');

@@ -1,5 +1,5 @@
 import {addDays, type LocalDate} from '../../calendar';
-import {isVerySore, LOW_SCORE} from '../../readiness/score';
+import {holdsBack, isVerySore, LOW_SCORE} from '../../readiness/score';
 import {listInWords} from '../../text';
 import {CHECK_IN_REACH_DAYS} from '../limits';
 import {
@@ -53,6 +53,14 @@ function afterLowScore(plan: Plan, {date, score}: CheckIn): Plan {
     hard.includes(session) ? madeEasy(session, 'low_readiness', date) : session,
   );
   return {...plan, sessions, adaptReason: lowScoreReason(score, hard)};
+}
+
+/** Holds a fresh low score against sessions that were planned after it. */
+export function withLowScoreEasing(plan: Plan, today: LocalDate): Plan {
+  const {checkIn, adaptReason} = plan;
+  return checkIn && holdsBack(checkIn, today)
+    ? {...afterLowScore(plan, checkIn), adaptReason}
+    : plan;
 }
 
 function verdictOf({injured, score}: CheckIn) {

@@ -7,11 +7,14 @@ import {
   cardioMinutes,
   inPlanOrder,
   isCardio,
+  isDemanding,
   isHard,
+  isOpen,
   madeEasy,
 } from '../sessions';
 import type {Goal, Occasion, Plan, PlanWeek} from '../types';
 import {weekOn, weekReached} from '../weeks';
+import {withLowScoreEasing} from './checkIn';
 import {withInjuryRest} from './injury';
 import {adapted, rebuilt} from './rebuild';
 
@@ -39,9 +42,7 @@ export function goalProblem(plan: Plan | null, goal: Goal, today: LocalDate) {
 
 /** Where old days meet new ones, a week must not gain minutes or hard days. */
 function withSeamEased(plan: Plan, week: PlanWeek, today: LocalDate): Plan {
-  const yesterday = addDays(today, -1);
-  const behind = between(plan.sessions, week.startDate, yesterday);
-  const easyUntil = behind.some(isHard) ? week.endDate : today;
+  const behind = between(plan.sessions, week.startDate, addDays(today, -1));
   let leftMin = week.targetMin - cardioMinutes(behind);
   const sessions = plan.sessions.flatMap(session => {
     const {date, status, targetMin} = session;
@@ -52,9 +53,24 @@ function withSeamEased(plan: Plan, week: PlanWeek, today: LocalDate): Plan {
       return [];
     }
     leftMin -= targetMin;
-    const tooHard = status !== 'done' && isHard(session) && date <= easyUntil;
+    const tooHard = status !== 'done' && isHard(session) && behind.some(isHard);
     return [tooHard ? madeEasy(session, 'new_days', today) : session];
   });
+  return {...plan, sessions};
+}
+
+/** A hard or long run that the old plan got done is followed by an easy day. */
+function withRecoveryDay(plan: Plan, today: LocalDate): Plan {
+  const recoveryDays = between(plan.sessions, addDays(today, -1), today)
+    .filter(session => session.status === 'done' && isDemanding(session))
+    .map(session => addDays(session.date, 1));
+  const sessions = plan.sessions.map(session =>
+    recoveryDays.includes(session.date) &&
+    isOpen(session) &&
+    isDemanding(session)
+      ? madeEasy(session, 'recovery', today)
+      : session,
+  );
   return {...plan, sessions};
 }
 
@@ -106,5 +122,6 @@ export function applyGoal(old: Plan | null, goal: Goal, occasion: Occasion) {
     week && date > old.startDate && continues(old, goal, date)
       ? onNewDays({...old, goal, goalId: goal.id}, week, occasion)
       : succeeding(old, goal, date);
-  return withInjuryRest(plan, date);
+  const eased = withLowScoreEasing(withRecoveryDay(plan, date), date);
+  return withInjuryRest(eased, date);
 }

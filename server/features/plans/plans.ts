@@ -9,6 +9,7 @@ import {localDateAt} from '@stridekin/core/timeZone';
 import {sql} from 'kysely';
 import {withLock, type Database} from '../../db/database';
 import {workoutsBetween} from '../workouts/queries';
+import {fromStored, toStored, type StoredPlan} from './storedPlan';
 
 /** A read stores nothing about days this recent: their workouts may yet sync. */
 const UNSETTLED_DAYS = 14;
@@ -28,7 +29,7 @@ export async function loadPlan(
   today: LocalDate,
 ): Promise<Plan | null> {
   const effortsFrom = addDays(today, -EFFORT_COUNTS_DAYS);
-  const {rows} = await sql<{plan: Plan; workouts: PlanWorkout[] | null}>`
+  const {rows} = await sql<{plan: StoredPlan; workouts: PlanWorkout[] | null}>`
     select plan, (
       select json_agg(recent order by date, "startAt")
       from (
@@ -44,7 +45,7 @@ export async function loadPlan(
     from plans where user_id = ${userId}
   `.execute(db);
   const [row] = rows;
-  return row ? {...row.plan, workouts: row.workouts ?? []} : null;
+  return row ? fromStored(row.plan, row.workouts ?? []) : null;
 }
 
 /** Call it under the plan lock. */
@@ -52,7 +53,7 @@ export async function storePlan(db: Database, userId: string, plan: Plan) {
   const {recent, archived} = splitOffArchive(plan);
   const row = {
     keptFrom: recent.keptFrom,
-    plan: JSON.stringify({...recent, workouts: undefined}),
+    plan: JSON.stringify(toStored(recent)),
   };
   await db
     .insertInto('plans')

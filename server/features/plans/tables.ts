@@ -2,18 +2,18 @@ import type {LocalDate} from '@stridekin/core/calendar';
 import type {
   CheckIn,
   Goal,
-  Plan,
   PlannedSession,
   RaceResult,
 } from '@stridekin/core/plan/types';
 import type {Json, Timestamp} from '../../db/tables';
+import type {StoredPlan} from './storedPlan';
 
 type Owned<Row> = Row & {userId: string};
 
 declare module '../../db/tables' {
   interface Tables {
     goals: Owned<Goal & {createdAt: Timestamp}>;
-    plans: Owned<{keptFrom: LocalDate; plan: Json<Omit<Plan, 'workouts'>>}>;
+    plans: Owned<{keptFrom: LocalDate; plan: Json<StoredPlan>}>;
     pastSessions: Owned<{date: LocalDate; session: Json<PlannedSession>}>;
     checkIns: Owned<CheckIn>;
     raceResults: Owned<RaceResult>;

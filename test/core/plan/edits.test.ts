@@ -84,6 +84,13 @@ describe('an edit', () => {
     );
   });
 
+  it('warns against moving hard work into the days after a low score', () => {
+    const tired = checkIn(plan, SUNDAY, {sleep: 1, soreness: 5});
+    expect(
+      editWarnings(tired, editOf('swap', day(10), day(8)), SUNDAY),
+    ).toEqual(['Tuesday’s tempo run would come before you have recovered.']);
+  });
+
   it('is refused for the past, for what is done and for race day', () => {
     const done = planOn(followedUntil(plan, TUESDAY), TUESDAY);
     const toRaceDay = editOf('swap', day(55), day(56));
@@ -110,6 +117,26 @@ describe('a changed goal', () => {
       between(before.sessions, MONDAY, day(15)),
     );
     expect(after).toMatchObject({startDate: day(15), weeks: 12});
+  });
+
+  it('still heeds a low score', () => {
+    const tired = checkIn(plan, MONDAY, {sleep: 1, soreness: 5});
+    const after = changeGoal(tired, MONDAY, {type: 'race_10k'});
+    expect(cardioOn(after, THURSDAY)).toMatchObject({
+      kind: 'easy',
+      status: 'adapted',
+    });
+  });
+
+  it('puts nothing hard on the day after a long run', () => {
+    const after = changeGoal(followedUntil(plan, SUNDAY), day(7), {
+      targetDate: day(70),
+      daysAvailable: [1, 3, 6],
+    });
+    expect(cardioOn(after, day(7))).toMatchObject({
+      kind: 'easy',
+      status: 'adapted',
+    });
   });
 
   it('keeps resting an injury', () => {

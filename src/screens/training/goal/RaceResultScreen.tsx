@@ -4,6 +4,7 @@ import {typedRaceSchema} from '@stridekin/core/fitness/typedRace';
 import {GOAL_NAMES, RACE_CLASSES} from '@stridekin/core/plan/goals';
 import {raceRunOf} from '@stridekin/core/plan/progress';
 import type {Plan} from '@stridekin/core/plan/types';
+import {useEffect} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {usePlanWrites} from '../../../api/planWrites';
 import {Button} from '../../../components/Button';
@@ -47,7 +48,7 @@ function RaceForm({plan, ofGoal}: {plan: Plan; ofGoal: boolean}) {
   const {saveRace} = usePlanWrites();
   const today = useToday();
   const goalLine = useGoalLine();
-  const {control, handleSubmit, formState} = useForm({
+  const {control, handleSubmit, formState, watch, clearErrors} = useForm({
     resolver: zodResolver(typedRaceSchema(units, today)),
     defaultValues: {
       knownM: 5000,
@@ -62,6 +63,12 @@ function RaceForm({plan, ofGoal}: {plan: Plan; ofGoal: boolean}) {
   const knownM = useController({control, name: 'knownM'}).field;
   const date = useController({control, name: 'date'}).field;
   const allowLeaving = useLeaveGuard(formState.isDirty);
+
+  // This error is about distance and time together, so any edit may mend it.
+  useEffect(
+    () => watch(() => clearErrors('knownM')).unsubscribe,
+    [clearErrors, watch],
+  );
 
   const save = handleSubmit(async race => {
     await saveRace(race);

@@ -38,11 +38,14 @@ function SessionSummary({
       style={styles.session}>
       <View style={styles.text}>
         <AppText variant="heading">{headlineOf(session)}</AppText>
-        <AppText variant="caption">
-          {session.kind === 'rest'
-            ? explainChange(session)?.why
-            : lineOf(session)}
-        </AppText>
+        {session.kind !== 'rest' && (
+          <AppText variant="caption">{lineOf(session)}</AppText>
+        )}
+        {session.status === 'adapted' && (
+          <AppText variant="caption" color="rust">
+            {explainChange(session)?.why}
+          </AppText>
+        )}
       </View>
       <SessionPill session={session} />
     </Tappable>

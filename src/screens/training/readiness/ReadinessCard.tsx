@@ -1,5 +1,6 @@
 import {DAY_MS} from '@stridekin/core/clock';
 import type {Plan} from '@stridekin/core/plan/types';
+import {hasReachedRace} from '@stridekin/core/plan/weeks';
 import {readinessOn} from '@stridekin/core/readiness/score';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -16,7 +17,9 @@ export function ReadinessCard({plan}: {plan: Plan}) {
   const today = useToday();
   const readiness = readinessOn(plan, today);
   const adaptedAgoMs = useNow() - Date.parse(plan.lastAdaptedAt ?? '');
-  const isNews = adaptedAgoMs < ADAPTATION_NEWS_MS || today < plan.hardFrom;
+  const isNews =
+    plan.adaptReason !== null &&
+    (adaptedAgoMs < ADAPTATION_NEWS_MS || today < plan.hardFrom);
   return (
     <Card>
       <Inline gap="m" accessible>
@@ -35,13 +38,13 @@ export function ReadinessCard({plan}: {plan: Plan}) {
             {readiness?.detail ??
               'Check in to learn whether to push or ease off.'}
           </AppText>
-          {isNews && !!plan.adaptReason && (
-            <AppText variant="caption" color="text">
-              {plan.adaptReason}
-            </AppText>
-          )}
         </View>
       </Inline>
+      {isNews && !hasReachedRace(plan, today) && (
+        <AppText variant="caption" color="text">
+          {plan.adaptReason}
+        </AppText>
+      )}
     </Card>
   );
 }
