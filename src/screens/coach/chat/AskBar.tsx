@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import {questionField, type CoachUsage} from '@stridekin/core/api/coach';
+import {StyleSheet, View} from 'react-native';
+import {useCoachChat} from '../../../api/coach';
+import {AppText} from '../../../components/AppText';
+import {Composer} from '../../../components/chat/Composer';
+import {Icon} from '../../../components/Icon';
+import {Tappable} from '../../../components/Tappable';
+import {useIsOnline} from '../../../contexts/SessionContext';
+import {useObservable} from '../../../hooks/useObservable';
+import {colors, radius, space, TOUCH_SIZE} from '../../../theme';
+import {Suggestions} from './Suggestions';
+
+/** In view whenever the coach cannot answer. */
+function StopAdvice() {
+  const {navigate} = useNavigation();
+  return (
+    <Tappable onPress={() => navigate('WarningSigns')} style={styles.advice}>
+      <Icon name="heartbeat" color="rust" />
+      <AppText variant="small" color="text" fill>
+        Chest pain, dizziness or breathless at rest? Stop and get medical help.
+      </AppText>
+      <Icon name="chevron-right" size={12} color="muted" />
+    </Tappable>
+  );
+}
+
+interface AskBarProps {
+  usage: (CoachUsage & {isAvailable: boolean}) | undefined;
+}
+
+export function AskBar({usage}: AskBarProps) {
+  const chat = useCoachChat();
+  const draft = useObservable(chat.draft);
+  const isOnline = useIsOnline();
+  const isLocked = usage?.remaining === 0;
+  const canAnswer = isOnline && !isLocked && usage?.isAvailable !== false;
+
+  // The chat shows the progress, so the input is free again at once.
+  function ask(text: string) {
+    chat.ask(text);
+  }
+
+  return (
+    <View style={styles.bar}>
+      {!canAnswer && <StopAdvice />}
+      {canAnswer && draft === '' && <Suggestions onAsk={ask} />}
+      <Composer
+        placeholder={isLocked ? 'Locked until next month' : 'Ask your coach'}
+        rule={questionField}
+        draft={draft}
+        isLocked={isLocked}
+        onChange={chat.draft.set}
+        onSend={ask}
+      />
+      {usage && (
+        <AppText variant="caption" center>
+          {usage.remaining} of {usage.limit} messages left this month
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {paddingHorizontal: space.l, paddingBottom: space.s, gap: space.xs + 2},
+  advice: {
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    borderRadius: radius.card,
+    backgroundColor: colors.paleAmber,
+  },
+});

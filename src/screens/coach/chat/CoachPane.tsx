@@ -1,0 +1,24 @@
+import {StyleSheet, View} from 'react-native';
+import {useCoachUsage} from '../../../api/coach';
+import {AppText} from '../../../components/AppText';
+import {space} from '../../../theme';
+import {AskBar} from './AskBar';
+import {ChatNotices} from './ChatNotices';
+import {Messages} from './Messages';
+
+export function CoachPane() {
+  const usage = useCoachUsage();
+  return (
+    <View style={styles.pane}>
+      <AppText variant="caption" center>
+        Fitness guidance, not medical advice.
+      </AppText>
+      <Messages notices={usage && <ChatNotices {...usage} />} />
+      <AskBar usage={usage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: {flex: 1, gap: space.xs},
+});
