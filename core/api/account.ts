@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {TIERS} from '../tiers';
 import {UNITS} from '../units';
 import {defineEndpoint} from './endpoint';
-import {requiredTextField, timeZoneField} from './fields';
+import {idField, requiredTextField, timeZoneField} from './fields';
 
 const MAX_HR_RANGE = 'Maximum heart rate must be between 100 and 230.';
 const BIRTH_YEAR_RANGE = 'Enter your year of birth, such as 1985.';
@@ -60,8 +60,8 @@ export const getAccount = defineEndpoint({
 export const changeSettings = defineEndpoint({
   method: 'PATCH',
   path: '/account',
-  summary: 'Change some settings',
+  summary: 'Change some settings; a changeId seen before does nothing',
   access: ['app'],
-  body: settingsSchema.partial(),
+  body: settingsSchema.extend({changeId: idField}).partial(),
   response: userSchema,
 });

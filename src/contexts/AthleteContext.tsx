@@ -13,6 +13,7 @@ import {
   type PropsWithChildren,
 } from 'react';
 import {useServerQuery} from '../api/useServerQuery';
+import {newId} from '../tasks/newId';
 import {isWriteTo, stateOf, type Write} from '../tasks/outbox/writes';
 import {useAccount} from './AccountContext';
 import {useDevice} from './DeviceContext';
@@ -64,10 +65,10 @@ export const useAthlete = () => useProvided(AthleteContext);
 export function useChangeSettings() {
   const {outbox} = useSession();
   return useCallback(
-    (body: Partial<Settings>) =>
+    (changes: Partial<Settings>) =>
       outbox.add(
         changeSettings,
-        {body},
+        {body: {...changes, changeId: newId()}},
         {entity: 'settings', label: 'Settings'},
       ),
     [outbox],

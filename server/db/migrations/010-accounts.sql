@@ -52,3 +52,9 @@ create table rate_limits (
   hits integer not null,
   resets_at timestamptz not null
 );
+
+create table applied_changes (
+  user_id uuid not null references users on delete cascade,
+  id uuid not null,
+  primary key (user_id, id)
+);

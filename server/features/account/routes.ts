@@ -6,8 +6,7 @@ import {saveSettings} from './users';
 export default async function accountRoutes(app: FastifyInstance) {
   route(app, getAccount, async ({user}) => user);
 
-  route(app, changeSettings, async ({user, body}) => {
-    await saveSettings(app.db, user.id, body);
-    return {...user, ...body};
-  });
+  route(app, changeSettings, ({user, body}) =>
+    saveSettings(app.db, user, body),
+  );
 }

@@ -2,6 +2,7 @@ import type {Settings, User} from '@stridekin/core/api/account';
 import {isoAt} from '@stridekin/core/clock';
 import type {Selectable} from 'kysely';
 import type {Database} from '../../db/database';
+import {isFirstArrival} from '../../db/once';
 import type {Tables} from '../../db/tables';
 
 type UserRow = Selectable<Tables['users']>;
@@ -48,16 +49,22 @@ export async function findOrCreateUser(
   return toUser(row, now);
 }
 
-export async function saveSettings(
+/** Gives the user as they are afterwards. */
+export function saveSettings(
   db: Database,
-  userId: string,
-  changes: Partial<Settings>,
-): Promise<void> {
-  if (Object.keys(changes).length > 0) {
-    await db
+  user: User,
+  {changeId, ...changes}: Partial<Settings> & {changeId?: string},
+): Promise<User> {
+  return db.transaction().execute(async transaction => {
+    const isNew = await isFirstArrival(transaction, user.id, changeId);
+    if (!isNew || Object.keys(changes).length === 0) {
+      return user;
+    }
+    await transaction
       .updateTable('users')
       .set(changes)
-      .where('id', '=', userId)
+      .where('id', '=', user.id)
       .execute();
-  }
+    return {...user, ...changes};
+  });
 }
