@@ -1,6 +1,6 @@
 import {sum} from '@stridekin/core/numbers';
 import {Pedometer} from '@stridekin/core/steps/Pedometer';
-import {seededRandom} from '../../../bench/accuracy/noise';
+import {seededRandom} from '../../../dev/seededRandom';
 import {expectNear} from '../track/journeys';
 
 const wave = (perMinute, s) => Math.sin((2 * Math.PI * perMinute * s) / 60);
