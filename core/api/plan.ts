@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {daysBetween, WEEKDAYS} from '../calendar';
+import {WEEKDAYS} from '../calendar';
 import {raceTimeProblem} from '../fitness/vdot';
 import {FEWEST_WEEKLY_MIN, isRaceType, MOST_DAILY_MIN} from '../plan/goals';
 import {
@@ -16,9 +16,9 @@ import {
   textField,
   timeZoneField,
 } from './fields';
+import {listWorkoutsBetween} from './workouts';
 
 const MOST_WEEKLY_MIN = 7 * MOST_DAILY_MIN;
-const LONGEST_RANGE_DAYS = 100;
 
 const WEEKLY_RANGE = `Weekly minutes must be a whole number from ${FEWEST_WEEKLY_MIN} to ${MOST_WEEKLY_MIN}.`;
 const DISTANCE_RANGE = 'A race must be from 1 to 100 km (0.7 to 62 miles).';
@@ -123,12 +123,7 @@ export const listPastSessions = defineEndpoint({
   path: '/plan/archive',
   summary: 'Sessions from before the date that the plan keeps them from',
   access: ['app'],
-  query: z
-    .object({from: dateField, to: dateField})
-    .refine(
-      ({from, to}) => daysBetween(from, to) < LONGEST_RANGE_DAYS,
-      `Ask for up to ${LONGEST_RANGE_DAYS} days at a time.`,
-    ),
+  query: listWorkoutsBetween.query,
   response: z.object({items: z.array(sessionSchema)}),
 });
 

@@ -1,6 +1,11 @@
-import {daysBetween, type LocalDate} from '../calendar';
+import {addDays, daysBetween, type LocalDate} from '../calendar';
 import {formatDate} from '../dateText';
-import type {Plan, PlanWorkout, TimedDistance} from '../plan/types';
+import type {
+  Plan,
+  PlanWorkout,
+  SessionKind,
+  TimedDistance,
+} from '../plan/types';
 import {formatDistance, formatStopwatch, type Units} from '../units';
 import {raceTimeProblem, speedAt, vdotOf} from './vdot';
 
@@ -64,10 +69,15 @@ function evidenceIn({date, bestEfforts = []}: PlanWorkout): Evidence[] {
 }
 
 /** Repeats hold slow recoveries, and a long run feels hard at an easy pace. */
-function wasRaceEffort(plan: Plan, run: PlanWorkout): boolean {
-  const kind = plan.sessions.find(({workoutId}) => workoutId === run.id)?.kind;
-  const steady = kind !== 'intervals' && kind !== 'run_walk' && kind !== 'long';
-  return steady && (run.effort ?? 0) >= RACE_EFFORT;
+const UNEVEN_KINDS: SessionKind[] = ['intervals', 'run_walk', 'long'];
+
+/** The recent days on which a high rating does not mean a race effort. */
+export function unevenRunDates(plan: Plan): LocalDate[] {
+  const oldest = addDays(plan.asOf, -EFFORT_COUNTS_DAYS);
+  const uneven = plan.sessions.filter(({kind}) => UNEVEN_KINDS.includes(kind));
+  return [...plan.unevenRunDates, ...uneven.map(({date}) => date)].filter(
+    date => date >= oldest,
+  );
 }
 
 /**
@@ -84,8 +94,12 @@ export function fitnessOf(plan: Plan, today: LocalDate): Fitness | null {
       ageOf(run) <= EFFORT_COUNTS_DAYS &&
       (!race || run.date > race.date),
   );
+  const uneven = unevenRunDates(plan);
   const tested = runs.some(
-    run => wasRaceEffort(plan, run) && evidenceIn(run).length > 0,
+    run =>
+      (run.effort ?? 0) >= RACE_EFFORT &&
+      !uneven.includes(run.date) &&
+      evidenceIn(run).length > 0,
   );
   if (!race && !tested) {
     return null;

@@ -16,7 +16,7 @@ export type PlanChange =
   | {type: 'race'; race: RaceResult};
 
 /** The plan as the athlete saw it when making a change. */
-export function planAt(plan: Plan, occasion: Occasion): Plan {
+function planAt(plan: Plan, occasion: Occasion): Plan {
   return withProgressAt(planOn(plan, occasion.date), occasion);
 }
 

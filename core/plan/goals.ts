@@ -13,7 +13,7 @@ interface Limits {
   sessionCapMin: number;
 }
 
-export interface RaceClass extends Limits {
+interface RaceClass extends Limits {
   type: GoalType;
   distanceM: number;
   /** The run that shows an athlete to be ready for the distance. */
@@ -134,7 +134,7 @@ export type GoalAnswers = Pick<Goal, Stated> &
 /** Fewer weekly minutes than this suggest someone who is new to running. */
 const SEASONED_WEEKLY_MIN = 45;
 
-export function seemsNewToRunning(type: GoalType, weeklyMin: number) {
+function seemsNewToRunning(type: GoalType, weeklyMin: number) {
   return type === 'health' || weeklyMin < SEASONED_WEEKLY_MIN;
 }
 

@@ -71,8 +71,7 @@ const changeSchema = z.object({
   on: z.string(),
   was: prescriptionSchema,
 });
-export type SessionChange = z.output<typeof changeSchema>;
-export type ChangeCause = SessionChange['cause'];
+export type ChangeCause = z.output<typeof changeSchema>['cause'];
 
 export const sessionSchema = prescriptionSchema.extend({
   id: z.string(),
@@ -174,6 +173,8 @@ export const planSchema = z.object({
   workouts: z.array(planWorkoutSchema),
   /** At least six weeks back. Earlier sessions are in the archive. */
   keptFrom: z.string(),
+  /** The days of archived sessions whose runs say nothing about race pace. */
+  unevenRunDates: z.array(z.string()),
   /** The date up to which missed weeks and injuries have been applied. */
   asOf: z.string(),
   /** Where training stood if `workouts` holds nothing later. */

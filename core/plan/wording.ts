@@ -10,7 +10,8 @@ import {
   type Units,
 } from '../units';
 import {goalName} from './goals';
-import {lastChangeOf, originalOf, SESSION_KINDS} from './sessions';
+import {SESSION_KINDS} from './kinds';
+import {lastChangeOf, originalOf} from './sessions';
 import {mainEffortOf} from './steps';
 import type {
   ChangeCause,

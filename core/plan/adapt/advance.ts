@@ -1,7 +1,8 @@
 import {addDays, daysBetween, type LocalDate} from '../../calendar';
-import {extended} from '../schedule/extend';
+import {unevenRunDates} from '../../fitness/paces';
 import {RECENT_DAYS, ROLLING_WEEKS} from '../limits';
 import {trainingBetween, withProgress} from '../progress';
+import {extended} from '../schedule/extend';
 import {between, isCardio} from '../sessions';
 import type {Plan} from '../types';
 import {lastDayOf} from '../weeks';
@@ -69,6 +70,7 @@ export function splitOffArchive(plan: Plan) {
   const recent: Plan = {
     ...plan,
     keptFrom,
+    unevenRunDates: unevenRunDates(plan).filter(date => date < keptFrom),
     lastTrained: lastTrainingBefore(plan, keptFrom),
     outline: plan.outline.filter(week => !rolls || week.endDate >= keptFrom),
     sessions: plan.sessions.filter(session => session.date >= keptFrom),

@@ -72,6 +72,7 @@ export function buildPlan(
     sessions: [],
     workouts: [],
     keptFrom: addDays(today, -RECENT_DAYS),
+    unevenRunDates: [],
     asOf: today,
     lastTrained: {date: addDays(offSince, -1), buildMin, level},
     hardFrom,

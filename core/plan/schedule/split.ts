@@ -80,7 +80,7 @@ export function sizeOf(goal: Goal, load: Load, earlier: PlanWeek[]): WeekSize {
   return {count, totalMin, longestMin};
 }
 
-export interface Claim {
+interface Claim {
   weight: number;
   mostMin: number;
 }

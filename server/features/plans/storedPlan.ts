@@ -1,4 +1,4 @@
-import {SESSION_KINDS} from '@stridekin/core/plan/sessions';
+import {SESSION_KINDS} from '@stridekin/core/plan/kinds';
 import type {
   Plan,
   PlannedSession,

@@ -57,8 +57,7 @@ export function answersFor(goal: Goal, units: Units): Partial<Draft> {
   };
 }
 
-export const goalTypeOf = ({type}: Draft) =>
-  type === 'none' ? undefined : type;
+const goalTypeOf = ({type}: Draft) => (type === 'none' ? undefined : type);
 
 export function metresOf({distance, distanceUnits}: Draft): number {
   return Math.round(toMetres(parseDecimal(distance) ?? 0, distanceUnits));

@@ -1,6 +1,6 @@
 import {fitnessOf} from '@stridekin/core/fitness/paces';
 import {raceTimeAt, vdotOf} from '@stridekin/core/fitness/vdot';
-import {planOn} from '@stridekin/core/plan/adapt/advance';
+import {planOn, splitOffArchive} from '@stridekin/core/plan/adapt/advance';
 import {targetOf} from '@stridekin/core/plan/wording';
 import {day, MONDAY, planFor, workoutOn} from '../plan/athletes';
 
@@ -53,6 +53,15 @@ describe('paces', () => {
   it('come from a run at race effort, and no easy run lowers them', () => {
     const workouts = [runOn(MONDAY, '24:08', 9), runOn(day(1), '33:00', 3)];
     expect(fitnessWith({workouts}).vdot).toBeCloseTo(40, 0);
+  });
+
+  it('tell intervals from a race effort after both have left the plan', () => {
+    const monthsAfter = run => {
+      const plan = planOn({...planFor(), workouts: [run]}, day(70));
+      return fitnessOf(splitOffArchive(plan).recent, day(70));
+    };
+    expect(monthsAfter(runOn(day(3), '24:08', 9))).toBeNull();
+    expect(monthsAfter(runOn(day(2), '24:08', 9)).vdot).toBeCloseTo(40, 0);
   });
 
   it('rise with any run that beats them', () => {

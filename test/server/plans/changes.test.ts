@@ -100,3 +100,15 @@ it.each([
   const race = {id: randomUUID(), date: MONDAY, distanceM: 5000, elapsedS};
   expect((await athlete.post('/races', race)).body.message).toMatch(message);
 });
+
+it.each(['1970-01-01T00:00:00Z', '2199-12-31T23:59:59+14:00'])(
+  'a phone whose clock says %s loses no write and spoils no plan',
+  async madeAt => {
+    const athlete = await athleteWithPlan(server, {madeAt});
+    const ancient = checkInBody({date: '1970-01-01', injured: true, madeAt});
+    expect((await athlete.post('/check-ins', ancient)).status).toBe(200);
+    const plan = await athlete.plan();
+    expect(plan.injury).toBeNull();
+    expect(plan.weeks).toBeLessThanOrEqual(12);
+  },
+);
