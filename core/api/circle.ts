@@ -28,7 +28,6 @@ const watchedSchema = contactSchema.extend({
   linkId: z.string(),
   sharing: z.boolean(),
 });
-export type WatchedAthlete = z.output<typeof watchedSchema>;
 
 const sentInviteSchema = z.object({
   id: z.string(),

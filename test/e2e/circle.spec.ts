@@ -6,6 +6,7 @@ import {
   sharingSwitch,
 } from './support/circle';
 import {expect, test} from './support/fixtures';
+import {finishRecording, startRecording} from './support/recording';
 
 async function invite(phone, email) {
   await phone.tap(/^Invite by email/);
@@ -176,4 +177,36 @@ test('a member’s phone stores no one else’s position', async ({
   );
   expect(stored).toContain('watching');
   expect(stored).not.toMatch(/\blat\b/);
+});
+
+test('a run shares by itself, offers SOS, and ends the timer when it is finished', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const people = await newCircle(newAthlete, 'Ben');
+  await people[0].patch('/account', {shareDuringWorkouts: true});
+  const [ana, ben] = await openAllOnCircle(openPhone, people);
+  await openLiveView(ben);
+
+  await startRecording(ana, 'Run');
+  await expect(ana.button('Live · 1, sharing with Ben')).toBeVisible();
+  await expect(ben.text('Run in progress')).toBeVisible();
+  await ana.tap('Back-by timer');
+  await ana.tap('Start timer');
+  await expect(ana.text('The server has your timer')).toBeVisible();
+  await ana.tap('Back');
+  await ana.travel('run', 600);
+
+  await expect(ana.text('Emergency services are not contacted.')).toBeVisible();
+  await holdSos(ana);
+  await ben.tap('Close');
+  await ana.tap('Back');
+  await expect(ana.button(/^SOS · Circle notified/)).toBeVisible();
+  await ana.inspect('recording-with-sos');
+
+  await finishRecording(ana);
+  await ana.tap('Done');
+  await expect(ben.heading('Not sharing now')).toBeVisible();
+  await ana.openTab('Circle');
+  await expect(ana.text('Alerts your circle if you are late')).toBeVisible();
 });

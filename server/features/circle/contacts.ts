@@ -20,7 +20,7 @@ export function memberIdsOf(
 }
 
 /** The ids of the athletes whom the member watches over. */
-export function athleteIdsOf(db: Database, memberId: string) {
+function athleteIdsOf(db: Database, memberId: string) {
   return db
     .selectFrom('circleLinks')
     .innerJoin('users as athlete', 'athlete.id', 'circleLinks.ownerId')

@@ -3,11 +3,10 @@ import type {SentInvite} from '@stridekin/core/api/circle';
 import {CIRCLE_SIZE, INVITE_LIFETIME_DAYS} from '@stridekin/core/circle/limits';
 import {DAY_MS, HOUR_MS, isoAt} from '@stridekin/core/clock';
 import type {Database} from '../../db/database';
-import {badRequest, conflict, HttpError, notFound} from '../../http/errors';
+import {badRequest, conflict} from '../../http/errors';
 import {enforceLimit, type RateLimit} from '../../http/rateLimit';
 import {enqueue} from '../../jobs/enqueue';
 import {postItems} from '../inbox/items';
-import {signalChange} from '../socket/signals';
 import {contactName} from './contacts';
 import {INVITE_MAIL} from './inviteMail';
 import {withCircleLock} from './lock';
@@ -160,52 +159,5 @@ export async function invite(
       userId: owner.id,
     });
     return toSentInvite(link, now);
-  });
-}
-
-export async function accept(
-  db: Database,
-  member: User,
-  linkId: string,
-  now: number,
-): Promise<void> {
-  const find = (from: Database) =>
-    from
-      .selectFrom('circleLinks')
-      .innerJoin('users', 'users.id', 'circleLinks.ownerId')
-      .selectAll('circleLinks')
-      .where('circleLinks.id', '=', linkId)
-      .where('inviteEmail', '=', member.email)
-      .where(link => link.or({status: 'pending', memberId: member.id}))
-      .where('status', '!=', 'removed')
-      .where('users.deletedAt', 'is', null)
-      .executeTakeFirstOrThrow(() => notFound('invite'));
-
-  const {ownerId} = await find(db);
-  await withCircleLock(db, ownerId, async transaction => {
-    const link = await find(transaction);
-    if (link.status === 'active') {
-      return;
-    }
-    if (toSentInvite(link, now).expired) {
-      const message = 'That invite has expired. Ask for a new one.';
-      throw new HttpError(410, 'invite_expired', message);
-    }
-    await transaction
-      .updateTable('circleLinks')
-      .set({status: 'active', memberId: member.id})
-      .where('id', '=', linkId)
-      .execute();
-    await withdrawNotices(transaction, linkId);
-    await postItems(transaction, [
-      {
-        kind: 'joined',
-        userId: ownerId,
-        senderId: member.id,
-        linkId,
-        createdAt: isoAt(now),
-      },
-    ]);
-    await signalChange(transaction, 'circle', [ownerId, member.id]);
   });
 }

@@ -1,6 +1,9 @@
 import type {User} from '@stridekin/core/api/account';
 import type {Circle} from '@stridekin/core/api/circle';
+import {isoAt} from '@stridekin/core/clock';
 import type {Database} from '../../db/database';
+import {HttpError, notFound} from '../../http/errors';
+import {postItems} from '../inbox/items';
 import {selectWatched} from '../live/liveViews';
 import {findRunningShare} from '../live/shares';
 import {presenceOfUser} from '../socket/presence';
@@ -56,6 +59,53 @@ export async function readCircle(
     })),
     shareId: (await findRunningShare(db, user.id))?.id ?? null,
   };
+}
+
+export async function accept(
+  db: Database,
+  member: Account,
+  linkId: string,
+  now: number,
+): Promise<void> {
+  const find = (from: Database) =>
+    from
+      .selectFrom('circleLinks')
+      .innerJoin('users', 'users.id', 'circleLinks.ownerId')
+      .selectAll('circleLinks')
+      .where('circleLinks.id', '=', linkId)
+      .where('inviteEmail', '=', member.email)
+      .where(link => link.or({status: 'pending', memberId: member.id}))
+      .where('status', '!=', 'removed')
+      .where('users.deletedAt', 'is', null)
+      .executeTakeFirstOrThrow(() => notFound('invite'));
+
+  const {ownerId} = await find(db);
+  await withCircleLock(db, ownerId, async transaction => {
+    const link = await find(transaction);
+    if (link.status === 'active') {
+      return;
+    }
+    if (toSentInvite(link, now).expired) {
+      const message = 'That invite has expired. Ask for a new one.';
+      throw new HttpError(410, 'invite_expired', message);
+    }
+    await transaction
+      .updateTable('circleLinks')
+      .set({status: 'active', memberId: member.id})
+      .where('id', '=', linkId)
+      .execute();
+    await withdrawNotices(transaction, linkId);
+    await postItems(transaction, [
+      {
+        kind: 'joined',
+        userId: ownerId,
+        senderId: member.id,
+        linkId,
+        createdAt: isoAt(now),
+      },
+    ]);
+    await signalChange(transaction, 'circle', [ownerId, member.id]);
+  });
 }
 
 /** Either side may end a link. The member loses the athlete's alerts with it. */

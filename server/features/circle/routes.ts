@@ -6,8 +6,8 @@ import {
 } from '@stridekin/core/api/circle';
 import type {FastifyInstance} from 'fastify';
 import {route} from '../../http/route';
-import {accept, invite} from './invites';
-import {endLink, readCircle} from './links';
+import {invite} from './invites';
+import {accept, endLink, readCircle} from './links';
 
 export default async function circleRoutes(app: FastifyInstance) {
   const {db} = app;

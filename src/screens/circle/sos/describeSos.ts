@@ -6,7 +6,7 @@ import type {OwnSos} from '../../../tasks/circle/SosSender';
 /** What this phone knows of an alert, apart from the server's report. */
 export type LocalStage = OwnSos['stage'] | 'cancelling' | undefined;
 
-export interface SosDescription {
+interface SosDescription {
   tone: BannerTone;
   title: string;
   message: string;
