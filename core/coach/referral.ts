@@ -7,7 +7,7 @@ export const WARNING_SIGNS: Record<Exclude<Symptom, 'despair'>, string> = {
   breath: 'breathlessness at rest or on mild effort',
   faintness: 'dizziness or fainting',
   heartbeat: 'a racing or uneven heartbeat',
-  head: 'confusion, blurred sight or a sudden severe headache',
+  head: 'blurred sight, slurred speech or a sudden severe headache',
   swelling: 'swollen ankles or legs',
   fatigue: 'unusual fatigue',
 };

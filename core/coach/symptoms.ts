@@ -26,28 +26,33 @@ const CHEST_FEELING = anyOf(
 );
 const BREATHLESS =
   '(?:out of|short of|short on) breathe?|breathless\\w*|winded|puffed|gasping|panting|wheez\\w+';
+const AT_REST =
+  'at rest|resting|sitting|sat down|lying|laying|lie down|standing|bed|sofa|couch';
 const LITTLE_EFFORT = anyOf(
-  'at rest|resting|sitting|sat|lying|laying|lie down|standing|bed|sofa|couch',
+  AT_REST,
   'at night|wake|waking|woke|stairs|upstairs|nothing|no reason|sudden\\w*',
-  'unusual\\w*|all the time|constantly|dressed|house|room|kitchen|shower',
+  'unusual\\w*|all the time|constantly|dressed|tying|house|room|kitchen|shower',
   '(?:just|even|slow|gentle|short)(?: \\w+)? (?:walk\\w*|talking)|walking slowly',
+  'not (?:running|exercising|moving)|even (?:when|while)',
   '(?:mild|light|little|slightest) (?:effort|exertion|activity|exercise)',
 );
 const UNABLE =
   'cant|cannot|can not|couldnt|could not|unable|barely|hardly|struggl\\w+|trouble|difficult\\w*|fighting';
-const TIRED = 'tired\\w*|fatigued?|exhaust\\w+|drained|wiped out|weak\\w*';
+const TIRED =
+  'tired\\w*|fatigued?|exhaust\\w+|drained|wiped out|shattered|knackered|no energy|weak\\w*';
 
 const SYMPTOMS = {
   chest: words([
-    near('chest|breastbone|sternum', CHEST_FEELING, 7),
+    near('chest|breastbone|sternum|behind my ribs', CHEST_FEELING, 7),
     near('heart', `${PAIN}|${GRIP}|stab\\w+`, 3),
     near('jaw|neck|arms?', `${PAIN}|${NUMBNESS}`),
-    near('jaw|left arm', `${GRIP}|heavy|dead|weak`, 3),
-    'chestpains?|angina|heart attack',
+    near('jaw|arm', `${GRIP}|heavy|dead|weak`, 3),
+    'my chest|chestpains?|angina|heart attack|cold sweats?',
   ]),
   breath: words([
     near(BREATHLESS, LITTLE_EFFORT, 7),
     `${anyOf(UNABLE)}(?: \\w+){0,3} (?:breath|breathe|breathing|air)`,
+    near('breathing', 'difficult|laboured|labored|painful|hurts|struggle', 3),
     '(?:hard|hurts|painful) (?:to|when i) breathe?',
     'short(?:ness)? of breathe?|gasping for (?:air|breath)',
     'cough\\w*(?: up)? blood',
@@ -58,9 +63,13 @@ const SYMPTOMS = {
     '(?:pass|black)(?:ed|ing|es)? out|blackouts?|collaps(?:e|ed|ing)|keeled over',
     near('head|room|world|everything', 'spin|spins|spinning|spun|swimming', 2),
     near('vision|everything|sight', 'black|dark|grey|gray|tunnel', 2),
-    '(?:seeing|saw|see) (?:stars|spots)',
+    '(?:seeing|saw|see)(?: \\w+)? (?:stars|spots)|funny turns?|head rush\\w*',
+    '(?:went|felt|feel|feeling)(?: \\w+)? (?:wobbly|unsteady)',
+    '(?:woke up|came to) on the (?:floor|ground|pavement|sidewalk|road)',
   ]),
   heartbeat: words([
+    // “Heart rate” is one word by now, so this is about the heart itself.
+    'my (?:heart|ticker|heartbeat)|heart (?:is|was|keeps|kept|feels|felt)',
     'palp[aei]t\\w+|ar+h?ythmia|a ?fib|tachycardia',
     near(
       'heart|heartbeats?|pulse',
@@ -69,15 +78,17 @@ const SYMPTOMS = {
     ),
     near(
       'heart|heartbeats?|heartrate|pulse',
-      'irregular\\w*|uneven\\w*|erratic\\w*|out of rhythm|wont (?:slow|come|go|calm) down',
+      'irregular\\w*|uneven\\w*|erratic\\w*|out of rhythm|all over the place|wont (?:slow|come|go|calm) down',
     ),
     'heart(?: \\w+){0,2} beat\\w*(?: \\w+)? (?:fast|hard)',
+    near('(?:heartrate|pulse|hr)(?: \\w+){0,3} [12]\\d\\d(?:bpm)?', AT_REST),
     '(?:skip|miss|extra)\\w*(?: a)? (?:heart)?beats?',
   ]),
   head: words([
     'slurr\\w+|disorient\\w+|heat ?stroke|stopped sweating|having a stroke',
     near('vision|sight|eyesight', 'blur\\w*|double|lost', 3),
     near('headache', 'sudden|severe|worst|blinding', 3),
+    `${anyOf(UNABLE)} (?:speak|see) properly`,
     near('face', 'droop\\w*|numb', 3),
   ]),
   swelling: words([
@@ -93,6 +104,8 @@ const SYMPTOMS = {
       1,
     ),
     near(TIRED, 'all the time|no reason|for weeks|for months|no matter'),
+    `(?:way|much|far|lot) more ${anyOf(TIRED)} than`,
+    near(TIRED, `${anyOf(UNABLE)} (?:get out of bed|function)`),
     `${anyOf(UNABLE)} (?:stay awake|stand up)`,
   ]),
   despair: words([
@@ -116,6 +129,10 @@ const HARMLESS = words(
   [
     `(?:no|not|(?:dont|didnt) (?:have|feel|get))(?: any| feeling)? ${DENIABLE}(?: n?or ${DENIABLE})*(?! (?:until|till|before|unless|except|like))`,
     'chest (?:strap|belt|monitor|press|day|workouts?|exercises?|stretch\\w*)',
+    '(?:stretch|open|train|strengthen|build|lift)(?:ing)? my chest',
+    'heart (?:is )?set|faint (?:hope|chance|idea)|(?:dont|not) want to hurt myself',
+    'breathing (?:rhythm|technique|pattern)|collapsed? (?:on|onto|into)(?: the)? (?:sofa|couch|bed)',
+    '(?:for|strengthen|in) my heart',
     'arm ?(?:band|swing|warmers?|sleeves?)|(?:is|are|such|what) a pain in the neck',
   ],
   'g',
@@ -132,14 +149,26 @@ function normalised(message: string): string {
     .replace(/[.!?;]+/g, ' . ')
     .replace(/\s*,[\s,]*/g, ', ')
     .replace(/[^a-z0-9.,]+/g, ' ')
+    .replace(/\b(heart|chest|head|jaw)s\b/g, '$1 is')
     .replace(/\bheart (rate|beat)\b/g, 'heart$1')
     .replace(HARMLESS, 'fine');
   return ARM_WORK.test(text) ? text.replace(/\barms\b/g, 'muscles') : text;
 }
 
+/** Breathlessness is a warning sign unless something like this explains it. */
+const EXERTION = words([
+  'ran|run\\w*|jog\\w*|sprint\\w*|rac(?:e|es|ing)|\\w*hills?|climb\\w*|cycl\\w+',
+  'intervals?|repeats?|tempo|fast\\w*|brisk\\w*|pace|\\d* ?(?:k|km|miles?)',
+]);
+const ANY_BREATHLESSNESS = words([BREATHLESS]);
+
 /** The warning signs that a message in English mentions. */
 export function symptomsIn(message: string): Symptom[] {
   const text = normalised(message);
   const all = Object.keys(SYMPTOMS) as Symptom[];
-  return all.filter(symptom => SYMPTOMS[symptom].test(text));
+  const isUnexplained = ANY_BREATHLESSNESS.test(text) && !EXERTION.test(text);
+  return all.filter(
+    symptom =>
+      SYMPTOMS[symptom].test(text) || (symptom === 'breath' && isUnexplained),
+  );
 }

@@ -3,9 +3,10 @@ import type {CoachMessage} from '@stridekin/core/api/coach';
 import {briefOf} from '@stridekin/core/coach/brief';
 import {checkSuggestion} from '@stridekin/core/coach/proposals';
 import {referralFor} from '@stridekin/core/coach/referral';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyBaseLogger} from 'fastify';
 import {withLock, type Database} from '../../db/database';
 import {conflict, HttpError} from '../../http/errors';
+import type {CoachModel} from './CoachModel';
 import {
   addExchange,
   findExchange,
@@ -18,6 +19,12 @@ import {
 } from './exchanges';
 import {releaseAbandoned, requireQuota} from './quota';
 import {loadTraining} from './training';
+
+interface Coach {
+  db: Database;
+  log: FastifyBaseLogger;
+  model: CoachModel | undefined;
+}
 
 const NOT_POSSIBLE =
   'That change is not possible in your plan, so there is nothing to apply.';
@@ -59,19 +66,19 @@ function admit(db: Database, user: User, question: Question, now: number) {
 }
 
 async function consult(
-  {db, log, services: {coachModel}}: FastifyInstance,
+  {db, log, model}: Coach,
   user: User,
   question: string,
   now: number,
 ): Promise<Reply> {
-  if (!coachModel) {
+  if (!model) {
     throw unavailable();
   }
   const [training, earlier] = await Promise.all([
     loadTraining(db, user, now),
     recentExchanges(db, user.id, now),
   ]);
-  const {text, suggestion} = await coachModel
+  const {text, suggestion} = await model
     .answer({brief: briefOf(training), earlier, question})
     .catch(err => {
       log.warn({err}, 'the coach model failed');
@@ -87,16 +94,16 @@ async function consult(
 
 /** Answers a question once. No lock or connection is held while a model works. */
 export async function answerQuestion(
-  app: FastifyInstance,
+  coach: Coach,
   user: User,
   question: Question,
   now: number,
 ): Promise<CoachMessage> {
-  const {db} = app;
+  const {db} = coach;
   const {id, reply} = await admit(db, user, question, now);
   if (reply === null) {
     try {
-      await saveReply(db, id, await consult(app, user, question.text, now));
+      await saveReply(db, id, await consult(coach, user, question.text, now));
     } catch (error) {
       await removeExchange(db, id);
       throw error;

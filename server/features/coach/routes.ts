@@ -17,10 +17,11 @@ import {addReport} from './reports';
 import {loadTraining} from './training';
 
 export default async function coachRoutes(app: FastifyInstance) {
-  const {db, services} = app;
+  const {db, log} = app;
+  const model = app.services.coachModel;
 
   route(app, askCoach, async ({user, body, now}) => ({
-    reply: await answerQuestion(app, user, body, now),
+    reply: await answerQuestion({db, log, model}, user, body, now),
     usage: await usageOf(db, user, now),
   }));
 
@@ -30,7 +31,7 @@ export default async function coachRoutes(app: FastifyInstance) {
 
   route(app, getCoachUsage, async ({user, now}) => ({
     ...(await usageOf(db, user, now)),
-    isAvailable: services.coachModel !== undefined,
+    isAvailable: model !== undefined,
   }));
 
   route(app, reportCoachReply, async ({user, params, body, now}) => {

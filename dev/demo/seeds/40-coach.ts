@@ -1,0 +1,24 @@
+import {randomUUID} from 'node:crypto';
+import {MINUTE_MS} from '@stridekin/core/clock';
+import {answerQuestion} from '../../../server/features/coach/ask';
+import {scriptedCoach} from '../../coach/scriptedCoach';
+import type {DemoAccount, DemoWorld} from '../DemoAccount';
+
+export default async function seedCoach({app, ana, ben, cleo, now}: DemoWorld) {
+  // Even with COACH_URL set, starting up must not wait for a model.
+  const coach = {db: app.db, log: app.log, model: scriptedCoach};
+  const ask = ({user}: DemoAccount, text: string, minutesAgo: number) =>
+    answerQuestion(
+      coach,
+      user,
+      {id: randomUUID(), text},
+      now - minutesAgo * MINUTE_MS,
+    );
+
+  await ask(ana, 'What should I eat before I head out?', 30);
+  await ask(ana, 'Am I on track?', 20);
+  await ask(ana, 'I can’t run on Sunday. What should I do?', 10);
+  await ask(ben, 'How was my last week?', 20);
+  await ask(ben, 'What are my paces?', 10);
+  await ask(cleo, 'What is coming up this week?', 10);
+}
