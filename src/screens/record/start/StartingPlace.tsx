@@ -7,6 +7,7 @@ import type {MapMarker} from '../../../device/views';
 import {useIsInBackground} from '../../../hooks/useIsInBackground';
 import {useIsOnScreen} from '../../../hooks/useIsOnScreen';
 import {useNow} from '../../../hooks/useTime';
+import {onDeviceClock} from '../../../tasks/recording/onDeviceClock';
 import {SignalMap} from '../SignalMap';
 
 function markerAt(fix: Fix): MapMarker {
@@ -16,7 +17,7 @@ function markerAt(fix: Fix): MapMarker {
 
 /** Warms the receiver up before Start, but only while the athlete is looking. */
 export function StartingPlace() {
-  const {location} = useSession();
+  const {location, device} = useSession();
   const isOnScreen = useIsOnScreen();
   const isInBackground = useIsInBackground();
   const [fix, setFix] = useState<Fix | null>(null);
@@ -24,10 +25,10 @@ export function StartingPlace() {
 
   useEffect(() => {
     if (isOnScreen && !isInBackground) {
-      return location.watch(setFix);
+      return location.watch(onDeviceClock(device.clock, setFix));
     }
     setFix(null);
-  }, [isInBackground, isOnScreen, location]);
+  }, [device, isInBackground, isOnScreen, location]);
 
   return (
     <SignalMap

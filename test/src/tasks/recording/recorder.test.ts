@@ -52,6 +52,49 @@ test('a fix from before Start is discarded', async () => {
   expect(places.map(place => place.lon)).toEqual(places.map(() => BERLIN.lon));
 });
 
+function fixAt(northM, t) {
+  return {
+    ...moveBy(BERLIN, {east: 0, north: northM}),
+    t,
+    altM: 40,
+    accuracyM: 5,
+  };
+}
+
+test.each([5, -5])(
+  'a phone clock %i minutes off the satellites loses no ground',
+  async minutes => {
+    const {device, recorder, saved} = await startRecording();
+    for (let second = 1; second <= 300; second++) {
+      device.clock.advance(1000);
+      device.location.emit(
+        fixAt(3 * second, device.clock.now() - minutes * MINUTE_MS),
+      );
+    }
+    await recorder.finish();
+
+    expect(saved()[0].workout).toMatchObject({
+      distanceM: expect.closeTo(900, -1.3),
+      durationS: 300,
+    });
+  },
+);
+
+test('fixes that arrive late, in a batch, keep their own times', async () => {
+  const {device, recorder, saved} = await startRecording();
+  const startT = device.clock.now();
+  device.clock.advance(MINUTE_MS);
+  for (let second = 1; second <= 60; second++) {
+    device.location.emit(fixAt(3 * second, startT + second * 1000));
+  }
+  await recorder.finish();
+
+  expect(saved()[0].workout).toMatchObject({
+    distanceM: expect.closeTo(180, -1),
+    durationS: 60,
+  });
+});
+
 test('ground covered in a pause is left out, and breaks the line', async () => {
   const app = await startRecording();
   await app.move(360);
