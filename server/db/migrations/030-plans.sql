@@ -51,10 +51,3 @@ create table race_results (
   elapsed_s integer not null,
   primary key (user_id, date)
 );
-
--- The changes already applied, so that a late repeat cannot undo a newer one.
-create table plan_changes (
-  user_id uuid not null references users on delete cascade,
-  id uuid not null,
-  primary key (user_id, id)
-);

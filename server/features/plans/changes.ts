@@ -8,6 +8,7 @@ import {
 import type {Occasion, Plan} from '@stridekin/core/plan/types';
 import {localDateAt} from '@stridekin/core/timeZone';
 import type {Database} from '../../db/database';
+import {isFirstArrival} from '../../db/once';
 import {badRequest, notFound} from '../../http/errors';
 import {loadPlan, storePlan, withPlanLock} from './plans';
 
@@ -38,25 +39,14 @@ interface Outcome {
   after: Plan | null;
 }
 
-async function isFirstArrival(db: Database, {userId, id}: Submission) {
-  const inserted = await db
-    .insertInto('planChanges')
-    .values({userId, id})
-    .onConflict(known => known.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return inserted !== undefined;
-}
-
 /** Applies a change exactly once. `record` writes the rows that go with it. */
 export function changePlan(
   db: Database,
-  submission: Submission,
+  {userId, id, change, occasion}: Submission,
   record?: (outcome: Outcome) => Promise<unknown>,
 ): Promise<void> {
-  const {userId, change, occasion} = submission;
   return withPlanLock(db, userId, async transaction => {
-    if (!(await isFirstArrival(transaction, submission))) {
+    if (!(await isFirstArrival(transaction, userId, id))) {
       return;
     }
     const before = await loadPlan(transaction, userId, occasion.date);

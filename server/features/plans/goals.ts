@@ -2,7 +2,6 @@ import type {GoalRequest} from '@stridekin/core/api/plan';
 import {toGoal} from '@stridekin/core/plan/goals';
 import type {Occasion, RaceResult} from '@stridekin/core/plan/types';
 import type {Database} from '../../db/database';
-import {saveSettings} from '../account/users';
 import {changePlan} from './changes';
 import {carryCheckInOver} from './checkIns';
 
@@ -35,7 +34,12 @@ export function recordGoal(
         .insertInto('goals')
         .values({...goal, userId, createdAt: occasion.at})
         .execute();
-      await saveSettings(transaction, userId, {timeZone: request.timeZone});
+      // The plan's "today" follows the account's zone from here on.
+      await transaction
+        .updateTable('users')
+        .set({timeZone: request.timeZone})
+        .where('id', '=', userId)
+        .execute();
       if (after && !before) {
         await carryCheckInOver(transaction, userId, after, occasion);
       }

@@ -17,6 +17,5 @@ declare module '../../db/tables' {
     pastSessions: Owned<{date: LocalDate; session: Json<PlannedSession>}>;
     checkIns: Owned<CheckIn>;
     raceResults: Owned<RaceResult>;
-    planChanges: Owned<{id: string}>;
   }
 }

@@ -5,7 +5,7 @@ import {GOAL_NAMES, RACE_CLASSES} from '@stridekin/core/plan/goals';
 import {raceRunOf} from '@stridekin/core/plan/progress';
 import type {Plan} from '@stridekin/core/plan/types';
 import {useEffect} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {usePlanWrites} from '../../../api/planWrites';
 import {Button} from '../../../components/Button';
 import {Chips} from '../../../components/Chips';
@@ -13,6 +13,7 @@ import {DateField} from '../../../components/forms/DateField';
 import {DurationFields} from '../../../components/forms/DurationFields';
 import {Field} from '../../../components/forms/Field';
 import {FormText} from '../../../components/forms/TextField';
+import {useFormValue} from '../../../components/forms/useFormValue';
 import {Screen} from '../../../components/Screen';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
@@ -60,8 +61,8 @@ function RaceForm({plan, ofGoal}: {plan: Plan; ofGoal: boolean}) {
       ...(ofGoal && answersForGoal(plan)),
     },
   });
-  const knownM = useController({control, name: 'knownM'}).field;
-  const date = useController({control, name: 'date'}).field;
+  const knownM = useFormValue(control, 'knownM');
+  const date = useFormValue(control, 'date');
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   // This error is about distance and time together, so any edit may mend it.
@@ -102,18 +103,10 @@ function RaceForm({plan, ofGoal}: {plan: Plan; ofGoal: boolean}) {
       <Field
         label="Finish time"
         hint="From a race, a parkrun or an all-out run by yourself."
-        error={formState.errors.knownM?.message}>
+        error={knownM.error}>
         <DurationFields control={control} />
       </Field>
-      {!ofGoal && (
-        <DateField
-          label="Date"
-          value={date.value}
-          onChange={date.onChange}
-          latest={today}
-          error={formState.errors.date?.message}
-        />
-      )}
+      {!ofGoal && <DateField label="Date" latest={today} {...date} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import {Inline} from '../../../components/Inline';
 import {ScrollBody} from '../../../components/Screen';
 import {useSession} from '../../../contexts/SessionContext';
 import {useToday} from '../../../hooks/useTime';
+import {WeeklyReviewRow} from '../../coach/WeeklyReviewRow';
 import {GoalRow} from '../goal/GoalSummary';
 import {PacesRow} from '../goal/PacesRow';
 import {RaceCard} from '../goal/RaceCard';
@@ -41,11 +42,12 @@ function PlanSections({plan}: {plan: Plan}) {
   );
 }
 
-export function PlanPanel() {
+export function PlanPane() {
   const session = useSession();
   return (
     <ScrollBody onRefresh={() => session.refresh()}>
       <WithPlan>{plan => <PlanSections plan={plan} />}</WithPlan>
+      <WeeklyReviewRow />
     </ScrollBody>
   );
 }
