@@ -1,41 +1,120 @@
-import {capitalise} from '@stridekin/core/text';
-import {UNIT_NAMES, UNITS} from '@stridekin/core/units';
-import {Avatar} from '../../components/Avatar';
-import {Button} from '../../components/Button';
+import {useNavigation} from '@react-navigation/native';
+import {
+  POLICIES,
+  POLICY_NAMES,
+  type PolicyName,
+} from '@stridekin/core/policies/policies';
+import {AppText} from '../../components/AppText';
+import {Heading} from '../../components/Heading';
+import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {Pill} from '../../components/Pill';
 import {Screen} from '../../components/Screen';
-import {Segments} from '../../components/Segments';
-import {useAccount} from '../../contexts/AccountContext';
-import {useAthlete, useChangeSettings} from '../../contexts/AthleteContext';
+import {useAthlete} from '../../contexts/AthleteContext';
+import {useSession} from '../../contexts/SessionContext';
+import {tierName} from '../subscription/wording';
+import {useGoalLine} from '../training/goal/GoalSummary';
+import {ProgressCard} from '../workouts/progress/ProgressCard';
+import {SignOutRow} from './account/SignOutRow';
+import {Identity} from './Identity';
 
-const UNIT_OPTIONS = UNITS.map(value => ({
-  value,
-  label: capitalise(UNIT_NAMES[value].many),
-}));
+const POLICY_ICONS: Record<PolicyName, IconName> = {
+  privacy: 'user-shield',
+  limits: 'heartbeat',
+  terms: 'file-contract',
+};
+
+function SetUpRows() {
+  const {navigate} = useNavigation();
+  const {tier} = useAthlete();
+  return (
+    <>
+      <ListRow
+        icon="cog"
+        title="Settings"
+        detail="Units, voice and notifications"
+        onPress={() => navigate('Settings')}
+      />
+      <ListRow
+        icon="star"
+        title="Subscription"
+        trailing={
+          <Pill
+            label={tierName(tier)}
+            color={tier === 'free' ? 'paleBlue' : 'paleAmber'}
+          />
+        }
+        onPress={() => navigate('Subscription')}
+      />
+      <ListRow
+        icon="link"
+        title="Connections"
+        detail="Watches and imported files"
+        onPress={() => navigate('Connections')}
+      />
+    </>
+  );
+}
+
+function TrainingRows() {
+  const {navigate} = useNavigation();
+  return (
+    <>
+      <Heading title="Your training" />
+      <ListRow
+        icon="bullseye"
+        title="Goal"
+        detail={useGoalLine()}
+        onPress={() => navigate('Goal')}
+      />
+      <ListRow
+        icon="history"
+        title="History"
+        onPress={() => navigate('History')}
+      />
+    </>
+  );
+}
+
+function PolicyRows() {
+  const {navigate} = useNavigation();
+  return (
+    <>
+      <Heading title="Good to know" />
+      {POLICY_NAMES.map(name => (
+        <ListRow
+          key={name}
+          icon={POLICY_ICONS[name]}
+          title={POLICIES[name].title}
+          onPress={() => navigate('Policy', {name})}
+        />
+      ))}
+    </>
+  );
+}
+
+function AccountRows() {
+  return (
+    <>
+      <Heading title="Your account" />
+      <SignOutRow />
+    </>
+  );
+}
 
 export function ProfileTab() {
-  const account = useAccount();
-  const {displayName, email, units} = useAthlete();
-  const changeSettings = useChangeSettings();
+  const session = useSession();
   return (
-    <Screen title="Profile">
-      <ListRow
-        leading={<Avatar name={displayName} />}
-        title={displayName}
-        detail={email}
-      />
-      <Segments
-        isSetting
-        label="Units"
-        options={UNIT_OPTIONS}
-        value={units}
-        onChange={value => changeSettings({units: value})}
-      />
-      <Button
-        label="Sign out"
-        kind="outline"
-        onPress={() => account.signOut()}
-      />
+    <Screen title="Profile" onRefresh={() => session.refresh()}>
+      <Identity />
+      <SetUpRows />
+      <ProgressCard />
+      <TrainingRows />
+      <PolicyRows />
+      <AccountRows />
+      <AppText variant="small" center>
+        Stridekin {session.device.info.appVersion}
+      </AppText>
     </Screen>
   );
 }

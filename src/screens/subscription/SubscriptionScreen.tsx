@@ -15,6 +15,7 @@ import {useDevice} from '../../contexts/DeviceContext';
 import {useSession} from '../../contexts/SessionContext';
 import {useObservable} from '../../hooks/useObservable';
 import type {ScreenProps} from '../../navigation/routes';
+import {PolicyLinks} from '../profile/policies/PolicyLinks';
 import {BuyButton} from './BuyButton';
 import {Offers} from './Offers';
 import {saleIn} from './sale';
@@ -88,6 +89,7 @@ export function SubscriptionScreen({route}: ScreenProps<'Subscription'>) {
         <Button kind="quiet" label="Restore purchases" onPress={restore} />
       )}
       {isOpen && <AppText variant="small">{renewalTerms(store)}</AppText>}
+      <PolicyLinks />
     </Screen>
   );
 }
