@@ -6,7 +6,7 @@ import {badRequest} from '../http/errors';
 
 const cursorParts = z.tuple([momentField.endsWith('Z'), idField]);
 
-function readCursor(cursor: string) {
+export function readCursor(cursor: string) {
   const parts = cursorParts.safeParse(cursor.split('_'));
   if (!parts.success) {
     throw badRequest('Pass the nextCursor of the page before as the cursor.');
@@ -40,7 +40,16 @@ export async function newestFirst<
     );
   }
   const rows = (await page.limit(limit + 1).execute()) as Row[];
+  return toPage(rows, limit, keyset.timeOf);
+}
+
+/** `rows` has one more than `limit` when there is a next page. */
+export function toPage<Row extends {id: string}>(
+  rows: Row[],
+  limit: number,
+  timeOf: (row: Row) => string,
+): Page<Row> {
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
-  return {items, nextCursor: last ? `${keyset.timeOf(last)}_${last.id}` : null};
+  return {items, nextCursor: last ? `${timeOf(last)}_${last.id}` : null};
 }

@@ -1,13 +1,15 @@
-import {Component, type PropsWithChildren} from 'react';
+import {Component, type ComponentType, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CrashReports} from '../device/info';
 import {Failure} from '../tasks/Failure';
-import {EmptyState} from './EmptyState';
+import {EmptyState, type EmptyStateProps} from './EmptyState';
 
 interface CrashBoundaryProps extends PropsWithChildren {
   crashReports: CrashReports;
   /** Leads away from what broke, before it is drawn again. */
   onRecover?(): void;
+  /** Draws the apology where a phone's would not fit. */
+  Apology?: ComponentType<EmptyStateProps>;
 }
 
 const SURPRISE =
@@ -36,9 +38,10 @@ export class CrashBoundary extends Component<
     if (this.state.message === null) {
       return this.props.children;
     }
+    const {Apology = EmptyState} = this.props;
     return (
       <View style={styles.page}>
-        <EmptyState
+        <Apology
           icon="exclamation-triangle"
           title="Something went wrong"
           message={this.state.message}

@@ -17,7 +17,8 @@ type ShowNotice = (message: string, tone?: Tone) => void;
 
 const SHOWN_MS: Record<Tone, number> = {done: 3500, problem: 8000};
 
-const NoticeContext = createContext<ShowNotice | null>(null);
+/** The watch provides its own, to fit a round face. */
+export const NoticeContext = createContext<ShowNotice | null>(null);
 
 export function NoticeProvider({children}: PropsWithChildren) {
   const [notice, setNotice] = useState<{message: string; tone: Tone}>();

@@ -47,6 +47,13 @@ export interface PdfViewProps {
   onError(): void;
 }
 
+export interface ServerImageProps {
+  url: string;
+  headers: Record<string, string>;
+  label: string;
+  onError(): void;
+}
+
 /** Components that only a platform can draw. */
 export interface PlatformViews {
   Gradient: ComponentType<GradientProps>;
@@ -54,5 +61,7 @@ export interface PlatformViews {
   /** The inside of a form field: shows the value, and picks on a tap. */
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
+  /** A picture that needs the token. It fills its parent, uncropped. */
+  ServerImage: ComponentType<ServerImageProps>;
   Pdf: ComponentType<PdfViewProps>;
 }

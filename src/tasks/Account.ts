@@ -1,49 +1,38 @@
 import type {User} from '@stridekin/core/api/account';
 import {requestLink, signOut, verifyLink} from '@stridekin/core/api/auth';
 import type {RequestOf} from '@stridekin/core/api/endpoint';
-import {SECOND_MS, type Cancel} from '@stridekin/core/clock';
+import {SECOND_MS} from '@stridekin/core/clock';
 import {ApiClient} from '../api/ApiClient';
 import {Observable} from './Observable';
-import {Session, type SessionDevice} from './Session';
-import {upgradeStoredData} from './storage/format';
+import type {SessionDevice} from './Session';
+import {SessionKeeper, type KeptSession} from './SessionKeeper';
 import {Shelf} from './storage/Shelf';
 
-const USER_KEY = 'user';
 const EMAIL_KEY = 'signInEmail';
 const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;
 
-export interface SignedIn {
-  session: Session;
-  /** The user as last seen, so that the app opens without the network. */
-  user: User;
-}
+export type SignedIn = KeptSession<User>;
 
-/** Who is signed in on this device. */
+/** Who is signed in on this phone. */
 export class Account {
-  readonly signedIn = new Observable<SignedIn | null>(null);
+  readonly signedIn: Observable<SignedIn | null>;
   /** Where the last link went, so that an expired one can be sent again. */
   readonly email = new Observable('');
+  private readonly keeper: SessionKeeper<User>;
   private readonly shelf: Shelf;
   private readonly publicApi: ApiClient;
-  private stopFollowingToken?: Cancel;
 
-  constructor(private readonly device: SessionDevice) {
+  constructor(device: SessionDevice) {
+    this.keeper = new SessionKeeper(device, user => this.email.set(user.email));
+    this.signedIn = this.keeper.current;
     this.shelf = new Shelf(device.storage);
     this.publicApi = new ApiClient(device);
   }
 
   async restore(): Promise<void> {
-    await upgradeStoredData(this.shelf);
-    const [user, email, token] = await Promise.all([
-      this.shelf.read<User>(USER_KEY),
-      this.shelf.read<string>(EMAIL_KEY),
-      // A keychain that cannot be read means signing in again, and no more.
-      this.device.tokenVault.read().catch(() => null),
-    ]);
-    this.email.set(email ?? user?.email ?? '');
-    if (user) {
-      await this.open(user, token);
-    }
+    await this.keeper.restore();
+    const email = await this.shelf.read<string>(EMAIL_KEY);
+    this.email.set(email ?? this.signedIn.get()?.user.email ?? '');
   }
 
   async sendLink(email: string): Promise<void> {
@@ -56,23 +45,11 @@ export class Account {
     const {sessionToken, user} = await this.publicApi.call(verifyLink, {
       body: proof,
     });
-    // In this order, a kill never leaves one user's token with another's data.
-    await this.device.tokenVault.clear();
-    await this.shelf.write(USER_KEY, user);
-    await this.device.tokenVault.write(sessionToken);
-    const session = this.signedIn.get()?.session;
-    if (session?.userId === user.id) {
-      session.token.set(sessionToken);
-    } else {
-      await this.close();
-      await this.open(user, sessionToken);
-    }
+    await this.keeper.admit(user, sessionToken);
   }
 
-  async remember(user: User): Promise<void> {
-    if (user.id === this.signedIn.get()?.session.userId) {
-      await Promise.allSettled([this.shelf.write(USER_KEY, user)]);
-    }
+  remember(user: User): Promise<void> {
+    return this.keeper.remember(user);
   }
 
   /** Works offline too. Unsent writes wait for this user's next sign-in. */
@@ -96,31 +73,6 @@ export class Account {
 
   private async forgetUser(): Promise<void> {
     this.email.set('');
-    await this.device.tokenVault.clear();
-    await Promise.all([
-      this.close(),
-      this.shelf.remove([USER_KEY, EMAIL_KEY]),
-      this.device.files?.clearDownloads(),
-    ]);
-  }
-
-  private async open(user: User, token: string | null): Promise<void> {
-    const session = new Session(this.device, user.id);
-    await session.outbox.load();
-    session.token.set(token);
-    this.stopFollowingToken = session.token.subscribe(current => {
-      if (current === null) {
-        this.email.set(user.email);
-        Promise.allSettled([this.device.tokenVault.clear()]);
-      }
-    });
-    this.signedIn.set({session, user});
-  }
-
-  private async close(): Promise<void> {
-    const session = this.signedIn.get()?.session;
-    this.stopFollowingToken?.();
-    this.signedIn.set(null);
-    await session?.close();
+    await Promise.all([this.keeper.forget(), this.shelf.remove(EMAIL_KEY)]);
   }
 }

@@ -7,6 +7,7 @@ import type {
 } from '../../../src/device/views';
 import {colors, TOUCH_SIZE} from '../../../src/theme';
 import {PdfPages} from './PdfPages';
+import {FetchedImage} from './FetchedImage';
 
 function Gradient({colors: stops, start, end, style, children}: GradientProps) {
   const angle = Math.atan2(end.x - start.x, start.y - end.y);
@@ -36,6 +37,7 @@ export const browserViews: PlatformViews = {
   DatePicker: inputOf('date'),
   TimePicker: inputOf('time'),
   Pdf: PdfPages,
+  ServerImage: FetchedImage,
 };
 
 const INPUT_STYLE = {

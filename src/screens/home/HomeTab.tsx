@@ -8,6 +8,7 @@ import {useAthlete} from '../../contexts/AthleteContext';
 import {useSession} from '../../contexts/SessionContext';
 import {useNow} from '../../hooks/useTime';
 import {InboxButton} from '../circle/inbox/InboxButton';
+import {TipRow} from '../coach/tips/TipRow';
 import {ReconnectBanner} from '../connections/ReconnectBanner';
 import {GoalTile, useGoalLine} from '../training/goal/GoalSummary';
 import {TodayCard} from '../training/plan/TodayCard';
@@ -44,6 +45,7 @@ export function HomeTab() {
         <StreakTile />
         <GoalTile />
       </Inline>
+      <TipRow />
       <ActivityMonth />
       <AdCard />
     </Screen>

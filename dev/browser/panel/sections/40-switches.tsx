@@ -23,6 +23,7 @@ const PERMISSIONS = [
   ['location', 'Location'],
   ['backgroundLocation', 'Background location'],
   ['notifications', 'Notifications'],
+  ['heartRate', 'Heart rate (watch)'],
 ] as const;
 
 export default function Switches({simulator}: SectionProps) {
