@@ -6,6 +6,7 @@ import {SessionProvider, useSession} from '../contexts/SessionContext';
 import {useObservable} from '../hooks/useObservable';
 import {AlarmOverlay} from '../screens/circle/alerts/AlarmOverlay';
 import {firstRunScreens} from '../screens/onboarding/screens';
+import {SessionReminders} from '../screens/profile/settings/SessionReminders';
 import {SignInFlow} from '../screens/signIn/SignInFlow';
 import type {SignedIn} from '../tasks/Account';
 import {LinkedScreens} from './LinkedScreens';
@@ -32,6 +33,7 @@ export function SignedInApp({session, user}: SignedIn) {
             <NavigationRoot>
               <CurrentScreens />
               <AlarmOverlay />
+              <SessionReminders />
             </NavigationRoot>
           </CircleProvider>
         </RecordingProvider>

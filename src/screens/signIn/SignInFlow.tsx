@@ -3,6 +3,7 @@ import {APP_SIGN_IN_URL} from '@stridekin/core/api/auth';
 import type {Screens} from '../../navigation/routes';
 import {ScreenStack} from '../../navigation/ScreenStack';
 import {useIncomingLinks} from '../../navigation/useIncomingLinks';
+import {policyScreens} from '../profile/policies/screens';
 import {CodeScreen} from './CodeScreen';
 import {LinkScreen} from './LinkScreen';
 import {WelcomeScreen} from './WelcomeScreen';
@@ -19,6 +20,7 @@ const SCREENS: Screens = {
   Welcome: {component: WelcomeScreen},
   SignInCode: {component: CodeScreen},
   SignInLink: {component: LinkScreen},
+  ...policyScreens,
 };
 
 // React Native's URL cannot take a custom scheme apart.

@@ -14,6 +14,7 @@ import {useAccount} from '../../contexts/AccountContext';
 import type {ScreenProps} from '../../navigation/routes';
 import {messageOf} from '../../tasks/Failure';
 import {space} from '../../theme';
+import {PolicyLinks} from '../profile/policies/PolicyLinks';
 import {StillRecording} from '../record/StillRecording';
 
 const PROMISES: {icon: IconName; text: string}[] = [
@@ -66,8 +67,10 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
           />
           <Button label="Email me a sign-in link" onPress={sendLink} />
           <AppText variant="caption" center>
-            No password. New here? The link makes your account.
+            New or returning, you need no password. By signing in you accept our
+            terms.
           </AppText>
+          <PolicyLinks />
         </>
       }>
       <View style={styles.brand}>
