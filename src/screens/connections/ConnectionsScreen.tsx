@@ -2,6 +2,7 @@ import {useImports} from '../../api/imports';
 import {Heading} from '../../components/Heading';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
+import {CompanionCard} from './CompanionCard';
 import {FilesCard} from './FilesCard';
 import {ImportRow} from './ImportRow';
 import {SportsWatchCard} from './SportsWatchCard';
@@ -14,6 +15,7 @@ export function ConnectionsScreen() {
         renderRow={arrival => <ImportRow arrival={arrival} />}
         header={
           <>
+            <CompanionCard />
             <SportsWatchCard />
             <FilesCard />
             <Heading title="What arrived" />
