@@ -24,9 +24,7 @@ create table workouts (
   exercises jsonb not null,
   steps jsonb,
   best_efforts jsonb not null,
-  route_id text,
-  -- The latest edits applied, so that a late repeat cannot undo a newer one.
-  edit_ids uuid[] not null default '{}'
+  route_id text
 );
 
 create index workouts_newest on workouts (user_id, start_at desc, id desc);

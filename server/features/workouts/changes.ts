@@ -1,8 +1,8 @@
 import type {WorkoutEdit} from '@stridekin/core/api/workouts';
 import {isOverTwiceAsLong} from '@stridekin/core/workout/duplicates';
 import {applyEdit, editRefusal} from '@stridekin/core/workout/edit';
-import {sql} from 'kysely';
 import type {Database} from '../../db/database';
+import {isFirstArrival} from '../../db/once';
 import {badRequest, notFound} from '../../http/errors';
 import {findWorkout, withRoute} from './queries';
 import {
@@ -12,20 +12,6 @@ import {
   longestRecordingOf,
 } from './recordings';
 import {removeWorkout, updateWorkout, withWorkoutsLocked} from './rows';
-
-const EDITS_REMEMBERED = 50;
-
-/** Remembers an edit's id. False when the workout has had that edit. */
-async function claimEdit(db: Database, workoutId: string, editId: string) {
-  const claimed = await db
-    .updateTable('workouts')
-    .set({editIds: sql`(${editId}::uuid || edit_ids)[:${EDITS_REMEMBERED}]`})
-    .where('id', '=', workoutId)
-    .where(sql<boolean>`${editId} <> all(edit_ids)`)
-    .returning('id')
-    .executeTakeFirst();
-  return claimed !== undefined;
-}
 
 /** An edit that was queued before its workout was deleted succeeds, idly. */
 export function changeWorkout(
@@ -42,7 +28,7 @@ export function changeWorkout(
       }
       throw notFound('workout');
     }
-    if (edit.editId && !(await claimEdit(db, workout.id, edit.editId))) {
+    if (!(await isFirstArrival(db, userId, edit.editId))) {
       return;
     }
     const before = await withRoute(db, workout);

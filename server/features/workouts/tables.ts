@@ -1,7 +1,6 @@
 import type {MonthTotal, PersonalBest} from '@stridekin/core/api/progress';
 import type {Workout} from '@stridekin/core/api/workouts';
 import type {Recording} from '@stridekin/core/workout/duplicates';
-import type {Generated} from 'kysely';
 import type {Json, Timestamp} from '../../db/tables';
 
 type JsonField = 'exercises' | 'steps' | 'bestEfforts';
@@ -10,7 +9,7 @@ declare module '../../db/tables' {
   interface Tables {
     workouts: Omit<Workout, JsonField> & {
       [Field in JsonField]: Json<Workout[Field]>;
-    } & {editIds: Generated<string[]>};
+    };
     routes: {workoutId: string; deflated: Uint8Array};
     recordings: Recording & {userId: string; deletedAt: Timestamp | null};
     bestEfforts: PersonalBest & {userId: string};

@@ -4,49 +4,53 @@ import {wallTimeAt} from '@stridekin/core/timeZone';
 import {coversDistance} from '@stridekin/core/workout/activity';
 import {typedWorkoutSchema} from '@stridekin/core/workout/typed';
 import {useState} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {saveWorkout} from '../../api/workoutWrites';
 import {Button} from '../../components/Button';
 import {DateField, TimeField} from '../../components/forms/DateField';
 import {DurationFields} from '../../components/forms/DurationFields';
 import {FormText} from '../../components/forms/TextField';
+import {useFormValue} from '../../components/forms/useFormValue';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useSession} from '../../contexts/SessionContext';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useToday} from '../../hooks/useTime';
-import type {ScreenProps} from '../../navigation/routes';
+import type {Routes, ScreenProps} from '../../navigation/routes';
 import {newId} from '../../tasks/newId';
 import {TypeField} from './typeChoices';
 
-const blankForm = (wallTime: string) => ({
-  type: 'run' as const,
-  date: wallTime.slice(0, 10),
+const firstValues = (wallTime: string, given: Routes['AddWorkout']) => ({
+  type: given?.type ?? 'run',
+  date: given?.date ?? wallTime.slice(0, 10),
   time: wallTime.slice(11, 16),
   hours: '',
-  minutes: '',
+  minutes: String(given?.minutes ?? ''),
   seconds: '',
   distance: '',
   title: '',
 });
 
-export function AddWorkoutScreen({navigation}: ScreenProps<'AddWorkout'>) {
+export function AddWorkoutScreen({
+  route,
+  navigation,
+}: ScreenProps<'AddWorkout'>) {
   const {clock, info} = useDevice();
   const {outbox} = useSession();
   const {units} = useAthlete();
   const today = useToday();
   const timeZone = info.timeZone();
   const [defaultValues] = useState(() =>
-    blankForm(wallTimeAt(clock.now() - HOUR_MS, timeZone)),
+    firstValues(wallTimeAt(clock.now() - HOUR_MS, timeZone), route.params),
   );
   const {control, handleSubmit, resetField, formState} = useForm({
     resolver: zodResolver(typedWorkoutSchema({units, timeZone, clock})),
     defaultValues,
   });
-  const type = useController({control, name: 'type'}).field;
-  const date = useController({control, name: 'date'}).field;
-  const time = useController({control, name: 'time'}).field;
+  const type = useFormValue(control, 'type');
+  const date = useFormValue(control, 'date');
+  const time = useFormValue(control, 'time');
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async fields => {
@@ -67,19 +71,8 @@ export function AddWorkoutScreen({navigation}: ScreenProps<'AddWorkout'>) {
           type.onChange(chosen);
         }}
       />
-      <DateField
-        label="Date"
-        value={date.value}
-        onChange={date.onChange}
-        latest={today}
-        error={formState.errors.date?.message}
-      />
-      <TimeField
-        label="Start time"
-        value={time.value}
-        onChange={time.onChange}
-        error={formState.errors.time?.message}
-      />
+      <DateField label="Date" latest={today} {...date} />
+      <TimeField label="Start time" {...time} />
       <DurationFields control={control} />
       {coversDistance(type.value) && (
         <FormText

@@ -1,4 +1,6 @@
 import type {ListedWorkout} from '@stridekin/core/api/workouts';
+import type {LocalDate} from '@stridekin/core/calendar';
+import type {Activity} from '@stridekin/core/workout/activity';
 import type {Screens} from '../../navigation/routes';
 import {AddWorkoutScreen} from './AddWorkoutScreen';
 import {EditWorkoutScreen} from './EditWorkoutScreen';
@@ -13,7 +15,9 @@ declare module '../../navigation/routes' {
     Workout: {id: string; justFinished?: boolean; listed?: ListedWorkout};
     EditWorkout: {id: string};
     TrimWorkout: {id: string};
-    AddWorkout: undefined;
+    /** The form's first values, such as those of a planned session. */
+    AddWorkout:
+      {type?: Activity; date?: LocalDate; minutes?: number} | undefined;
     History: undefined;
     Progress: undefined;
   }

@@ -8,11 +8,14 @@ import {
 } from '@stridekin/core/units';
 import {usesGps} from '@stridekin/core/workout/activity';
 import {speedOf, tempoOf} from '@stridekin/core/workout/figures';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {Figures, type Figure} from '../../../components/Figures';
+import {Inline} from '../../../components/Inline';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useSize} from '../../../hooks/useSize';
+import {space} from '../../../theme';
 
 const FOUR_FIGURES_WIDTH = 340;
 
@@ -60,10 +63,18 @@ export function FiguresCard({workout}: {workout: Workout}) {
     <Card onLayout={onLayout}>
       <Figures figures={main} />
       {lesser.length > 0 && (
-        <AppText variant="caption" center>
-          {lesser.join(' · ')}
-        </AppText>
+        <Inline wrap style={styles.lesser}>
+          {lesser.map(figure => (
+            <AppText key={figure} variant="caption">
+              {figure}
+            </AppText>
+          ))}
+        </Inline>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  lesser: {justifyContent: 'center', columnGap: space.l, rowGap: 0},
+});
