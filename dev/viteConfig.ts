@@ -9,16 +9,19 @@ const extensions = [
 ];
 const moduleTypes = {'.js': 'jsx'} as const;
 
+const root = path.join(__dirname, 'browser');
+const input = ['index.html', 'watch.html'].map(page => path.join(root, page));
+
 /** The app in the browser, with the API behind `/api` on the same origin. */
 export function viteConfig(apiUrl: string, port: number): InlineConfig {
   return {
     configFile: false,
-    root: path.join(__dirname, 'browser'),
+    root,
     logLevel: 'warn',
     define: {global: 'globalThis', __DEV__: 'true'},
     resolve: {extensions, alias: {'react-native': 'react-native-web'}},
     optimizeDeps: {rolldownOptions: {moduleTypes, resolve: {extensions}}},
-    build: {rolldownOptions: {moduleTypes}},
+    build: {rolldownOptions: {moduleTypes, input}},
     preview: {port},
     server: {
       host: '127.0.0.1',

@@ -1,4 +1,5 @@
 import {Platform} from 'react-native';
+import {ContainedImage} from '../../../components/ContainedImage';
 import {RouteSketch} from '../../../components/RouteSketch';
 import type {PlatformViews} from '../../views';
 import {buildSettings} from '../buildSettings';
@@ -12,6 +13,7 @@ export function choosePlatformViews(): PlatformViews {
   const hasStreetMap = Platform.OS === 'ios' || buildSettings.hasGoogleMapsKey;
   return {
     Gradient,
+    ServerImage: ContainedImage,
     Map: hasStreetMap ? StreetMap : RouteSketch,
     DatePicker,
     TimePicker,
