@@ -29,7 +29,7 @@ export const conflict = (message: string, code = 'conflict') =>
 export const upgradeNeeded = (message: string) =>
   forbidden(message, 'upgrade_needed');
 
-function toHttpError(error: FastifyError): HttpError {
+export function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) {
     return error;
   }
