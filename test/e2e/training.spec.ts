@@ -31,6 +31,28 @@ test('a session is skipped, restored, and swapped after a warning', async ({
     .toMatchObject({date: today(), status: 'planned'});
 });
 
+test('a missed week lowers the plan, until its run is added by hand', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const athlete = await newAthlete();
+  await setGoal(athlete, {madeAt: isoAt(Date.now() - 7 * DAY_MS)});
+  const phone = await openTraining(openPhone, athlete);
+  await expect(phone.heading('Week 2 of 9 · Easing back')).toBeVisible();
+  await expect(
+    phone.text('After 1 week off, you restart at 48 minutes'),
+  ).toBeVisible();
+  await phone.inspect('training-missed-week');
+
+  await phone.tap('Previous week');
+  await phone.tap(/Long run.*Skipped/);
+  await phone.tap('I did this');
+  await phone.tap('Save workout');
+  await expect
+    .poll(async () => (await planOf(athlete)).outline[1])
+    .toMatchObject({phase: 'build', targetMin: 66});
+});
+
 test('a recent race turns words into paces and gives a forecast', async ({
   newAthlete,
   openPhone,

@@ -1,4 +1,9 @@
-import {addDays, daysBetween, WEEKDAYS} from '@stridekin/core/calendar';
+import {
+  addDays,
+  datesFrom,
+  daysBetween,
+  WEEKDAYS,
+} from '@stridekin/core/calendar';
 import {sum} from '@stridekin/core/numbers';
 import {goalProblem} from '@stridekin/core/plan/adapt/newGoal';
 import {buildPlan} from '@stridekin/core/plan/schedule/buildPlan';
@@ -117,13 +122,18 @@ describe('every plan', () => {
 });
 
 describe('a plan reads like a coach’s', () => {
-  it('turns an hour over seven days into three runs, one of them today', () => {
-    const runs = firstWeekOf(planFor({daysAvailable: WEEKDAYS})).filter(
-      isCardio,
-    );
-    expect(kindsIn(runs)).toEqual(['easy', 'intervals', 'long']);
-    expect(runs.map(run => run.date)).toEqual([MONDAY, day(3), day(5)]);
-  });
+  it.each(datesFrom(MONDAY, 7))(
+    'turns an hour over seven days into three runs, the first on %s itself',
+    today => {
+      const goal = goalOf({
+        daysAvailable: WEEKDAYS,
+        targetDate: addDays(today, 56),
+      });
+      const runs = firstWeekOf(buildPlan(goal, today)).filter(isCardio);
+      expect(kindsIn(runs)).toEqual(['easy', 'intervals', 'long']);
+      expect(runs[0].date).toBe(today);
+    },
+  );
 
   it('mixes every kind of run with strength and mobility', () => {
     expect(kindsIn(planFor().sessions).join(' ')).toBe(

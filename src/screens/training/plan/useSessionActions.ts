@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {
   addDays,
   datesFrom,
@@ -47,6 +48,7 @@ function swapDates(plan: Plan, session: PlannedSession, today: LocalDate) {
 
 /** Gives what the athlete can do to a session, other than start it. */
 export function useSessionActions(plan: Plan) {
+  const navigation = useNavigation();
   const today = useToday();
   const {edit} = usePlanWrites();
   const {confirm, showMenu} = useDialogs();
@@ -87,7 +89,10 @@ export function useSessionActions(plan: Plan) {
   return (session: PlannedSession): SessionAction[] => {
     const apply = (type: 'skip' | 'ease' | 'restore') => () =>
       edit({type, sessionId: session.id});
-    const isAhead = session.date >= today && session.status !== 'done';
+    const {type: activity, date, targetMin: minutes} = session;
+    if (activity === 'rest' || session.status === 'done') {
+      return [];
+    }
     const actions: (SessionAction | false)[] = [
       isOpen(session) &&
         !plan.injury && {
@@ -105,13 +110,18 @@ export function useSessionActions(plan: Plan) {
         icon: 'forward',
         onPress: apply('skip'),
       },
-      isAhead &&
-        session.kind !== 'rest' &&
+      date >= today &&
         (session.waived || wasEased(session)) && {
           label: 'Restore',
           icon: 'undo',
           onPress: apply('restore'),
         },
+      date <= today && {
+        label: 'I did this',
+        icon: 'check',
+        onPress: () =>
+          navigation.navigate('AddWorkout', {type: activity, date, minutes}),
+      },
     ];
     return actions.filter(action => action !== false);
   };
