@@ -6,6 +6,7 @@ import {
 import type {Database} from '../../db/database';
 import type {Job} from '../../jobs/enqueue';
 import type {Mailer} from '../../mail/Mailer';
+import {isWelcomeInvite} from '../people/isWelcomeInvite';
 import {sendCircleMail} from './circleMail';
 import {contactName} from './contacts';
 
@@ -25,6 +26,7 @@ export async function sendInviteMail(
     .select(['inviteEmail', 'users.email', contactName.as('name')])
     .where('circleLinks.id', '=', linkId)
     .where('status', '=', 'pending')
+    .where(isWelcomeInvite(db))
     .where('users.deletedAt', 'is', null)
     .executeTakeFirst();
   if (!invite) {

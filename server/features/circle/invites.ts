@@ -7,6 +7,7 @@ import {badRequest, conflict} from '../../http/errors';
 import {enforceLimit, type RateLimit} from '../../http/rateLimit';
 import {enqueue} from '../../jobs/enqueue';
 import {postItems} from '../inbox/items';
+import {isWelcomeInvite} from '../people/isWelcomeInvite';
 import {contactName} from './contacts';
 import {INVITE_MAIL} from './inviteMail';
 import {withCircleLock} from './lock';
@@ -57,6 +58,7 @@ export function selectInvitesTo(db: Database, emails: string[], now: number) {
     .where('inviteEmail', 'in', emails)
     .where('status', '=', 'pending')
     .where('invitedAt', '>', isoAt(now - INVITE_LIFETIME_MS))
+    .where(isWelcomeInvite(db))
     .where('users.deletedAt', 'is', null);
 }
 

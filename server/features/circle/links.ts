@@ -6,6 +6,7 @@ import {HttpError, notFound} from '../../http/errors';
 import {postItems} from '../inbox/items';
 import {selectWatched} from '../live/liveViews';
 import {findRunningShare} from '../live/shares';
+import {isWelcomeInvite} from '../people/isWelcomeInvite';
 import {presenceOfUser} from '../socket/presence';
 import {signalChange} from '../socket/signals';
 import {contactName} from './contacts';
@@ -74,6 +75,7 @@ export async function accept(
       .selectAll('circleLinks')
       .where('circleLinks.id', '=', linkId)
       .where('inviteEmail', '=', member.email)
+      .where(isWelcomeInvite(from))
       .where(link => link.or({status: 'pending', memberId: member.id}))
       .where('status', '!=', 'removed')
       .where('users.deletedAt', 'is', null)

@@ -1,10 +1,11 @@
+import type {Expression} from 'kysely';
 import type {Database} from '../../db/database';
 import {circleContactIds} from '../circle/contacts';
 
 // Each is a query of one column, `id`, to run or to use as a subquery.
 
 /** Everyone whom the user has blocked, or who has blocked the user. */
-export function blockedIds(db: Database, userId: string) {
+export function blockedIds(db: Database, userId: string | Expression<string>) {
   const blocks = db.selectFrom('blocks');
   return blocks
     .select('blockedId as id')

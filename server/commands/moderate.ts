@@ -1,0 +1,4 @@
+import {moderateCommand} from '../features/moderation/moderateCommand';
+import {runCommand} from './runCommand';
+
+runCommand(moderateCommand);
