@@ -4,6 +4,7 @@ import type {RoutedWorkout} from '@stridekin/core/workout/routed';
 import {memo} from 'react';
 import {AppText} from '../../../components/AppText';
 import {useAthlete} from '../../../contexts/AthleteContext';
+import {ShareButtons} from '../../studio/ShareButtons';
 import {BestEffortsCard} from './BestEffortsCard';
 import {ChartsCard} from './ChartsCard';
 import {ChecklistCard} from './ChecklistCard';
@@ -37,6 +38,7 @@ function Cards({routed, justFinished}: WorkoutCardsProps) {
       <FiguresCard workout={workout} />
       {workout.type === 'treadmill' && <ConsoleDistanceCard routed={routed} />}
       {justFinished && effort}
+      <ShareButtons workoutId={workout.id} />
       {splits.length > 0 && <SplitsCard type={workout.type} splits={splits} />}
       <ChartsCard routed={routed} />
       <ZonesCard routed={routed} />
