@@ -19,9 +19,9 @@ test('a session is skipped, restored, and swapped after a warning', async ({
   await phone.tap(/^Change .* intervals/);
   await phone.answer('Skip');
   await phone.tap(/Intervals.*Skipped/);
-  await phone.tap('Restore');
+  await phone.tap('Restore: Intervals');
   await phone.inspect('session');
-  await phone.tap('Swap days');
+  await phone.tap('Swap days: Intervals');
   await phone.inspect('swap');
   await phone.answer('Today · Rest');
   await expect(phone.text('is not one of your training days')).toBeVisible();
@@ -46,7 +46,7 @@ test('a missed week lowers the plan, until its run is added by hand', async ({
 
   await phone.tap('Previous week');
   await phone.tap(/Long run.*Skipped/);
-  await phone.tap('I did this');
+  await phone.tap('I did this: Long run');
   await phone.tap('Save workout');
   await expect
     .poll(async () => (await planOf(athlete)).outline[1])

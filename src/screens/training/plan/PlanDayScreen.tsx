@@ -12,6 +12,7 @@ import {
   explainChange,
   headlineOf,
   purposeOf,
+  titleOf,
 } from '@stridekin/core/plan/wording';
 import {usePaces, useSessionsBetween} from '../../../api/plan';
 import {AppText} from '../../../components/AppText';
@@ -72,7 +73,13 @@ function SessionCard({plan, session}: {plan: Plan; session: PlannedSession}) {
       {actions.length > 0 && (
         <Inline wrap>
           {actions.map(action => (
-            <Button key={action.label} {...action} kind="outline" fill />
+            <Button
+              key={action.label}
+              {...action}
+              spokenLabel={`${action.label}: ${titleOf(session)}`}
+              kind="outline"
+              fill
+            />
           ))}
         </Inline>
       )}
