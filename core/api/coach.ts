@@ -48,14 +48,21 @@ const usageSchema = z.object({
 
 export type CoachUsage = z.output<typeof usageSchema>;
 
+const accessSchema = usageSchema.extend({isAvailable: z.boolean()});
+
+export type CoachAccess = z.output<typeof accessSchema>;
+
+const totalsSchema = z.object({
+  count: z.number(),
+  distanceM: z.number(),
+  movingS: z.number(),
+});
+
 const reviewSchema = z.object({
   first: z.string(),
   last: z.string(),
-  totals: z.object({
-    count: z.number(),
-    distanceM: z.number(),
-    movingS: z.number(),
-  }),
+  totals: totalsSchema,
+  days: z.array(totalsSchema.extend({date: z.string()})),
   /** Whole sentences about the week. */
   findings: z.array(z.string()),
   /** What to attend to in the week under way. */
@@ -90,7 +97,7 @@ export const getCoachUsage = defineEndpoint({
   path: '/coach/usage',
   summary: 'This month’s messages, and whether this server has a model',
   access: ['app'],
-  response: usageSchema.extend({isAvailable: z.boolean()}),
+  response: accessSchema,
 });
 
 export const reportCoachReply = defineEndpoint({

@@ -39,15 +39,17 @@ interface ChatMessage {
   content: string;
 }
 
-/**
- * Errs high, since the model's tokeniser is unknown: a token for every four
- * letters, digit or sign, and two or three for each character beyond ASCII.
- */
+const SYLLABLE_OR_SIGN = / ?[b-z]{0,2}?[aeiouy]{1,2}[b-z]{0,2}|[\s\S]/giu;
+
+function tokensIn(piece: string): number {
+  const code = piece.charCodeAt(0);
+  // A tokeniser may have to spell a rare character out in its UTF-8 bytes.
+  return code < 0x800 ? 1 + Number(code >= 0x80) : 2 + piece.length;
+}
+
+/** Errs high, since the model's tokeniser is unknown. */
 export function estimateTokens(text: string): number {
-  const pieces = text.match(/ ?[a-z]{1,4}|[\s\S]/giu) ?? [];
-  return sum(
-    pieces.map(piece => (piece.charCodeAt(0) < 128 ? 1 : piece.length + 1)),
-  );
+  return sum((text.match(SYLLABLE_OR_SIGN) ?? []).map(tokensIn));
 }
 
 /** Model servers obey `<|im_end|>` or `[INST]` even inside a message. */

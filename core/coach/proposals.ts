@@ -9,10 +9,11 @@ import {
   wasEased,
   type PlanEdit,
 } from '../plan/edits';
-import {between, isCardio, isOpen} from '../plan/sessions';
+import {between, isCardio, isHard, isOpen} from '../plan/sessions';
 import type {Plan, PlannedSession} from '../plan/types';
 import {weekOn} from '../plan/weeks';
 import {titleOf} from '../plan/wording';
+import {readinessOn} from '../readiness/score';
 
 /** The coach sees today and this many days after it. */
 export const DAYS_AHEAD = 7;
@@ -34,22 +35,36 @@ export const sessionName = (session: PlannedSession) =>
 export const sessionsAhead = (plan: Plan, today: LocalDate) =>
   between(plan.sessions, today, addDays(today, DAYS_AHEAD));
 
+/** Nothing comes forward onto a tired athlete, nor hard work into a comeback. */
+function earliestDayFor(session: PlannedSession, plan: Plan, today: LocalDate) {
+  if (readinessOn(plan, today)?.level === 'ease') {
+    return session.date;
+  }
+  return isHard(session) ? plan.hardFrom : today;
+}
+
 /** Free days nearby that would leave the session time to recover. */
 export function goodDaysFor(
   session: PlannedSession,
   plan: Plan,
   today: LocalDate,
 ): LocalDate[] {
-  // An unusual weekday, or one just over the week's edge, is still worth offering.
-  const anyDay = {...plan, goal: {...plan.goal, daysAvailable: [...WEEKDAYS]}};
-  const nearby = NEAREST_FIRST.map(offset => addDays(session.date, offset));
-  return nearby.filter(toDate => {
-    const swap: PlanEdit = {type: 'swap', sessionId: session.id, toDate};
-    const leavesWeek = weekOn(plan, toDate) !== weekOn(plan, session.date);
+  const {id: sessionId, date} = session;
+  const nearby: Plan = {
+    ...plan,
+    sessions: between(plan.sessions, addDays(date, -7), addDays(date, 7)),
+    // An unusual weekday is still worth offering, as is one in the next week.
+    goal: {...plan.goal, daysAvailable: [...WEEKDAYS]},
+  };
+  const earliest = earliestDayFor(session, plan, today);
+  return NEAREST_FIRST.map(offset => addDays(date, offset)).filter(toDate => {
+    const swap: PlanEdit = {type: 'swap', sessionId, toDate};
+    const leavesWeek = weekOn(plan, toDate) !== weekOn(plan, date);
     return (
-      !between(plan.sessions, toDate).some(isCardio) &&
-      !editProblem(plan, swap, today) &&
-      editWarnings(anyDay, swap, today).length === Number(leavesWeek)
+      toDate >= earliest &&
+      !between(nearby.sessions, toDate).some(isCardio) &&
+      !editProblem(nearby, swap, today) &&
+      editWarnings(nearby, swap, today).length === Number(leavesWeek)
     );
   });
 }

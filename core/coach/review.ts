@@ -1,5 +1,5 @@
 import type {WeeklyReview} from '../api/coach';
-import {addDays, type LocalDate} from '../calendar';
+import {addDays, datesFrom, type LocalDate} from '../calendar';
 import {formatDate} from '../dateText';
 import {sum} from '../numbers';
 import {minutesDone} from '../plan/progress';
@@ -7,9 +7,14 @@ import {between, cardioMinutes, isCardio} from '../plan/sessions';
 import type {Phase} from '../plan/types';
 import {weekOn} from '../plan/weeks';
 import {plural} from '../text';
+import {formatDistance, formatMinutes} from '../units';
 import {ACTIVITY_NAMES, coversDistance} from '../workout/activity';
-import {describeWorkout} from '../workout/figures';
-import {totalsOfWeek, weekStartOf, type Training} from './training';
+import {
+  totalsBetween,
+  totalsOfWeek,
+  weekStartOf,
+  type Training,
+} from './training';
 
 const STEEP_RISE_PERCENT = 30;
 const NOTABLE_PERCENT = 5;
@@ -55,7 +60,7 @@ function keepingUp({plan, first, last}: Week): Finding {
   }
   const done = due.filter(({status}) => status === 'done').length;
   return {
-    text: `You did ${done} of ${plural(due.length, 'planned session')}, and ${minutesDone(plan, first, last)} minutes against ${cardioMinutes(due)} planned.`,
+    text: `You did ${done} of ${plural(due.length, 'planned session')}. ${minutesDone(plan, first, last)} minutes counted towards your goal, with ${cardioMinutes(due)} planned.`,
     advice:
       done <= due.length / 2 &&
       'Let the missed sessions go, and fix a time for each of this week’s.',
@@ -106,9 +111,11 @@ function longestOuting({workouts, units, first, last}: Week): Finding {
   }
   const weekday = formatDate(longest.date, 'weekdayLong');
   const activity = ACTIVITY_NAMES[longest.type].toLowerCase();
-  return {
-    text: `Your longest was ${weekday}’s ${activity}: ${describeWorkout(longest, units)}.`,
-  };
+  const time = formatMinutes(longest.movingS / 60);
+  const size = longest.distanceM
+    ? `${formatDistance(longest.distanceM, units, 1)} in ${time}`
+    : time;
+  return {text: `Your longest was ${weekday}’s ${activity}: ${size}.`};
 }
 
 function usualFocus({plan, today}: Training): string {
@@ -132,6 +139,10 @@ export function reviewLastWeek(training: Training): WeeklyReview {
     first,
     last,
     totals: totalsOfWeek(training, first),
+    days: datesFrom(first, 7).map(date => ({
+      date,
+      ...totalsBetween(training, date, date),
+    })),
     findings: findings.map(finding => finding.text),
     focus: advice || usualFocus(training),
   };

@@ -22,6 +22,13 @@ export function weekStartOf({plan, today}: Training): LocalDate {
   return (plan && weekOn(plan, today)?.startDate) ?? mondayOf(today);
 }
 
-export function totalsOfWeek({workouts}: Training, first: LocalDate) {
-  return addUp(between(workouts, first, addDays(first, 6)).map(tallyOf));
+export function totalsBetween(
+  {workouts}: Training,
+  first: LocalDate,
+  last: LocalDate,
+) {
+  return addUp(between(workouts, first, last).map(tallyOf));
 }
+
+export const totalsOfWeek = (training: Training, first: LocalDate) =>
+  totalsBetween(training, first, addDays(first, 6));

@@ -130,7 +130,9 @@ export const SITUATIONS = {
   recoveryWeek: lasting('For your recovery week', inPhase('cut')),
   fresh: lasting(
     'When you feel fresh',
-    feeling(({level}) => level === 'push'),
+    feeling(
+      ({level, checkIn}) => level === 'push' && checkIn.sleep > POOR_SLEEP,
+    ),
   ),
   building: lasting('While you build up', inPhase('build')),
   starting: lasting('Getting started', ({workouts}) => workouts.length < 3),

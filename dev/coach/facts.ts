@@ -19,6 +19,9 @@ export const injury = () =>
 export const missedSessions = () =>
   'Let missed sessions go: squeezing them in is how people get hurt. Carry on with the next one. After a week or more off, the plan restarts you lower by itself.';
 
+export const improving = () =>
+  'Regular weeks do more than any one session. Keep most of them easy enough to chat, give the hard day your best, and sleep well. Expect to notice it in about six weeks.';
+
 export const outlook = ({plan}: Asked) =>
   sentences(
     plan.outlook,
@@ -56,7 +59,7 @@ export function nextSession(asked: Asked) {
   return sentences(
     day && session.date !== day && `Nothing is due ${when(day, today)}.`,
     `Your ${phraseFor(session)} is ${when(session.date, today)}.`,
-    session.how && `Aim for: ${session.how}.`,
+    session.how && `${session.how}.`,
     session.date === today && plan.readiness && readiness(asked),
   );
 }

@@ -5,7 +5,7 @@ import * as changes from './changes';
 import * as facts from './facts';
 import type {Asked} from './reading';
 
-const SIGNATURE = '(Scripted stand-in, not a model. Set COACH_URL to use one.)';
+const SIGNATURE = '(Scripted stand-in, not a model.)';
 
 const NO_GOAL =
   'You have no goal yet, so there is no plan to go by. Set one under Plan. Until then, three easy outings of 20 to 30 minutes a week are a good start.';
@@ -23,9 +23,13 @@ const SCRIPTS: [RegExp, Script][] = [
   [/why.*(chang|adapt|eas|rest)/, withPlan(facts.whyChanged)],
   [/\bmissed\b|catch up|make up/, facts.missedSessions],
   [/\b(skip|cancel|day off)\b/, withPlan(changes.skip)],
-  [/can.?t|cannot|\b(move|swap|busy|away)\b|resched/, withPlan(changes.move)],
+  [
+    /can(.?|no)t (run|walk|train|make|do)|\b(move|swap|busy|away)\b|resched/,
+    withPlan(changes.move),
+  ],
   [/easier|shorter|too hard|tired|\bsore\b|\bease\b/, withPlan(changes.ease)],
   [/\b(eat|drink|fuel|shoes?|wear|stitch|sleep|rain)\b/, facts.nearestTip],
+  [/(get|run|be) (faster|fitter)|improve/, facts.improving],
   [/\bpaces?\b|how fast/, withPlan(facts.paces)],
   [/on track|ready for|forecast|predict|goal|doing/, withPlan(facts.outlook)],
   [/readiness|recovered|should i (rest|push)/, withPlan(facts.readiness)],
@@ -46,6 +50,6 @@ export const scriptedCoach: CoachModel = {
       SCRIPTS.find(([pattern]) => pattern.test(asked)) ?? [];
     const result = script(asked, brief);
     const answer = typeof result === 'string' ? {text: result} : result;
-    return {...answer, text: `${answer.text}\n\n${SIGNATURE}`};
+    return {...answer, text: `${answer.text}\n${SIGNATURE}`};
   },
 };

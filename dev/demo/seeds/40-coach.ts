@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {getAccount} from '@stridekin/core/api/account';
 import {MINUTE_MS} from '@stridekin/core/clock';
 import {answerQuestion} from '../../../server/features/coach/ask';
 import {scriptedCoach} from '../../coach/scriptedCoach';
@@ -7,13 +8,11 @@ import type {DemoAccount, DemoWorld} from '../DemoAccount';
 export default async function seedCoach({app, ana, ben, cleo, now}: DemoWorld) {
   // Even with COACH_URL set, starting up must not wait for a model.
   const coach = {db: app.db, log: app.log, model: scriptedCoach};
-  const ask = ({user}: DemoAccount, text: string, minutesAgo: number) =>
-    answerQuestion(
-      coach,
-      user,
-      {id: randomUUID(), text},
-      now - minutesAgo * MINUTE_MS,
-    );
+  async function ask(account: DemoAccount, text: string, minutesAgo: number) {
+    const user = await account.call(getAccount, {});
+    const askedAt = now - minutesAgo * MINUTE_MS;
+    await answerQuestion(coach, user, {id: randomUUID(), text}, askedAt);
+  }
 
   await ask(ana, 'What should I eat before I head out?', 30);
   await ask(ana, 'Am I on track?', 20);

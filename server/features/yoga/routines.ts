@@ -22,7 +22,7 @@ export const ROUTINES: Routine[] = [
     focus: 'Warm-up',
     purpose:
       'Short, lively holds that wake your hips and legs. All are standing, so you can do them at the door.',
-    cover: 'highLunge',
+    cover: 'chair',
     holds: {
       mountain: 20,
       sideBend: 20,

@@ -73,3 +73,10 @@ test('a proposal expires when its session passes, moves or becomes another', () 
   expect(standingOf(skip, moved, MONDAY)).toBe('outdated');
   expect(standingOf(skip, eased, MONDAY)).toBe('outdated');
 });
+
+test('with low readiness, no session is offered an earlier day', () => {
+  const offered = plan => briefOf(trainingOf(plan)).plan.sessions[0].goodDays;
+  expect(offered(planFor())).toContain(MONDAY);
+  const tired = checkIn(planFor(), MONDAY, {sleep: 1, soreness: 5});
+  expect(offered(tired)).toEqual([day(2), day(4)]);
+});

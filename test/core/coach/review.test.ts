@@ -18,7 +18,7 @@ test('a week done to plan is compared with the one before', () => {
   const {first, last, findings, focus} = reviewOf(followedTo(13));
   expect([first, last]).toEqual([day(7), day(13)]);
   expect(findings[0]).toBe(
-    'You did 3 of 3 planned sessions, and 66 minutes against 66 planned.',
+    'You did 3 of 3 planned sessions. 66 minutes counted towards your goal, with 66 planned.',
   );
   expect(findings[1]).toMatch(/\d% more than the week before/);
   expect(focus).toMatch(/easy days easy/);

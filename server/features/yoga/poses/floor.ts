@@ -71,9 +71,8 @@ export const FLOOR_POSES = {
     bothSides: true,
     head: '49,18',
     trunk: 'M50,30 L50,55',
-    limbs: 'M20,30 L80,30 M50,57 L71,62 L61,81',
-    behind:
-      'M51,54 L74,52 L72,73 M33,22 L33,5 L67,5 L67,22 M33,38 L33,95 L67,95 L67,87 M67,38 L67,44',
+    limbs: 'M20,30 L80,30 M50,57 L68,66 L56,83 M51,54 L78,53 L77,74',
+    behind: 'M32,5 L68,5 L68,95 L32,95 Z',
     fromAbove: true,
   },
   legsUp: {

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {questionField, type CoachUsage} from '@stridekin/core/api/coach';
+import {questionField, type CoachAccess} from '@stridekin/core/api/coach';
 import {StyleSheet, View} from 'react-native';
 import {useCoachChat} from '../../../api/coach';
 import {AppText} from '../../../components/AppText';
@@ -7,6 +7,7 @@ import {Composer} from '../../../components/chat/Composer';
 import {Icon} from '../../../components/Icon';
 import {Tappable} from '../../../components/Tappable';
 import {useIsOnline} from '../../../contexts/SessionContext';
+import {useIsTyping} from '../../../hooks/useIsTyping';
 import {useObservable} from '../../../hooks/useObservable';
 import {colors, radius, space, TOUCH_SIZE} from '../../../theme';
 import {Suggestions} from './Suggestions';
@@ -25,14 +26,11 @@ function StopAdvice() {
   );
 }
 
-interface AskBarProps {
-  usage: (CoachUsage & {isAvailable: boolean}) | undefined;
-}
-
-export function AskBar({usage}: AskBarProps) {
+export function AskBar({usage}: {usage: CoachAccess | undefined}) {
   const chat = useCoachChat();
   const draft = useObservable(chat.draft);
   const isOnline = useIsOnline();
+  const isTyping = useIsTyping() || draft !== '';
   const isLocked = usage?.remaining === 0;
   const canAnswer = isOnline && !isLocked && usage?.isAvailable !== false;
 
@@ -44,7 +42,7 @@ export function AskBar({usage}: AskBarProps) {
   return (
     <View style={styles.bar}>
       {!canAnswer && <StopAdvice />}
-      {canAnswer && draft === '' && <Suggestions onAsk={ask} />}
+      {canAnswer && !isTyping && <Suggestions onAsk={ask} />}
       <Composer
         placeholder={isLocked ? 'Locked until next month' : 'Ask your coach'}
         rule={questionField}

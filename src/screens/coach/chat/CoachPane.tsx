@@ -3,17 +3,18 @@ import {useCoachUsage} from '../../../api/coach';
 import {AppText} from '../../../components/AppText';
 import {space} from '../../../theme';
 import {AskBar} from './AskBar';
-import {ChatNotices} from './ChatNotices';
+import {ClosedNotice} from './ClosedNotice';
 import {Messages} from './Messages';
 
 export function CoachPane() {
   const usage = useCoachUsage();
+  const isClosed = usage && (!usage.isAvailable || usage.remaining === 0);
   return (
     <View style={styles.pane}>
       <AppText variant="caption" center>
         Fitness guidance, not medical advice.
       </AppText>
-      <Messages notices={usage && <ChatNotices {...usage} />} />
+      <Messages notice={isClosed ? <ClosedNotice {...usage} /> : null} />
       <AskBar usage={usage} />
     </View>
   );

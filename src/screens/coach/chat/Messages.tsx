@@ -1,16 +1,17 @@
 import type {CoachMessage} from '@stridekin/core/api/coach';
 import {useEffect, useRef, type ReactElement} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {useCoachMessages} from '../../../api/coach';
 import {Bubble} from '../../../components/chat/Bubble';
 import {Spinner} from '../../../components/Loaded';
+import {useSize} from '../../../hooks/useSize';
 import type {OpenQuestion} from '../../../tasks/coach/CoachChat';
 import {space} from '../../../theme';
 import {OpenExchange} from './OpenExchange';
 import {Reply} from './Reply';
 
 const WELCOME =
-  'I’m your AI coach. I can see your plan, readiness and recent workouts, but never where you go. Ask me about your training, or tell me when life gets in the way. I can make mistakes, so nothing changes until you tap Apply.';
+  'I’m your AI coach. I see your plan and recent workouts, never your routes. Ask about training, or tell me when life gets in the way. I can be wrong, so you approve every change.';
 
 type Row = CoachMessage | OpenQuestion;
 
@@ -25,13 +26,20 @@ function MessageRow({row}: {row: Row}) {
   );
 }
 
-/** The chat, growing upwards. `notices` follow the newest message. */
-export function Messages({notices}: {notices?: ReactElement}) {
+/** The chat, growing upwards. A `notice` follows the newest message. */
+export function Messages({notice}: {notice: ReactElement | null}) {
   const {messages, open} = useCoachMessages();
   const list = useRef<FlatList<Row>>(null);
   const rows = [...open, ...(messages.data ?? [])];
   const newestId = rows[0]?.id;
-  useEffect(() => list.current?.scrollToOffset({offset: 0}), [newestId]);
+  const frame = useSize();
+  const newest = useSize();
+  // A reply that is taller than the screen is read from its first line.
+  const overflow = Math.max(0, newest.height + space.s - frame.height);
+  const offset = notice ? 0 : overflow;
+  useEffect(() => {
+    list.current?.scrollToOffset({offset, animated: false});
+  }, [newestId, offset]);
 
   const isLoading = !messages.error && (messages.hasMore || !messages.data);
   return (
@@ -39,8 +47,13 @@ export function Messages({notices}: {notices?: ReactElement}) {
       ref={list}
       inverted
       data={rows}
-      renderItem={({item}) => <MessageRow row={item} />}
-      ListHeaderComponent={notices}
+      renderItem={({item, index}) => (
+        <View onLayout={index === 0 ? newest.onLayout : undefined}>
+          <MessageRow row={item} />
+        </View>
+      )}
+      onLayout={frame.onLayout}
+      ListHeaderComponent={notice}
       ListFooterComponent={isLoading ? <Spinner /> : <Bubble text={WELCOME} />}
       onEndReached={messages.hasMore ? messages.loadMore : undefined}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import type {CoachUsage} from '@stridekin/core/api/coach';
+import type {CoachAccess} from '@stridekin/core/api/coach';
 import {formatDate} from '@stridekin/core/dateText';
 import {TIER_BENEFITS, TIERS} from '@stridekin/core/tiers';
 import {Banner} from '../../../components/Banner';
@@ -6,7 +6,7 @@ import {UpgradePrompt} from '../../subscription/UpgradePrompt';
 
 const USED_UP = 'Out of messages';
 
-function LimitReached({coachMessages, renewsOn}: CoachUsage) {
+function LimitReached({coachMessages, renewsOn}: CoachAccess) {
   const renewal = `They renew on ${formatDate(renewsOn, 'long')}.`;
   const tier = TIERS.find(
     each => TIER_BENEFITS[each].coachMessagesPerMonth > coachMessages,
@@ -24,8 +24,8 @@ function LimitReached({coachMessages, renewsOn}: CoachUsage) {
   );
 }
 
-/** Why the coach cannot be asked, if it cannot. */
-export function ChatNotices(usage: CoachUsage & {isAvailable: boolean}) {
+/** Why the coach cannot be asked. */
+export function ClosedNotice(usage: CoachAccess) {
   if (!usage.isAvailable) {
     return (
       <Banner
@@ -34,5 +34,5 @@ export function ChatNotices(usage: CoachUsage & {isAvailable: boolean}) {
       />
     );
   }
-  return usage.remaining === 0 ? <LimitReached {...usage} /> : null;
+  return <LimitReached {...usage} />;
 }
