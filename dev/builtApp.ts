@@ -1,11 +1,12 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {build, mergeConfig, preview} from 'vite';
 import {viteConfig} from './viteConfig';
 
 /** Bundles the browser app and serves it, so that a fresh page loads quickly. */
 export async function serveBuiltApp(apiUrl: string) {
+  // As an ES module, or tsx would rewrite the helpers that Vite puts in the page.
+  const {build, mergeConfig, preview} = await import('vite');
   const outDir = await mkdtemp(path.join(tmpdir(), 'stridekin-'));
   const config = mergeConfig(viteConfig(apiUrl, 0), {
     // A closed tab makes the proxy complain of its broken socket.
