@@ -1,14 +1,22 @@
 // Builds each release bundle as Gradle and Xcode do, and checks what is in it.
+// Arguments name the bundles to build; with none, all are built.
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 import {bundleProblems, type Bundle} from './bundleProblems';
+import {watchAutolinking} from './watchLibraries';
 
 const OUTPUT = 'build/bundles';
 
 const BUNDLES: Bundle[] = [
   {name: 'android', platform: 'android', entry: 'index.js'},
   {name: 'ios', platform: 'ios', entry: 'index.js'},
+  {
+    name: 'watch',
+    platform: 'android',
+    entry: 'index.watch.js',
+    without: watchAutolinking().phoneOnly.map(name => `node_modules/${name}/`),
+  },
 ];
 
 const HERMES_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
@@ -52,8 +60,20 @@ function check(bundle: Bundle): string[] {
   return bundleProblems(bundle, sources, process.cwd());
 }
 
+function bundleNamed(name: string): Bundle {
+  const bundle = BUNDLES.find(each => each.name === name);
+  if (!bundle) {
+    console.error(`Choose from ${BUNDLES.map(each => each.name).join(', ')}.`);
+    process.exit(1);
+  }
+  return bundle;
+}
+
+const names = process.argv.slice(2);
+const chosen = names.length > 0 ? names.map(bundleNamed) : BUNDLES;
+
 mkdirSync(OUTPUT, {recursive: true});
-for (const problem of BUNDLES.flatMap(check)) {
+for (const problem of chosen.flatMap(check)) {
   console.error(problem);
   process.exitCode = 1;
 }

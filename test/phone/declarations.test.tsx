@@ -4,9 +4,10 @@ import {native, runOn, startHeadlessTasks} from '../support/nativeModules';
 import {XMLParser} from 'fast-xml-parser';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import plist from 'plist';
-import {Vibration} from 'react-native';
+import {DeviceEventEmitter, Vibration} from 'react-native';
 import {dependencies, version} from '../../package.json';
 import {createPhoneDevice} from '../../src/device/native/phoneDevice';
+import {createWatchDevice} from '../../src/device/native/watchDevice';
 
 const read = path => readFileSync(path, 'utf8');
 const firstArguments = spy => spy.mock.calls.map(([first]) => first);
@@ -24,16 +25,14 @@ const PERMISSION_NAMES = /type PermissionName =([^;]+)/
   .exec(read('src/device/permissions.ts'))[1]
   .match(/\w+/g);
 
-async function exerciseDevice(os, osVersion) {
-  runOn(os, osVersion);
+async function exerciseRecording(device, permissionNames) {
   startHeadlessTasks();
   native.RNPermissions.request.mockResolvedValue('granted');
   native.RNPermissions.requestNotifications.mockResolvedValue({
     status: 'granted',
   });
 
-  const device = createPhoneDevice();
-  for (const name of PERMISSION_NAMES) {
+  for (const name of permissionNames) {
     await device.permissions.request(name);
   }
   for (const usesLocation of [false, true]) {
@@ -44,6 +43,13 @@ async function exerciseDevice(os, osVersion) {
     });
   }
   await device.background.stop();
+  device.vibration.buzz(1);
+}
+
+async function exercisePhone(os, osVersion) {
+  runOn(os, osVersion);
+  const device = createPhoneDevice();
+  await exerciseRecording(device, PERMISSION_NAMES);
   await device.notifications.show({
     id: '1',
     channel: 'alerts',
@@ -52,21 +58,42 @@ async function exerciseDevice(os, osVersion) {
   });
   await device.photos.saveToLibrary({uri: 'file:///card.png'});
   device.speech.say('One kilometre.');
-  device.vibration.buzz(1);
 }
 
-describe('AndroidManifest.xml', () => {
-  const {manifest} = new XMLParser({
+async function exerciseWatch(os, osVersion) {
+  runOn(os, osVersion);
+  const device = createWatchDevice();
+  // Every recording on the watch is started on screen.
+  await exerciseRecording(
+    device,
+    PERMISSION_NAMES.filter(name => name !== 'backgroundLocation'),
+  );
+  const stop = device.heartRate.watch(jest.fn(), jest.fn());
+  stop();
+}
+
+function readManifest(module) {
+  return new XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: '',
     removeNSPrefix: true,
-  }).parse(read('android/app/src/main/AndroidManifest.xml'));
-  const declared = manifest['uses-permission'].map(({name}) => name);
+  }).parse(read(`${module}/src/main/AndroidManifest.xml`)).manifest;
+}
 
-  test.each([24, 36])(
+describe.each([
+  ['android/app', exercisePhone, [24, 36]],
+  ['android/wear/app', exerciseWatch, [30, 35, 36]],
+])('the manifest of %s', (module, exercise, apis) => {
+  const manifest = readManifest(module);
+  const declaredOn = api =>
+    manifest['uses-permission']
+      .filter(({maxSdkVersion = Infinity}) => api <= Number(maxSdkVersion))
+      .map(({name}) => name);
+
+  test.each(apis)(
     'declares each permission that API %i is asked for',
     async api => {
-      await exerciseDevice('android', api);
+      await exercise('android', api);
       const impliedByCall = [
         [native.RNPermissions.requestNotifications, 'POST_NOTIFICATIONS'],
         [native.RNBackgroundActions.start, 'FOREGROUND_SERVICE'],
@@ -79,12 +106,13 @@ describe('AndroidManifest.xml', () => {
         .concat(firstArguments(native.RNPermissions.request));
 
       expect(needed).toContain('android.permission.ACCESS_FINE_LOCATION');
-      expect(declared).toEqual(expect.arrayContaining(needed));
+      expect(declaredOn(api)).toEqual(expect.arrayContaining(needed));
     },
   );
 
   test('declares exactly the service types that are started, and their permissions', async () => {
-    await exerciseDevice('android', 36);
+    await exercise('android', 36);
+    const declared = declaredOn(36);
     const starts = firstArguments(native.RNBackgroundActions.start);
     const types = new Set(starts.flatMap(start => start.foregroundServiceType));
 
@@ -105,12 +133,44 @@ describe('AndroidManifest.xml', () => {
     );
   });
 
-  test('opens stridekin:// links, and allows no backup', () => {
-    const {activity, allowBackup} = manifest.application;
-    expect(activity['intent-filter'].map(({data}) => data?.scheme)).toContain(
-      'stridekin',
+  test('allows no backup', () => {
+    expect(manifest.application.allowBackup).toBe('false');
+  });
+});
+
+test('the Android phone opens stridekin:// links', () => {
+  const {activity} = readManifest('android/app').application;
+  expect(activity['intent-filter'].map(({data}) => data?.scheme)).toContain(
+    'stridekin',
+  );
+});
+
+describe('the Wear OS project', () => {
+  const kotlin = readAll('android/wear/app/src', /\.kt$/).join('\n');
+
+  test('is a standalone watch app whose classes exist', () => {
+    const {application, ...manifest} = readManifest('android/wear/app');
+    expect(manifest['uses-feature']).toContainEqual({
+      name: 'android.hardware.type.watch',
+    });
+    expect(application['meta-data']).toEqual({
+      name: 'com.google.android.wearable.standalone',
+      value: 'true',
+    });
+    for (const {name} of [application, application.activity]) {
+      expect(kotlin).toContain(`class ${name.slice(1)} `);
+    }
+  });
+
+  test('has the heart-rate module, methods and event that the adapter uses', async () => {
+    const listen = jest.spyOn(DeviceEventEmitter, 'addListener');
+    await exerciseWatch('android', 36);
+
+    expect(kotlin).toContain('NAME = "HeartRate"');
+    expect(kotlin.match(/(?<=@ReactMethod\s+fun )\w+/g)).toEqual(
+      Object.keys(native.HeartRate),
     );
-    expect(allowBackup).toBe('false');
+    expect(kotlin).toContain(`"${listen.mock.lastCall[0]}"`);
   });
 });
 
@@ -118,7 +178,7 @@ describe('the iOS project', () => {
   const info = plist.parse(read('ios/Stridekin/Info.plist'));
   const project = read('ios/Stridekin.xcodeproj/project.pbxproj');
   const SENTENCE = /^[A-Z].{20,}\.$/;
-  beforeEach(() => exerciseDevice('ios'));
+  beforeEach(() => exercisePhone('ios'));
 
   test('has a handler and a usage text for each permission that is asked for', () => {
     const handlers = readAll(

@@ -59,6 +59,7 @@ export const native = {
   RNShare: withConstants({}),
   RNSpeech: withConstants({}),
   ReactNativeBlobUtil: withConstants({}),
+  HeartRate: spyModule(),
   ImagePicker: spyModule(),
   NotifeeApiModule: spyModule(),
   ReactNativeKCKeepAwake: spyModule(),

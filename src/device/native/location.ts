@@ -2,11 +2,12 @@ import Geolocation, {
   type GeolocationOptions,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
-import {SECOND_MS} from '@stridekin/core/clock';
+import {SECOND_MS, type Clock} from '@stridekin/core/clock';
 import type {Fix} from '@stridekin/core/track/types';
 import {Platform} from 'react-native';
 import {SharedLocation} from '../../tasks/SharedLocation';
 import type {Sensor} from '../sensors';
+import {FixTimes} from './FixTimes';
 
 const EVERY_FRESH_FIX: GeolocationOptions = {
   enableHighAccuracy: true,
@@ -17,13 +18,13 @@ const EVERY_FRESH_FIX: GeolocationOptions = {
 };
 
 /** iOS marks an unknown value with a negative accuracy, Android with zero. */
-function toFix({coords, timestamp}: GeolocationResponse): Fix {
+function toFix({coords}: GeolocationResponse, t: number): Fix {
   const hasAltitude =
     Platform.OS === 'ios'
       ? (coords.altitudeAccuracy ?? 0) > 0
       : coords.altitude !== 0;
   return {
-    t: Math.round(timestamp),
+    t,
     lat: coords.latitude,
     lon: coords.longitude,
     altM: hasAltitude ? coords.altitude : null,
@@ -31,7 +32,8 @@ function toFix({coords, timestamp}: GeolocationResponse): Fix {
   };
 }
 
-export function createLocation(): Sensor<Fix> {
+export function createLocation(clock: Clock): Sensor<Fix> {
+  const times = new FixTimes(clock);
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     enableBackgroundLocationUpdates: true,
@@ -45,7 +47,7 @@ export function createLocation(): Sensor<Fix> {
       function onPosition(position: GeolocationResponse) {
         const hasCoordinates = position.coords.accuracy >= 0;
         if (hasCoordinates) {
-          onFix(toFix(position));
+          onFix(toFix(position, times.onDeviceClock(position.timestamp)));
         }
       }
       const watchId = Geolocation.watchPosition(

@@ -5,6 +5,8 @@ import type {
   Permissions,
   PermissionState,
 } from '../permissions';
+import type {KeyValueStorage} from '../storage';
+import {rememberRefusals} from './rememberRefusals';
 
 type Action = 'check' | 'request';
 type Question = (action: Action) => Promise<PermissionState>;
@@ -68,16 +70,37 @@ const notifications: Question = async action => {
   return stateOf(status, action);
 };
 
-const QUESTIONS: Record<PermissionName, Question> = {
-  location,
-  backgroundLocation,
-  notifications,
-  // A phone has no heart-rate sensor.
-  heartRate: async () => 'denied',
+/** The library has no name for this one, but passes on any of Android's. */
+const READ_HEART_RATE =
+  'android.permission.health.READ_HEART_RATE' as system.Permission;
+const LAST_API_WITH_BODY_SENSORS = 35;
+
+const heartRate: Question = async action => {
+  const permission =
+    Number(Platform.Version) > LAST_API_WITH_BODY_SENSORS
+      ? READ_HEART_RATE
+      : ANDROID.BODY_SENSORS;
+  return stateOf(await system[action](permission), action);
 };
 
-export const permissions: Permissions = {
-  check: name => QUESTIONS[name]('check'),
-  request: name => QUESTIONS[name]('request'),
-  openSettings: () => system.openSettings(),
-};
+const noSuchSensor: Question = async () => 'denied';
+
+export function createPermissions(
+  storage: KeyValueStorage,
+  hardware: 'phone' | 'watch' = 'phone',
+): Permissions {
+  const questions: Record<PermissionName, Question> = {
+    location,
+    backgroundLocation,
+    notifications,
+    heartRate: hardware === 'watch' ? heartRate : noSuchSensor,
+  };
+  const permissions: Permissions = {
+    check: name => questions[name]('check'),
+    request: name => questions[name]('request'),
+    openSettings: () => system.openSettings(),
+  };
+  return Platform.OS === 'android'
+    ? rememberRefusals(permissions, storage)
+    : permissions;
+}

@@ -10,7 +10,7 @@ import {keepAwake} from './keepAwake';
 import {createLocation} from './location';
 import {motion} from './motion';
 import {createNetwork} from './network';
-import {permissions} from './permissions';
+import {createPermissions} from './permissions';
 import {storage} from './storage';
 import {tokenVault} from './tokenVault';
 import {vibration} from './vibration';
@@ -18,7 +18,7 @@ import {vibration} from './vibration';
 /** What the phone and the watch share. It imports no map, store or picker. */
 export function createRecordingDevice(): RecordingDevice {
   const crashReports = createCrashReports();
-  const location = createLocation();
+  const location = createLocation(systemClock);
   return {
     serverUrl: buildSettings.serverUrl,
     clock: systemClock,
@@ -27,7 +27,7 @@ export function createRecordingDevice(): RecordingDevice {
     network: createNetwork(),
     location,
     motion,
-    permissions,
+    permissions: createPermissions(storage),
     background:
       Platform.OS === 'ios'
         ? createIosBackground(location)

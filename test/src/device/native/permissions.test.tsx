@@ -1,7 +1,16 @@
 import {native, runOn} from '../../../support/nativeModules';
-import {permissions} from '../../../../src/device/native/permissions';
+import {createPermissions} from '../../../../src/device/native/permissions';
+import {MemoryStorage} from '../../../support/MemoryStorage';
 
 const system = native.RNPermissions;
+
+let storage;
+beforeEach(() => {
+  storage = new MemoryStorage();
+});
+
+/** The permissions as a fresh launch of the app sees them. */
+const permissions = () => createPermissions(storage);
 
 function answer(statuses) {
   const statusOf = async permission => statuses[permission.split('.').pop()];
@@ -20,7 +29,7 @@ test.each([
   async (action, fine, coarse, state) => {
     runOn('android');
     answer({ACCESS_FINE_LOCATION: fine, ACCESS_COARSE_LOCATION: coarse});
-    expect(await permissions[action]('location')).toBe(state);
+    expect(await permissions()[action]('location')).toBe(state);
   },
 );
 
@@ -28,8 +37,8 @@ test('on iOS, a reduced accuracy is approximate until a request lifts it', async
   answer({LOCATION_WHEN_IN_USE: 'granted'});
   system.checkLocationAccuracy.mockResolvedValue('reduced');
   system.requestLocationAccuracy.mockResolvedValue('full');
-  expect(await permissions.check('location')).toBe('approximate');
-  expect(await permissions.request('location')).toBe('granted');
+  expect(await permissions().check('location')).toBe('approximate');
+  expect(await permissions().request('location')).toBe('granted');
 });
 
 test.each(['ios', 'android'])(
@@ -37,7 +46,7 @@ test.each(['ios', 'android'])(
   async os => {
     runOn(os);
     system.request.mockResolvedValue('blocked');
-    expect(await permissions.request('location')).toBe('denied');
+    expect(await permissions().request('location')).toBe('denied');
     expect(system.request.mock.calls.join()).not.toMatch(/ALWAYS|BACKGROUND/);
   },
 );
@@ -48,5 +57,35 @@ test('before Android 10, location covers the background', async () => {
     ACCESS_BACKGROUND_LOCATION: 'unavailable',
     ACCESS_FINE_LOCATION: 'granted',
   });
-  expect(await permissions.check('backgroundLocation')).toBe('granted');
+  expect(await permissions().check('backgroundLocation')).toBe('granted');
+});
+
+describe('a refusal on Android', () => {
+  const answerLocation = status =>
+    answer({ACCESS_FINE_LOCATION: status, ACCESS_COARSE_LOCATION: status});
+
+  beforeEach(async () => {
+    runOn('android');
+    answerLocation('denied');
+    await permissions().request('location');
+  });
+
+  test('is still known after a relaunch', async () => {
+    expect(await permissions().check('location')).toBe('denied');
+  });
+
+  test.each(['check', 'request'])(
+    'is forgotten once a %s finds it granted, if only for that time',
+    async action => {
+      answerLocation('granted');
+      expect(await permissions()[action]('location')).toBe('granted');
+      answerLocation('denied');
+      expect(await permissions().check('location')).toBe('askable');
+    },
+  );
+
+  test('may be asked again after a visit to the settings', async () => {
+    await permissions().openSettings();
+    expect(await permissions().check('location')).toBe('askable');
+  });
 });

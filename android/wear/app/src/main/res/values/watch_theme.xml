@@ -1,0 +1,5 @@
+<resources>
+    <style name="WatchTheme" parent="AppTheme">
+        <item name="android:windowSwipeToDismiss">true</item>
+    </style>
+</resources>

@@ -1,0 +1,10 @@
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {name} from './app.json';
+import {createWatchDevice} from './src/device/native/watchDevice';
+import {WatchApp} from './src/WatchApp';
+
+const device = createWatchDevice();
+const Stridekin = () => <WatchApp device={device} />;
+
+AppRegistry.registerComponent(name, () => Stridekin);

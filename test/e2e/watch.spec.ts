@@ -1,0 +1,219 @@
+import {randomUUID} from 'node:crypto';
+import {weekdayOf} from '../../core/calendar';
+import {expect, test, timeZone, today} from './support/fixtures';
+import {finishRecording, startRecording, workoutsOf} from './support/recording';
+import {Watch} from './support/Watch';
+
+async function wearWatch(athlete, openPhone) {
+  const phone = await openPhone(athlete);
+  const watch = await Watch.beside(phone);
+  await watch.pairWith(phone);
+  return {phone, watch};
+}
+
+test('a paired watch records offline, and the phone then shows the run with its heart rate', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const athlete = await newAthlete();
+  const phone = await openPhone(athlete);
+  const watch = await Watch.beside(phone);
+  const code = await watch.code();
+  await watch.inspect('watch-pairing');
+
+  await phone.openLink('stridekin://connections');
+  await phone.tap('Pair a watch');
+  await phone.field('Code on the watch').fill('0000 0000');
+  await phone.tap('Pair');
+  await expect(phone.text('That code is wrong or has expired')).toBeVisible();
+  await phone.inspect('pair-watch');
+  await phone.field('Code on the watch').fill(code);
+  await phone.tap('Pair');
+  await expect(
+    phone.text('Simulated watch last synced just now'),
+  ).toBeVisible();
+  await phone.inspect('connections-paired');
+  await watch.inspect('watch-start');
+
+  await watch.setOnline(false);
+  await watch.relaunch();
+  await watch.start('Run');
+  await watch.travel('run', 2020);
+  await expect(watch.text(/^2\.0\d$/)).toBeVisible();
+  await watch.inspect('watch-live');
+  await watch.finish();
+  await expect(watch.heading('Saved here')).toBeVisible();
+  await watch.inspect('watch-summary');
+  await watch.tap('Done');
+  await watch.tap('1 to send');
+  await watch.inspect('watch-sync');
+  expect(await workoutsOf(athlete)).toEqual([]);
+
+  await watch.setOnline(true);
+  await expect(watch.text('Every workout is sent.')).toBeVisible();
+  const [{id, title}] = await workoutsOf(athlete);
+  const {body: workout} = await athlete.get(`/workouts/${id}`);
+  expect(workout).toMatchObject({source: 'watch', type: 'run'});
+  expect(workout.avgHr).toBeGreaterThan(145);
+
+  await phone.relaunch();
+  await phone.openTab('Record');
+  await phone.openTab('History');
+  await phone.text(title).click();
+  await expect(phone.heading('Heart-rate zones')).toBeVisible();
+});
+
+test('an unpaired watch keeps its unsent workout for that athlete alone', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const [sam, kim] = [await newAthlete(), await newAthlete()];
+  const {phone, watch} = await wearWatch(sam, openPhone);
+  await watch.start('Walk');
+  await watch.travel('walk', 300);
+  await phone.tap('Unpair');
+  await phone.answer('Unpair');
+  await expect(phone.text('Not paired')).toBeVisible();
+  await watch.finish();
+  await watch.tap('Done');
+  await expect(watch.text('1 workout not sent')).toBeVisible();
+  await watch.code();
+  await watch.inspect('watch-unpaired');
+
+  await kim.post('/connections/watch_companion', {code: await watch.code()});
+  await watch.tap('Synced');
+  await watch.tap('Pair');
+  await watch.inspect('watch-pair-again');
+  await watch.tap('Get a code');
+  expect(await workoutsOf(sam)).toEqual([]);
+
+  await watch.pairWith(phone);
+  await expect.poll(() => workoutsOf(sam)).toMatchObject([{type: 'walk'}]);
+  expect(await workoutsOf(kim)).toEqual([]);
+});
+
+test('the same run on phone and watch leaves one workout, with the heart rate', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const athlete = await newAthlete();
+  const {phone, watch} = await wearWatch(athlete, openPhone);
+  await phone.relaunch();
+  await startRecording(phone, 'Run');
+  await watch.start('Run');
+  await phone.travel('run', 1000);
+  await watch.travel('run', 1000);
+  await finishRecording(phone);
+  await expect(phone.text('· Synced')).toBeVisible();
+  await watch.finish();
+  await expect(watch.heading('Synced')).toBeVisible();
+
+  const workouts = await workoutsOf(athlete);
+  expect(workouts).toHaveLength(1);
+  const {body} = await athlete.get(`/workouts/${workouts[0].id}`);
+  expect(body.avgHr).toBeGreaterThan(145);
+});
+
+test("today's session is guided by vibration, and survives a kill", async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const athlete = await newAthlete({units: 'mi'});
+  await athlete.post('/goals', {
+    id: randomUUID(),
+    type: 'health',
+    baselineWeeklyMin: 30,
+    newToRunning: true,
+    daysAvailable: [weekdayOf(today())],
+    timeZone,
+  });
+  const {watch} = await wearWatch(athlete, openPhone);
+  await expect(watch.text('Today · 30 min')).toBeVisible();
+  await watch.inspect('watch-today');
+  await watch.setOnline(false);
+  await watch.relaunch();
+  await watch.tap('Start run/walk');
+  await expect(watch.heading('Warm up')).toBeVisible();
+  await watch.travel('walk', 200);
+
+  await watch.tap('Pause');
+  await watch.inspect('watch-paused');
+  await watch.tap('Skip step');
+  await expect(watch.button('Pause')).toBeVisible();
+  await watch.travel('run', 100);
+  await expect(watch.text(/^Run 1 of \d+$/)).toBeVisible();
+  await watch.inspect('watch-guided');
+  expect(await watch.outputs('vibration')).toEqual(
+    expect.arrayContaining(['2×', '3×']),
+  );
+
+  await watch.relaunch();
+  await expect(watch.heading('Recovered')).toBeVisible();
+  await expect(watch.text(/^0\.1\d mi/)).toBeVisible();
+  await watch.inspect('watch-recovered');
+  await watch.tap('Resume');
+  await watch.finish();
+  await watch.tap('Done');
+  await expect(watch.button('Start run')).toBeVisible();
+
+  await watch.setOnline(true);
+  await expect(watch.button('Synced')).toBeVisible();
+  const {sessions} = (await athlete.get('/plan')).body;
+  expect(sessions[0]).toMatchObject({date: today(), status: 'done'});
+});
+
+test('with location and sensors refused, a treadmill is recorded and nothing outdoors', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const athlete = await newAthlete();
+  const {watch} = await wearWatch(athlete, openPhone);
+  await watch.setPermissions({location: 'denied', heartRate: 'denied'});
+  await watch.tap('Start run');
+  await expect(watch.heading('Location is off')).toBeVisible();
+  await watch.inspect('watch-location-off');
+  await watch.tap('Settings');
+  expect(await watch.outputs('link')).toEqual(['System settings']);
+
+  await watch.start('Treadmill');
+  await watch.travel('walk', 6000);
+  await expect(watch.text('km, estimated')).toBeVisible();
+  await watch.inspect('watch-treadmill');
+  await watch.finish();
+  await expect
+    .poll(() => workoutsOf(athlete))
+    .toMatchObject([{type: 'treadmill', distanceEstimated: true}]);
+});
+
+test('a workout is discarded only after a question, and a full disk loses none', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const athlete = await newAthlete();
+  const {watch} = await wearWatch(athlete, openPhone);
+  await watch.start('Trek');
+  await watch.tap('Pause');
+  await watch.tap('Finish');
+  await watch.inspect('watch-nearly-empty');
+  await watch.tap('Back');
+  await watch.tap('Discard');
+  await watch.inspect('watch-discard');
+  await watch.tap('Discard');
+
+  await watch.start('Cycle');
+  await watch.setOnline(false);
+  await watch.set('isDiskFull', true);
+  await watch.travel('cycle', 1500);
+  await expect(watch.heading('Storage full')).toBeVisible();
+  await watch.inspect('watch-storage-full');
+  await watch.tap('Pause');
+  await watch.tap('Finish');
+  await expect(watch.text('There is no room to save')).toBeVisible();
+  await watch.inspect('watch-notice');
+  await watch.tap('Back');
+
+  await watch.setOnline(true);
+  await watch.tap('Finish');
+  await expect(watch.heading('Synced')).toBeVisible();
+  expect(await workoutsOf(athlete)).toMatchObject([{type: 'cycle'}]);
+});
