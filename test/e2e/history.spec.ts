@@ -39,7 +39,7 @@ test('a workout added by hand offline counts everywhere, and once', async ({
 }) => {
   const athlete = await newAthlete();
   const phone = await openPhone(athlete);
-  await phone.openLink('stridekin://history');
+  await phone.tap('History');
   await phone.tap('Progress');
   await phone.openTab('Year');
   await expect(phone.text('Active hours each month')).toBeVisible();
@@ -86,7 +86,7 @@ test('acceptance 10: a 120-day-old workout is locked on Free and opens on Lite',
   const athlete = await newAthlete();
   const url = `/workouts/${await recordWorkout(athlete, {daysAgo: 120})}`;
   const phone = await openPhone(athlete);
-  await phone.openLink('stridekin://history');
+  await phone.tap('History');
 
   await expect(phone.button(/Opens with Lite.*Locked/)).toBeVisible();
   await phone.inspect('history-locked');

@@ -8,7 +8,7 @@ const test = base.extend({
       const athlete = await newAthlete();
       const id = await recordWorkout(athlete, fields);
       const phone = await openPhone(athlete);
-      await phone.openLink('stridekin://history');
+      await phone.tap('History');
       await phone.tap(/Morning/);
       await expect(phone.text(/· Synced/)).toBeVisible();
       const stored = async () => (await athlete.get(`/workouts/${id}`)).body;

@@ -15,7 +15,6 @@ import {Figures, type Figure} from '../../../components/Figures';
 import {Inline} from '../../../components/Inline';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useSize} from '../../../hooks/useSize';
-import {space} from '../../../theme';
 
 const FOUR_FIGURES_WIDTH = 340;
 
@@ -63,7 +62,7 @@ export function FiguresCard({workout}: {workout: Workout}) {
     <Card onLayout={onLayout}>
       <Figures figures={main} />
       {lesser.length > 0 && (
-        <Inline wrap style={styles.lesser}>
+        <Inline wrap gap="m" style={styles.lesser}>
           {lesser.map(figure => (
             <AppText key={figure} variant="caption">
               {figure}
@@ -76,5 +75,5 @@ export function FiguresCard({workout}: {workout: Workout}) {
 }
 
 const styles = StyleSheet.create({
-  lesser: {justifyContent: 'center', columnGap: space.l, rowGap: 0},
+  lesser: {justifyContent: 'space-evenly'},
 });
