@@ -73,3 +73,18 @@ export function withLock<Result>(
     return work(transaction);
   });
 }
+
+/** As `withLock`, but does nothing while another holds the key. */
+export function unlessLocked(
+  db: Database,
+  key: string,
+  work: (transaction: Database) => Promise<void>,
+): Promise<void> {
+  return db.transaction().execute(async transaction => {
+    const attempt = sql`select where pg_try_advisory_xact_lock(hashtextextended(${key}, 0))`;
+    const {rows} = await attempt.execute(transaction);
+    if (rows.length > 0) {
+      await work(transaction);
+    }
+  });
+}

@@ -16,6 +16,7 @@ const CONCURRENCY = 4;
 export class Jobs {
   private readonly tasks: TaskList = {};
   private readonly chores = new Map<string, () => Promise<void>>();
+  private readonly schedule: string[] = [];
   private runner?: Runner;
 
   constructor(
@@ -33,13 +34,16 @@ export class Jobs {
 
   /** One instance does the chore each hour. */
   hourly(name: string, chore: () => Promise<void>): void {
-    this.tasks[name] = chore;
-    this.chores.set(name, chore);
+    this.repeat('17 * * * *', name, chore);
+  }
+
+  everyMinute(name: string, chore: () => Promise<void>): void {
+    this.repeat('* * * * *', name, chore);
   }
 
   async start(): Promise<void> {
-    const schedule = [...this.chores.keys()].map(name => `17 * * * * ${name}`);
-    this.runner = await run({...this.options(), crontab: schedule.join('\n')});
+    const crontab = this.schedule.join('\n');
+    this.runner = await run({...this.options(), crontab});
   }
 
   async stop(): Promise<void> {
@@ -55,6 +59,12 @@ export class Jobs {
     for (const chore of this.chores.values()) {
       await chore();
     }
+  }
+
+  private repeat(times: string, name: string, chore: () => Promise<void>) {
+    this.tasks[name] = chore;
+    this.chores.set(name, chore);
+    this.schedule.push(`${times} ${name}`);
   }
 
   private options(): RunnerOptions {
