@@ -15,6 +15,7 @@ import {useSession} from '../../contexts/SessionContext';
 import {tierName} from '../subscription/wording';
 import {useGoalLine} from '../training/goal/GoalSummary';
 import {ProgressCard} from '../workouts/progress/ProgressCard';
+import {ExportRow} from './account/ExportRow';
 import {SignOutRow} from './account/SignOutRow';
 import {Identity} from './Identity';
 
@@ -72,6 +73,12 @@ function TrainingRows() {
         title="History"
         onPress={() => navigate('History')}
       />
+      <ListRow
+        icon="file-pdf"
+        title="PDF export"
+        detail="Your plan, or a training report"
+        onPress={() => navigate('PdfExport')}
+      />
     </>
   );
 }
@@ -94,10 +101,18 @@ function PolicyRows() {
 }
 
 function AccountRows() {
+  const {navigate} = useNavigation();
   return (
     <>
       <Heading title="Your account" />
+      <ExportRow />
       <SignOutRow />
+      <ListRow
+        icon="trash-alt"
+        iconColor="red"
+        title="Delete account"
+        onPress={() => navigate('DeleteAccount')}
+      />
     </>
   );
 }

@@ -1,0 +1,10 @@
+import {deleteAccount} from '@stridekin/core/api/personalData';
+import type {FastifyInstance} from 'fastify';
+import {route} from '../../http/route';
+import {closeAccount} from './closeAccount';
+
+export default async function deletionRoutes(app: FastifyInstance) {
+  route(app, deleteAccount, ({user, now}) =>
+    closeAccount(app.db, user.id, now),
+  );
+}
