@@ -34,6 +34,13 @@ function PlanSections({plan}: {plan: Plan}) {
           fill
           onPress={() => navigate('PlanCalendar')}
         />
+        <Button
+          label="PDF"
+          icon="file-pdf"
+          kind="outline"
+          fill
+          onPress={() => navigate('PdfExport')}
+        />
       </Inline>
       <PlanWeek key={plan.id} plan={plan} />
       <GoalRow plan={plan} />
