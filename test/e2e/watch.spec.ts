@@ -33,6 +33,9 @@ test('a paired watch records offline, and the phone then shows the run with its 
     phone.text('Simulated watch last synced just now'),
   ).toBeVisible();
   await phone.inspect('connections-paired');
+  await expect(watch.text('Workouts now go to Sam’s account.')).toBeVisible();
+  await watch.inspect('watch-paired');
+  await watch.tap('OK');
   await watch.inspect('watch-start');
 
   await watch.setOnline(false);
@@ -81,6 +84,7 @@ test('an unpaired watch keeps its unsent workout for that athlete alone', async 
   await watch.inspect('watch-unpaired');
 
   await kim.post('/connections/watch_companion', {code: await watch.code()});
+  await watch.tap('OK');
   await watch.tap('Synced');
   await watch.tap('Pair');
   await watch.inspect('watch-pair-again');
@@ -90,6 +94,20 @@ test('an unpaired watch keeps its unsent workout for that athlete alone', async 
   await watch.pairWith(phone);
   await expect.poll(() => workoutsOf(sam)).toMatchObject([{type: 'walk'}]);
   expect(await workoutsOf(kim)).toEqual([]);
+});
+
+test("a watch that a stranger's typo has paired goes back to a new code", async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const stranger = await newAthlete({displayName: 'Maximiliana '.repeat(4)});
+  const watch = await Watch.beside(await openPhone());
+  const code = await watch.code();
+  await stranger.post('/connections/watch_companion', {code});
+  await expect(watch.heading('Paired')).toBeVisible();
+  await watch.inspect('watch-stranger');
+  await watch.tap('Not me');
+  expect(await watch.code()).not.toBe(code);
 });
 
 test('the same run on phone and watch leaves one workout, with the heart rate', async ({
@@ -139,6 +157,8 @@ test("today's session is guided by vibration, and survives a kill", async ({
   await watch.tap('Pause');
   await watch.inspect('watch-paused');
   await watch.tap('Skip step');
+  await watch.inspect('watch-skip');
+  await watch.tap('Skip');
   await expect(watch.button('Pause')).toBeVisible();
   await watch.travel('run', 100);
   await expect(watch.text(/^Run 1 of \d+$/)).toBeVisible();

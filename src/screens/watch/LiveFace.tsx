@@ -46,7 +46,7 @@ export function LiveFace({recording}: {recording: LiveRecording}) {
       )}
       <Face>
         <FaceText
-          kind="title"
+          kind="crown"
           aria-live="polite"
           color={warning ? 'rust' : 'text'}>
           {warning ?? captionOf(recording)}

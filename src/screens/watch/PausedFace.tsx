@@ -22,7 +22,7 @@ interface PausedFaceProps {
   onDiscard(): unknown;
 }
 
-type Question = 'discard' | 'keep' | LocationProblem;
+type Question = 'discard' | 'keep' | 'skip' | LocationProblem;
 
 export function PausedFace({recording, onFinish, onDiscard}: PausedFaceProps) {
   const recorder = useRecorder();
@@ -31,16 +31,18 @@ export function PausedFace({recording, onFinish, onDiscard}: PausedFaceProps) {
   const [question, setQuestion] = useState<Question | null>(null);
   const back = () => setQuestion(null);
 
-  async function resume({skipsStep = false} = {}) {
+  async function resume() {
     // A permission given "only this time" ends with the app's process.
     const obstacle = await askForSensors(recording.activity);
     if (obstacle) {
       return setQuestion(obstacle);
     }
     recorder.resume();
-    if (skipsStep) {
-      recorder.skipStep();
-    }
+  }
+
+  async function skip() {
+    await resume();
+    recorder.skipStep();
   }
 
   const finish = () =>
@@ -75,6 +77,16 @@ export function PausedFace({recording, onFinish, onDiscard}: PausedFaceProps) {
       />
     );
   }
+  if (question === 'skip') {
+    return (
+      <Prompt
+        title="Skip this step?"
+        message={`Next: ${recording.guide?.next?.label ?? 'the finish'}`}
+        choices={[{label: 'Skip', icon: 'step-forward', onPress: skip}]}
+        onBack={back}
+      />
+    );
+  }
   if (question) {
     return <LocationPrompt problem={question} onClose={back} />;
   }
@@ -92,10 +104,7 @@ export function PausedFace({recording, onFinish, onDiscard}: PausedFaceProps) {
         ]}
       />
       {recording.guide?.step && (
-        <PillButton
-          label="Skip step"
-          onPress={() => resume({skipsStep: true})}
-        />
+        <PillButton label="Skip step" onPress={() => setQuestion('skip')} />
       )}
     </Face>
   );

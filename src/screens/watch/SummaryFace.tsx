@@ -25,7 +25,7 @@ export function SummaryFace({workout, onDone}: SummaryFaceProps) {
   return (
     <Face onBack={onDone}>
       <FaceText
-        kind="title"
+        kind="crown"
         aria-live="polite"
         color={isSent ? 'green' : 'text'}>
         {isSent ? 'Synced' : 'Saved here'}

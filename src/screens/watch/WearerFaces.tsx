@@ -6,6 +6,7 @@ import {useObservable} from '../../hooks/useObservable';
 import type {LiveRecording} from '../../tasks/recording/types';
 import type {Pairing} from '../../tasks/watch/Pairing';
 import {LiveFace} from './LiveFace';
+import {PairedFace} from './PairedFace';
 import {PairingFace} from './PairingFace';
 import {PausedFace} from './PausedFace';
 import {StartFace} from './StartFace';
@@ -16,6 +17,7 @@ export function WearerFaces({pairing}: {pairing: Pairing}) {
   const recorder = useRecorder();
   const recording = useLiveRecording();
   const isPaired = useObservable(useSession().token) !== null;
+  const isJustPaired = useObservable(pairing.isNews);
   const {waiting, parked} = useSyncState();
   const [finished, setFinished] = useState<LiveRecording | null>();
 
@@ -46,6 +48,9 @@ export function WearerFaces({pairing}: {pairing: Pairing}) {
   if (!isPaired) {
     const unsent = waiting.length + parked.length;
     return <PairingFace pairing={pairing} unsent={unsent} />;
+  }
+  if (isJustPaired) {
+    return <PairedFace onDone={() => pairing.isNews.set(false)} />;
   }
   return <StartFace />;
 }

@@ -17,6 +17,8 @@ export class Pairing {
   readonly keeper: SessionKeeper<Wearer>;
   /** The code to confirm on the phone, or why there is none. */
   readonly offer = new Observable<{code?: string; problem?: string}>({});
+  /** True from pairing until the athlete has seen whose account it is. */
+  readonly isNews = new Observable(false);
   private readonly shelf: Shelf;
   private readonly publicApi: ApiClient;
   private isAsking = false;
@@ -58,6 +60,7 @@ export class Pairing {
     if (answer.status === 'waiting') {
       return this.offer.set({code: answer.code});
     }
+    this.isNews.set(true);
     await this.keeper.admit(answer.wearer, answer.token);
     this.offer.set({});
     await this.shelf.remove(SECRET_KEY);

@@ -8,12 +8,12 @@ interface FaceTextProps extends Omit<AppTextProps, 'variant' | 'style'> {
 }
 
 export function FaceText({kind = 'note', ...props}: FaceTextProps) {
-  const isFigure = kind !== 'note' && kind !== 'title';
+  const mayGrow = kind === 'note' || kind === 'title';
   return (
     <AppText
       variant={kind === 'note' ? 'small' : 'figure'}
-      role={kind === 'title' ? 'heading' : undefined}
-      maxFontSizeMultiplier={isFigure ? 1 : LARGEST_TEXT_SCALE}
+      role={kind === 'title' || kind === 'crown' ? 'heading' : undefined}
+      maxFontSizeMultiplier={mayGrow ? LARGEST_TEXT_SCALE : 1}
       center
       style={styles[kind]}
       {...props}
@@ -27,5 +27,7 @@ const styles = StyleSheet.create({
   code: {fontSize: 30, lineHeight: 40},
   figure: {fontSize: 20, lineHeight: 22},
   title: {fontSize: 15, lineHeight: 18, maxWidth: 130},
+  /** A title at the very top, where the circle is narrowest. */
+  crown: {fontSize: 13, lineHeight: 15, marginTop: 3},
   note: {lineHeight: 15, maxWidth: 152},
 });
