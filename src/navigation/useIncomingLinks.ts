@@ -3,18 +3,28 @@ import {useDevice} from '../contexts/DeviceContext';
 import type {Links} from '../device/links';
 
 // The system keeps reporting the address that launched the app.
-const handledLaunch = new WeakMap<Links, string>();
+const seenLaunch = new WeakMap<Links, string>();
+// Such as an alert that was tapped while signed out.
+const waiting = new WeakMap<Links, string>();
 
-/** `handle` says whether the address was meant for it. */
+/** An address that `handle` declines waits for the next screens that listen. */
 export function useIncomingLinks(handle: (url: string) => boolean): void {
   const {links} = useDevice();
-  const onLink = useEffectEvent(handle);
+  const offer = useEffectEvent((url: string) => {
+    if (!handle(url)) {
+      waiting.set(links, url);
+    }
+  });
   useEffect(() => {
-    links.initial().then(url => {
-      if (url && handledLaunch.get(links) !== url && onLink(url)) {
-        handledLaunch.set(links, url);
+    links.initial().then(launch => {
+      const isNew = launch !== null && launch !== seenLaunch.get(links);
+      const url = isNew ? launch : waiting.get(links);
+      seenLaunch.set(links, launch ?? '');
+      waiting.delete(links);
+      if (url) {
+        offer(url);
       }
     });
-    return links.onOpen(url => onLink(url));
+    return links.onOpen(url => offer(url));
   }, [links]);
 }

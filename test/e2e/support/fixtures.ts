@@ -85,6 +85,7 @@ export const test = base.extend({
         await phone.openLink(`stridekin://sign-in?token=${body.token}`);
         await expect.poll(() => phone.read('token')).not.toBeNull();
         await expect(phone.heading('Signing in')).toBeHidden();
+        await expect(phone.heading(/./).first()).toBeVisible();
       }
       return phone;
     });
