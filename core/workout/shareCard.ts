@@ -27,6 +27,8 @@ export interface CardStat {
   label: string;
   figure: string;
   unit?: string;
+  /** Its unit says what it is, so it can do without the label. */
+  isObvious?: boolean;
 }
 
 export interface CardSplit {
@@ -71,6 +73,7 @@ function statsOf(
       label: workout.distanceEstimated ? 'Estimated' : 'Distance',
       figure: distanceM && distanceFigure(distanceM, units),
       unit: units,
+      isObvious: !workout.distanceEstimated,
     },
     {id: 'time', label: 'Time', figure: formatStopwatch(workout.movingS)},
     {

@@ -4,7 +4,7 @@ import {useCircleChanges} from '../../../api/circle';
 import {Avatar} from '../../../components/Avatar';
 import {ListRow, type ListRowProps} from '../../../components/ListRow';
 import {useDialogs, type MenuItem} from '../../../contexts/DialogContext';
-import {OptionsButton} from './OptionsButton';
+import {OptionsButton} from '../../../components/OptionsButton';
 
 interface ContactRowProps extends Pick<
   ListRowProps,

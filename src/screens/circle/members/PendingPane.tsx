@@ -22,7 +22,7 @@ import {useNotice} from '../../../contexts/NoticeContext';
 import {rowSurface} from '../../../theme';
 import {useOpenCircle} from '../useOpenCircle';
 import {InviteButton} from './InviteButton';
-import {OptionsButton} from './OptionsButton';
+import {OptionsButton} from '../../../components/OptionsButton';
 
 function ReceivedCard({invite: {id, from}}: {invite: ReceivedInvite}) {
   const {permissions} = useDevice();

@@ -3,7 +3,7 @@ import {saveStoryDeletion} from '../../../api/storyWrites';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useDialogs, type MenuItem} from '../../../contexts/DialogContext';
 import {useSession} from '../../../contexts/SessionContext';
-import {OptionsButton} from '../../circle/members/OptionsButton';
+import {OptionsButton} from '../../../components/OptionsButton';
 import {useSafetyOptions} from '../people/useSafetyOptions';
 
 export function StoryMenu({story: {id, userId, authorName}}: {story: Story}) {

@@ -15,7 +15,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Inline} from '../../../components/Inline';
 import {ListRow} from '../../../components/ListRow';
 import type {MenuItem} from '../../../contexts/DialogContext';
-import {OptionsButton} from '../../circle/members/OptionsButton';
+import {OptionsButton} from '../../../components/OptionsButton';
 import {useSafetyOptions} from './useSafetyOptions';
 
 const FOLLOW_WORDS = {

@@ -8,6 +8,6 @@ export const paints = {
   hills: ['#B03A78', '#5B2374', '#1B1247'],
   tartan: ['#F2622E', '#C8321E'],
   paper: [colors.white, colors.aqua],
-  shadeBelow: ['#0005', '#0000', '#0003', '#000C'],
-  shadeAll: ['#0006', '#0006'],
+  shadeBelow: ['#050F2666', '#050F2600', '#050F2644', '#050F26CC'],
+  shadeAll: ['#0A1A6640', '#050F2688'],
 };

@@ -2,16 +2,16 @@ import {Circle} from 'react-native-svg';
 import {colors} from '../../../theme';
 import {useCanvas} from '../art/canvas';
 import {Page, Scenery, Wash} from '../art/layout';
-import {Masthead, Stat, StatRow, type Inks} from '../art/lettering';
+import {Masthead, type Inks} from '../art/lettering';
 import {Motif} from '../art/Motif';
 import {paints} from '../art/paints';
+import {LeadStat, StatRow} from '../art/stats';
 
 const INKS: Inks = {ink: 'white', accent: 'aqua'};
 const LANE_RADII = [150, 210, 270, 330, 390];
 
 export function Night() {
-  const {stats, isTall} = useCanvas();
-  const [lead, ...others] = stats;
+  const {isTall} = useCanvas();
   return (
     <>
       <Wash colors={paints.nightSky} />
@@ -32,8 +32,8 @@ export function Night() {
       <Page>
         <Masthead {...INKS} />
         <Motif color="aqua" glows />
-        <Stat stat={lead} size={isTall ? 280 : 200} {...INKS} />
-        <StatRow stats={others} size={isTall ? 96 : 76} {...INKS} />
+        <LeadStat size={isTall ? 280 : 200} {...INKS} />
+        <StatRow afterLead size={isTall ? 96 : 76} {...INKS} />
       </Page>
     </>
   );

@@ -3,11 +3,12 @@ import {Circle} from 'react-native-svg';
 import {colors} from '../../../theme';
 import {useCanvas} from '../art/canvas';
 import {INNER_WIDTH_PX, Page, Scenery, Stack, Wash} from '../art/layout';
-import {Masthead, Stat, StatRow} from '../art/lettering';
+import {Masthead} from '../art/lettering';
 import {Motif} from '../art/Motif';
 import {paints} from '../art/paints';
+import {LeadStat, StatRow} from '../art/stats';
 
-const PADDING_PX = 48;
+const PADDING_PX = 44;
 const WITHIN_PX = INNER_WIDTH_PX - 2 * PADDING_PX;
 const LANE_RADII = Array.from({length: 11}, (_, lane) => 700 + lane * 190);
 
@@ -23,8 +24,7 @@ function PinHoles() {
 }
 
 export function RaceBib() {
-  const {stats, isTall, px} = useCanvas();
-  const [lead, ...others] = stats;
+  const {isTall, px} = useCanvas();
   const print = {center: true, within: WITHIN_PX, accent: 'navy'} as const;
   return (
     <>
@@ -51,11 +51,16 @@ export function RaceBib() {
           </Stack>
           <Stack pad={32}>
             <PinHoles />
-            <Stat stat={lead} size={300} ink="text" {...print} />
+            <LeadStat size={280} ink="text" {...print} />
+            {!isTall && (
+              <View style={{height: px(120), marginBottom: px(-30)}}>
+                <Motif color="orange" weight={8} />
+              </View>
+            )}
             <PinHoles />
           </Stack>
           <Stack pad={PADDING_PX} style={styles.tearOff}>
-            <StatRow stats={others} size={80} ink="navy" {...print} />
+            <StatRow afterLead size={80} ink="navy" {...print} />
           </Stack>
         </View>
         {!isTall && <Stack fill />}

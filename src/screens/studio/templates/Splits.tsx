@@ -2,9 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {colors} from '../../../theme';
 import {useCanvas} from '../art/canvas';
 import {INNER_WIDTH_PX, Page, Stack, Wash} from '../art/layout';
-import {Masthead, Stat, StatRow, Words, type Inks} from '../art/lettering';
+import {Masthead, Words, type Inks} from '../art/lettering';
 import {Motif} from '../art/Motif';
 import {paints} from '../art/paints';
+import {LeadStat, StatRow} from '../art/stats';
 
 const INKS: Inks = {ink: 'navy', accent: 'teal'};
 const MOST_LABELLED = 12;
@@ -43,20 +44,19 @@ function Columns({tallest}: {tallest: number}) {
 }
 
 export function Splits() {
-  const {stats, splits, isTall} = useCanvas();
-  const [lead, ...others] = stats;
+  const {splits, isTall} = useCanvas();
   return (
     <>
       <Wash colors={paints.paper} />
       <Page>
         <Masthead {...INKS} />
-        <Stat stat={lead} size={isTall ? 280 : 200} {...INKS} />
+        <LeadStat size={isTall ? 280 : 200} {...INKS} />
         {splits.length > 1 ? (
-          <Columns tallest={isTall ? 680 : 340} />
+          <Columns tallest={isTall ? 720 : 400} />
         ) : (
           <Motif color="navy" />
         )}
-        <StatRow stats={others} size={isTall ? 96 : 76} {...INKS} />
+        <StatRow afterLead size={isTall ? 96 : 76} {...INKS} />
       </Page>
     </>
   );

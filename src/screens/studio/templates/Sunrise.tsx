@@ -2,9 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {Circle, Path} from 'react-native-svg';
 import {useCanvas} from '../art/canvas';
 import {Page, Scenery, Stack, Wash} from '../art/layout';
-import {Masthead, Stat, StatRow, type Inks} from '../art/lettering';
+import {Masthead, type Inks} from '../art/lettering';
 import {Motif} from '../art/Motif';
 import {paints} from '../art/paints';
+import {LeadStat, StatRow} from '../art/stats';
 
 const INKS: Inks = {ink: 'white', accent: 'paleAmber'};
 const HALOS = [1, 1.16, 1.36];
@@ -19,8 +20,7 @@ const LAYOUTS = {
 };
 
 export function Sunrise() {
-  const {stats, isTall, px} = useCanvas();
-  const [lead, ...others] = stats;
+  const {isTall, px} = useCanvas();
   const {lift, sunAt, sunRadius} = LAYOUTS[isTall ? 'tall' : 'square'];
   const side = sunRadius * 1.3;
   const withinSun = {
@@ -57,9 +57,9 @@ export function Sunrise() {
       <Page>
         <Masthead {...INKS} />
         <Stack fill>
-          <Stat center stat={lead} size={isTall ? 300 : 190} {...INKS} />
+          <LeadStat center size={isTall ? 300 : 190} {...INKS} />
         </Stack>
-        <StatRow center stats={others} size={isTall ? 96 : 72} {...INKS} />
+        <StatRow center afterLead size={isTall ? 96 : 72} {...INKS} />
       </Page>
     </>
   );

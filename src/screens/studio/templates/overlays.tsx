@@ -2,47 +2,40 @@ import {StyleSheet, View} from 'react-native';
 import {colors} from '../../../theme';
 import {useCanvas} from '../art/canvas';
 import {INNER_WIDTH_PX, Page, Stack} from '../art/layout';
-import {
-  Brand,
-  Masthead,
-  Stat,
-  StatRow,
-  Words,
-  type Inks,
-} from '../art/lettering';
+import {Brand, Masthead, Words, type Inks} from '../art/lettering';
 import {Motif} from '../art/Motif';
+import {LeadStat, StatRow} from '../art/stats';
 
 const ON_PHOTO: Inks = {ink: 'white', accent: 'white'};
 const ON_PAPER: Inks = {ink: 'navy', accent: 'muted'};
 
 export function Headline() {
-  const {stats, isTall, px} = useCanvas();
-  const [lead, ...others] = stats;
+  const {isTall, px} = useCanvas();
   return (
     <Page>
       <Masthead {...ON_PHOTO} />
       <Stack fill />
       <Stack row style={styles.spread}>
-        <Stat stat={lead} size={220} within={660} {...ON_PHOTO} />
+        <LeadStat size={220} within={660} {...ON_PHOTO} />
         <View style={{width: px(250), height: px(250)}}>
           <Motif color="white" weight={9} />
         </View>
       </Stack>
       <View style={[styles.rule, {height: px(6)}]} />
-      <StatRow stats={others} size={isTall ? 88 : 72} {...ON_PHOTO} />
+      <StatRow afterLead size={isTall ? 88 : 72} {...ON_PHOTO} />
     </Page>
   );
 }
 
 export function Trace() {
-  const {stats, title, date, isTall} = useCanvas();
+  const {title, date, isTall} = useCanvas();
   return (
     <Page>
       <Brand ink="white" />
       <Stack fill pad={isTall ? 80 : 24}>
         <Motif color="white" weight={14} />
       </Stack>
-      <StatRow center stats={stats} size={120} {...ON_PHOTO} />
+      <StatRow center size={120} {...ON_PHOTO} />
       <Words size={34} color="white" numberOfLines={2} style={styles.caption}>
         {[title, date].filter(Boolean).join(' · ')}
       </Words>
@@ -51,7 +44,7 @@ export function Trace() {
 }
 
 export function Ticket() {
-  const {stats, px} = useCanvas();
+  const {px} = useCanvas();
   return (
     <Page>
       <Stack fill />
@@ -59,12 +52,7 @@ export function Ticket() {
         <Masthead {...ON_PAPER} />
         <Stack row center gap={24}>
           <Stack fill>
-            <StatRow
-              stats={stats}
-              size={88}
-              within={INNER_WIDTH_PX - 230}
-              {...ON_PAPER}
-            />
+            <StatRow size={88} within={INNER_WIDTH_PX - 230} {...ON_PAPER} />
           </Stack>
           <View style={{width: px(130), height: px(130)}}>
             <Motif color="orange" weight={7} />

@@ -1,5 +1,5 @@
-import {IconButton} from '../../../components/IconButton';
-import {useDialogs, type MenuItem} from '../../../contexts/DialogContext';
+import {IconButton} from './IconButton';
+import {useDialogs, type MenuItem} from '../contexts/DialogContext';
 
 export function OptionsButton(menu: {title: string; items: MenuItem[]}) {
   const {showMenu} = useDialogs();
