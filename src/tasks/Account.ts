@@ -45,6 +45,11 @@ export class Account {
     const {sessionToken, user} = await this.publicApi.call(verifyLink, {
       body: proof,
     });
+    const earlier = this.signedIn.get()?.user;
+    if (earlier?.email === user.email && earlier.id !== user.id) {
+      // That account was deleted elsewhere.
+      await this.wipe();
+    }
     await this.keeper.admit(user, sessionToken);
   }
 
