@@ -1,6 +1,6 @@
 import {SECOND_MS, type Clock} from '@stridekin/core/clock';
 
-const TOLERATED_MS = 10 * SECOND_MS;
+const TOLERATED_MS = 5 * SECOND_MS;
 const JITTER_MS = SECOND_MS;
 const PROOF_MS = 3 * SECOND_MS;
 

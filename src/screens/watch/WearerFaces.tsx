@@ -17,7 +17,7 @@ export function WearerFaces({pairing}: {pairing: Pairing}) {
   const recorder = useRecorder();
   const recording = useLiveRecording();
   const isPaired = useObservable(useSession().token) !== null;
-  const isJustPaired = useObservable(pairing.isNews);
+  const isJustPaired = useObservable(pairing.isJustPaired);
   const {waiting, parked} = useSyncState();
   const [finished, setFinished] = useState<LiveRecording | null>();
 
@@ -50,7 +50,7 @@ export function WearerFaces({pairing}: {pairing: Pairing}) {
     return <PairingFace pairing={pairing} unsent={unsent} />;
   }
   if (isJustPaired) {
-    return <PairedFace onDone={() => pairing.isNews.set(false)} />;
+    return <PairedFace onDone={() => pairing.isJustPaired.set(false)} />;
   }
   return <StartFace />;
 }

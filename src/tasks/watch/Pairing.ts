@@ -18,7 +18,7 @@ export class Pairing {
   /** The code to confirm on the phone, or why there is none. */
   readonly offer = new Observable<{code?: string; problem?: string}>({});
   /** True from pairing until the athlete has seen whose account it is. */
-  readonly isNews = new Observable(false);
+  readonly isJustPaired = new Observable(false);
   private readonly shelf: Shelf;
   private readonly publicApi: ApiClient;
   private isAsking = false;
@@ -60,7 +60,7 @@ export class Pairing {
     if (answer.status === 'waiting') {
       return this.offer.set({code: answer.code});
     }
-    this.isNews.set(true);
+    this.isJustPaired.set(true);
     await this.keeper.admit(answer.wearer, answer.token);
     this.offer.set({});
     await this.shelf.remove(SECRET_KEY);

@@ -68,3 +68,11 @@ export class Watch extends Phone {
     return this.page.locator('#watch').screenshot({path: `${stem}.png`});
   }
 }
+
+/** The athlete's phone, with a watch paired to it. */
+export async function wearWatch(athlete, openPhone) {
+  const phone = await openPhone(athlete);
+  const watch = await Watch.beside(phone);
+  await watch.pairWith(phone);
+  return {phone, watch};
+}
