@@ -2,7 +2,6 @@ import type {Cancel} from '@stridekin/core/clock';
 import {Pedometer} from '@stridekin/core/steps/Pedometer';
 import {usesGps, type Activity} from '@stridekin/core/workout/activity';
 import type {Session} from '../Session';
-import {onDeviceClock} from './onDeviceClock';
 import type {Sample} from './types';
 
 /** Outdoors, steps are counted only to learn the athlete's stride. */
@@ -25,13 +24,10 @@ export function watchSensors(
   ];
   if (usesGps(activity)) {
     const sinceT = device.clock.now();
-    const takeFix = onDeviceClock(device.clock, fix => {
+    stops.push(
       // The first fix may be one that the system remembers from elsewhere.
-      if (fix.t >= sinceT) {
-        onSample({kind: 'fix', fix});
-      }
-    });
-    stops.push(location.watch(takeFix));
+      location.watch(fix => fix.t >= sinceT && onSample({kind: 'fix', fix})),
+    );
   }
   if (COUNTS_STEPS.includes(activity)) {
     const pedometer = new Pedometer();

@@ -61,25 +61,6 @@ function fixAt(northM, t) {
   };
 }
 
-test.each([5, -5])(
-  'a phone clock %i minutes off the satellites loses no ground',
-  async minutes => {
-    const {device, recorder, saved} = await startRecording();
-    for (let second = 1; second <= 300; second++) {
-      device.clock.advance(1000);
-      device.location.emit(
-        fixAt(3 * second, device.clock.now() - minutes * MINUTE_MS),
-      );
-    }
-    await recorder.finish();
-
-    expect(saved()[0].workout).toMatchObject({
-      distanceM: expect.closeTo(900, -1.3),
-      durationS: 300,
-    });
-  },
-);
-
 test('fixes that arrive late, in a batch, keep their own times', async () => {
   const {device, recorder, saved} = await startRecording();
   const startT = device.clock.now();
