@@ -13,6 +13,7 @@ export const PRIVACY: Policy = {
         'Your goals, plans, race results and check-ins, with any injury that you report, and your chat with the coach.',
         'Your circle, its invites, messages, alerts and back-by timers.',
         'Your stories, photos, likes, follows, blocks, reports and events.',
+        'When you signed in and were last online, and the name of a watch that you pair.',
         'Your subscription’s tier, dates and store reference. We never see your card.',
       ],
     },
@@ -29,9 +30,10 @@ export const PRIVACY: Policy = {
       heading: 'Who sees the rest',
       points: [
         'Anyone with an account can find your name by searching. People whom you invite to your circle also see your email address.',
+        'People whose circle you join see when you were last online.',
         'Your circle and the followers you approve see your stories. A story never carries your notes or heart rate.',
         'People who can open an event that you have joined see your name, your total and your best day in it.',
-        'We read a story or a coach reply when it is reported.',
+        'We read a story when it is reported, and a coach reply, with its question, when you report it.',
       ],
     },
     {

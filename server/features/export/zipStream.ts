@@ -19,10 +19,17 @@ export function zipStream(members: AsyncIterable<ZipMember>, mtime: Date) {
   const readerLeft = new AbortController();
   const breakOff = (error: Error) => output.destroy(error);
 
+  // The ZIP keeps what it is handed to the end, so it fetches each source instead.
+  const waiting: Readable[] = [];
+  function giveNextSource(give: (error: null, source: Readable) => void) {
+    waiting.splice(0, 1).forEach(source => give(null, source));
+  }
+
   async function addMembers() {
     for await (const {name, content, compress = true} of members) {
       const source = Readable.from(content, {objectMode: false});
-      zip.addReadStream(source, name, {mtime, compress});
+      waiting.push(source);
+      zip.addReadStreamLazy(name, {mtime, compress}, giveNextSource);
       await finished(addAbortSignal(readerLeft.signal, source));
     }
     zip.end();

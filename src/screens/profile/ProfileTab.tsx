@@ -33,7 +33,7 @@ function SetUpRows() {
       <ListRow
         icon="cog"
         title="Settings"
-        detail="Units, voice and notifications"
+        detail="Units, heart rate, voice, notifications"
         onPress={() => navigate('Settings')}
       />
       <ListRow

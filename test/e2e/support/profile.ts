@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {WEEKDAYS} from '@stridekin/core/calendar';
+import {HOUR_MS} from '@stridekin/core/clock';
 import {timeZone, today} from './fixtures';
 
 export async function openOnProfile(openPhone, athlete) {
@@ -21,11 +22,15 @@ export async function setWalkingGoal(athlete) {
   const {sessions} = (await athlete.get('/plan')).body;
   for (const {id: sessionId, date, type} of sessions) {
     if (date === today() && type !== 'walk') {
-      const skip = {id: randomUUID(), type: 'skip', sessionId, date};
+      const skip = {id: randomUUID(), type: 'skip', sessionId};
       await athlete.post('/plan/edits', skip);
     }
   }
 }
+
+/** Hours pass in a pocket: quicker than `skipTime`, which runs every tick. */
+export const leaveAsleep = (phone, hours) =>
+  phone.page.evaluate(ms => window.simulator.clock.jump(ms), hours * HOUR_MS);
 
 /** The file that the button hands to the share sheet. */
 export async function fileSharedBy(phone, button) {

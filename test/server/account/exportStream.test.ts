@@ -3,6 +3,8 @@ import {once} from 'node:events';
 import {get} from 'node:http';
 import {buffer} from 'node:stream/consumers';
 import {finished} from 'node:stream/promises';
+import {setFlagsFromString} from 'node:v8';
+import {runInNewContext} from 'node:vm';
 import {isoAt} from '@stridekin/core/clock';
 import {zipStream} from '../../../server/features/export/zipStream';
 import {MEGABYTE} from '../../../server/http/files';
@@ -48,6 +50,27 @@ test('files are taken only as fast as they are read, and no more once the reader
 
   zip.destroy();
   await eventually(() => expect(isClosed).toBe(true));
+});
+
+test('a file that has been sent is not kept in memory', async () => {
+  setFlagsFromString('--expose-gc');
+  const collectGarbage = runInNewContext('gc');
+  const sent = [];
+  let keptCount;
+  async function* twentyFiles() {
+    while (sent.length < 20) {
+      const content = randomBytes(MEGABYTE);
+      sent.push(new WeakRef(content));
+      yield {name: `${sent.length}.jpg`, content, compress: false};
+    }
+    await new Promise(setImmediate);
+    collectGarbage();
+    keptCount = sent.filter(file => file.deref()).length;
+  }
+
+  await finished(zipStream(twentyFiles(), new Date(TEST_START)).resume());
+
+  expect(keptCount).toBeLessThan(4);
 });
 
 test('more stalled readers than there are database connections hold nobody up', async () => {

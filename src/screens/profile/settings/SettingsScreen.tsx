@@ -1,8 +1,10 @@
 import {ToggleRow} from '../../../components/forms/ToggleRow';
 import {Heading} from '../../../components/Heading';
+import {ListRow} from '../../../components/ListRow';
 import {Screen} from '../../../components/Screen';
 import {Segments} from '../../../components/Segments';
 import {useAthlete, useChangeSettings} from '../../../contexts/AthleteContext';
+import type {ScreenProps} from '../../../navigation/routes';
 import {UNIT_OPTIONS} from '../../onboarding/questions/aboutYou';
 import {NotificationSettings} from './NotificationSettings';
 
@@ -11,13 +13,13 @@ const WORKOUT_SWITCHES = [
     setting: 'voiceCues',
     icon: 'volume-up',
     title: 'Voice',
-    detail: 'Speaks your splits and steps.',
+    detail: 'Calls splits and intervals.',
   },
   {
     setting: 'vibrationCues',
     icon: 'mobile-alt',
     title: 'Vibration',
-    detail: 'Buzzes at each split and step.',
+    detail: 'Marks splits and intervals.',
   },
   {
     setting: 'autoPause',
@@ -33,11 +35,17 @@ const WORKOUT_SWITCHES = [
   },
 ] as const;
 
-export function SettingsScreen() {
+export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const athlete = useAthlete();
   const changeSettings = useChangeSettings();
   return (
     <Screen title="Settings">
+      <ListRow
+        icon="id-card"
+        title="Your details"
+        detail="Name, year of birth, maximum heart rate"
+        onPress={() => navigation.navigate('PersonalDetails')}
+      />
       <Heading title="Units" />
       <Segments
         isSetting
