@@ -92,7 +92,7 @@ export function findByName(
     .where('users.id', '!=', viewerId)
     .where('users.id', 'not in', blockedIds(db, viewerId))
     .orderBy(sql`starts_with(${name}, plain_name(${typed}))`, 'desc')
-    .orderBy(sql`similarity(${name}, plain_name(${typed}))`, 'desc')
+    .orderBy(sql`length(users.display_name)`)
     .orderBy('users.id')
     .limit(MOST_MATCHES)
     .execute();

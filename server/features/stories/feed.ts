@@ -4,32 +4,51 @@ import {sql} from 'kysely';
 import type {Pool} from 'pg';
 import type {Database} from '../../db/database';
 import {readCursor, toPage} from '../../db/paging';
+import {prepare, type Prepared} from '../../db/prepare';
 import {publicName} from '../people/lists';
 import {authorIds} from './visibility';
 
 const FROM_THE_TOP = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
-/** Reads at most a page from each author, however much they have posted. */
-function feedQuery(db: Database, viewerId: string, {cursor, limit}: PageQuery) {
-  const [beforeTime, beforeId] = cursor ? readCursor(cursor) : FROM_THE_TOP;
-  const rowCount = sql.lit(limit + 1);
+const SLOTS = ['viewerId', 'beforeTime', 'beforeId'] as const;
+
+const queriesByLimit = new Map<
+  number,
+  Prepared<(typeof SLOTS)[number], Story>
+>();
+
+/**
+ * Reads at most a page from each author, however much they have posted. When the
+ * authors' latest stories alone fill a page, nothing older than those is read.
+ */
+function feedQuery(db: Database, limit: number) {
+  const [viewerId, beforeTime, beforeId] = SLOTS;
+  // Subqueries hide the values from PostgreSQL, which would plan anew for each.
+  const lastTime = sql`(select ${beforeTime}::timestamptz)`;
+  const lastId = sql`(select ${beforeId}::uuid)`;
+  const newestOfAuthor = (count: number, since = sql`'-infinity'`) => sql`
+    author cross join lateral (
+      select id, created_at from stories
+      where user_id = author.id
+        and created_at between ${since} and ${lastTime}
+        and (created_at < ${lastTime} or id < ${lastId})
+        and id not in (
+          select story_id from reports
+          where reporter_id = ${viewerId} and story_id is not null
+        )
+      order by created_at desc, id desc
+      limit ${sql.lit(count)}
+    ) newest
+    order by newest.created_at desc, newest.id desc`;
+  const oldestNeeded = sql`coalesce(
+    (select created_at from ${newestOfAuthor(1)} offset ${sql.lit(limit)} limit 1),
+    '-infinity'
+  )`;
   return sql`
-    with page as (
-      select newest.*
-      from ${authorIds(db, viewerId)} author
-      cross join lateral (
-        select id, created_at from stories
-        where user_id = author.id
-          and (created_at, id) < (${beforeTime}, ${beforeId})
-          and id not in (
-            select story_id from reports
-            where reporter_id = ${viewerId} and story_id is not null
-          )
-        order by created_at desc, id desc
-        limit ${rowCount}
-      ) newest
-      order by newest.created_at desc, newest.id desc
-      limit ${rowCount}
+    with author as ${authorIds(db, viewerId)},
+    page as (
+      select newest.* from ${newestOfAuthor(limit + 1, oldestNeeded)}
+      limit ${sql.lit(limit + 1)}
     )
     select stories.id, stories.user_id as "userId", caption,
       media_key as "mediaKey", aspect_ratio as "aspectRatio",
@@ -52,14 +71,12 @@ function feedQuery(db: Database, viewerId: string, {cursor, limit}: PageQuery) {
 export async function feedPage(
   {db, pool}: {db: Database; pool: Pool},
   viewerId: string,
-  page: PageQuery,
+  {cursor, limit}: PageQuery,
 ): Promise<Page<Story>> {
-  const query = feedQuery(db, viewerId, page).compile(db);
-  // Named, so that each connection plans it once: planning costs more than running.
-  const {rows} = await pool.query<Story>({
-    name: `feed of ${page.limit}`,
-    text: query.sql,
-    values: [...query.parameters],
-  });
-  return toPage(rows, page.limit, story => story.createdAt);
+  const read =
+    queriesByLimit.get(limit) ?? prepare(feedQuery(db, limit).compile(db));
+  queriesByLimit.set(limit, read);
+  const [beforeTime, beforeId] = cursor ? readCursor(cursor) : FROM_THE_TOP;
+  const rows = await read(pool, {viewerId, beforeTime, beforeId});
+  return toPage(rows, limit, story => story.createdAt);
 }

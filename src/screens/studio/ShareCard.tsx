@@ -27,7 +27,12 @@ export function ShareCard({content, design, width, ref}: ShareCardProps) {
       style={[styles.card, {width, height: px(CARD_HEIGHTS_PX[shape])}]}>
       {photo && isOverlay(template) && (
         <>
-          <Image source={{uri: photo.uri}} style={StyleSheet.absoluteFill} />
+          {/* Android would start its fade-in only when the card is captured. */}
+          <Image
+            fadeDuration={0}
+            source={{uri: photo.uri}}
+            style={StyleSheet.absoluteFill}
+          />
           {shade && <Wash colors={shade} />}
         </>
       )}

@@ -20,9 +20,9 @@ export function WithOpenWorkout({id, title, children}: WithOpenWorkoutProps) {
   const read = useWorkout(id);
   const {tier} = useAthlete();
   const today = useToday();
-  const {data, missingRoute} = read;
+  const {data} = read;
 
-  if (!data || (missingRoute && !missingRoute.hasFailed)) {
+  if (!data) {
     return (
       <Screen title={title}>
         <NotLoaded {...read} />

@@ -55,19 +55,31 @@ test('the feed holds your own, your circle’s and approved follows’ stories',
   expect(JSON.stringify(await feedOf(me))).not.toContain('@');
 });
 
-test('pages neither skip nor repeat stories of the same moment', async () => {
+test('pages of any size neither skip nor repeat, even within one moment', async () => {
   const [ana, ben] = await anaAndFollower();
-  const posted = [];
-  for (const author of [ana, ben, ana, ana, ben]) {
-    posted.push((await addStory(author)).id);
+  const cleo = await server.signIn();
+  await follow(ben, cleo);
+  const newestFirst = [];
+  for (const authors of [[cleo], [ana, ben, ana, cleo], [ana], [ana, ben]]) {
+    server.clock.advance(1);
+    const posted = await Promise.all(authors.map(author => addStory(author)));
+    newestFirst.unshift(
+      ...posted
+        .map(({id}) => id)
+        .sort()
+        .reverse(),
+    );
   }
-  const seen = [];
-  for (let query = ''; query !== null;) {
-    const {body} = await ben.get(`/stories?limit=2${query}`);
-    seen.push(...body.items.map(story => story.id));
-    query = body.nextCursor && `&cursor=${body.nextCursor}`;
+
+  for (const limit of [1, 2, 3, 8]) {
+    const seen = [];
+    for (let query = ''; query !== null;) {
+      const {body} = await ben.get(`/stories?limit=${limit}${query}`);
+      seen.push(...body.items.map(story => story.id));
+      query = body.nextCursor && `&cursor=${body.nextCursor}`;
+    }
+    expect(seen).toEqual(newestFirst);
   }
-  expect(seen).toEqual(posted.sort().reverse());
 });
 
 test('a repeated post makes one story, and cannot bring back a deleted one', async () => {

@@ -39,5 +39,5 @@ export function SendingState({story}: {story: FeedStory}) {
 }
 
 const styles = StyleSheet.create({
-  state: {paddingVertical: space.s, gap: space.xs},
+  state: {padding: space.m, paddingTop: 0, gap: space.xs},
 });

@@ -49,6 +49,7 @@ export const StoryCard = memo(({story}: {story: FeedStory}) => {
   return (
     <View role="article" style={styles.card}>
       <Byline story={story} />
+      {story.isUnsent && <SendingState story={story} />}
       <Tappable
         aria-label={`Open the photo by ${authorName}`}
         onPress={() =>
@@ -57,7 +58,7 @@ export const StoryCard = memo(({story}: {story: FeedStory}) => {
         style={[styles.frame, {aspectRatio}]}>
         <StoryPhoto story={story} size="feed" />
       </Tappable>
-      <View style={styles.below}>
+      <View style={[styles.below, story.isUnsent && styles.withoutLike]}>
         {stats && (
           <Inline style={styles.line}>
             <Icon name={ACTIVITY_ICONS[stats.type]} size={16} />
@@ -67,11 +68,7 @@ export const StoryCard = memo(({story}: {story: FeedStory}) => {
           </Inline>
         )}
         {!!caption && <AppText style={styles.line}>{caption}</AppText>}
-        {story.isUnsent ? (
-          <SendingState story={story} />
-        ) : (
-          <LikeButton story={story} />
-        )}
+        {!story.isUnsent && <LikeButton story={story} />}
       </View>
     </View>
   );
@@ -83,5 +80,6 @@ const styles = StyleSheet.create({
   names: {flex: 1},
   frame: {backgroundColor: colors.row},
   below: {paddingHorizontal: space.m, paddingVertical: space.xs},
+  withoutLike: {paddingBottom: space.m},
   line: {marginTop: space.s},
 });

@@ -89,7 +89,7 @@ export function StoryForm({routed, firstPhoto}: StoryFormProps) {
       />
       {routed && (
         <ToggleRow
-          title="Show the stats"
+          title="Stats under the photo"
           detail={describeWorkout(routed.workout, units)}
           value={showsStats}
           onChange={setShowsStats}
