@@ -60,8 +60,17 @@ export const test = base.extend({
       },
     ),
 
+  signIn: ({api}, provide) =>
+    provide(async (phone, {email}) => {
+      const {body} = await api().post('/dev/sign-in-link', {email});
+      await phone.openLink(`stridekin://sign-in?token=${body.token}`);
+      await expect.poll(() => phone.read('token')).not.toBeNull();
+      await expect(phone.heading('Signing in')).toBeHidden();
+      await expect(phone.heading(/./).first()).toBeVisible();
+    }),
+
   /** A new phone, signed in if `{email}` is given. A console error fails the test. */
-  async openPhone({browser, api}, provide) {
+  async openPhone({browser, signIn}, provide) {
     const contexts = [];
     const errors = [];
     await provide(async ({email} = {}) => {
@@ -81,11 +90,7 @@ export const test = base.extend({
       await expect(phone.field('Email'), errors.join('\n')).toBeVisible();
       await phone.travel('walk', 0);
       if (email) {
-        const {body} = await api().post('/dev/sign-in-link', {email});
-        await phone.openLink(`stridekin://sign-in?token=${body.token}`);
-        await expect.poll(() => phone.read('token')).not.toBeNull();
-        await expect(phone.heading('Signing in')).toBeHidden();
-        await expect(phone.heading(/./).first()).toBeVisible();
+        await signIn(phone, {email});
       }
       return phone;
     });
