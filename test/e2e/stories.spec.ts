@@ -80,7 +80,7 @@ test('a refused photo says why, and its story can be deleted', async ({
   const retried = phone.page.waitForResponse(/\/media\?/);
   await phone.tap('Try again');
   await retried;
-  await expect(stories(phone)).toContainText(/Oops.*HEIC/);
+  await expect(stories(phone)).toContainText(/HEIC.*Oops/);
 
   await phone.tap('Options for Your story');
   await phone.answer('Delete story');

@@ -8,14 +8,13 @@ export function ShareButtons({workoutId}: {workoutId: string}) {
     <Inline>
       <Button
         kind="outline"
-        icon="share-alt"
+        fill
         label="Share"
         onPress={() => navigation.navigate('ShareStudio', {workoutId})}
       />
       <Button
         fill
         kind="outline"
-        icon="camera"
         label="Post as story"
         onPress={() => navigation.navigate('NewStory', {workoutId})}
       />
