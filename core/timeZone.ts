@@ -1,10 +1,11 @@
 import type {LocalDate} from './calendar';
+import {SECOND_MS} from './clock';
 
 // Making a formatter costs a hundred times more than using one.
-const formatters = new Map<string, Intl.DateTimeFormat>();
+const formatters = new Map<string | undefined, Intl.DateTimeFormat>();
 
-function formatterFor(timeZone: string): Intl.DateTimeFormat {
-  const key = timeZone.toLowerCase();
+function formatterFor(timeZone?: string): Intl.DateTimeFormat {
+  const key = timeZone?.toLowerCase();
   let formatter = formatters.get(key);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
@@ -31,20 +32,34 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-/** What a clock on the wall shows at that moment, as `YYYY-MM-DDTHH:mm:ss`. */
-export function wallTimeAt(timeMs: number, timeZone: string): string {
-  const parts = formatterFor(timeZone).formatToParts(timeMs);
+function readWallTime(timeMs: number, timeZone: string): string {
+  // A phone may lack a name that another device gave, and then uses its own zone.
+  const known = isTimeZone(timeZone) ? timeZone : undefined;
+  const parts = formatterFor(known).formatToParts(timeMs);
   const field = (type: Intl.DateTimeFormatPartTypes) =>
     Number(parts.find(part => part.type === type)?.value);
   const wallMs = Date.UTC(
     field('year'),
     field('month') - 1,
     field('day'),
-    field('hour'),
+    // Hermes on Android calls the hour after midnight 24, whatever it is asked.
+    field('hour') % 24,
     field('minute'),
     field('second'),
   );
   return new Date(wallMs).toISOString().slice(0, 19);
+}
+
+// Intl is slow, above all on Hermes, and most callers ask about this very second.
+let lastRead = {second: NaN, timeZone: '', wallTime: ''};
+
+/** What a clock on the wall shows at that moment, as `YYYY-MM-DDTHH:mm:ss`. */
+export function wallTimeAt(timeMs: number, timeZone: string): string {
+  const second = Math.floor(timeMs / SECOND_MS);
+  if (second !== lastRead.second || timeZone !== lastRead.timeZone) {
+    lastRead = {second, timeZone, wallTime: readWallTime(timeMs, timeZone)};
+  }
+  return lastRead.wallTime;
 }
 
 export function localDateAt(timeMs: number, timeZone: string): LocalDate {

@@ -1,16 +1,16 @@
 import path from 'node:path';
 import autoload from '@fastify/autoload';
-import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import Fastify, {type FastifyInstance} from 'fastify';
-import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {validatorCompiler} from 'fastify-type-provider-zod';
 import {openDatabase} from './db/database';
 import {migrate} from './db/migrate';
 import {answerErrors} from './http/errors';
 import {loggerOptions} from './http/logging';
 import {describeRoutes} from './http/openApi';
+import {encodeReplies} from './http/replies';
 import {Jobs} from './jobs/Jobs';
 import type {Services} from './services';
 import type {ServerSettings} from './settings';
@@ -45,18 +45,12 @@ export async function buildApp(
   app.decorate('jobs', jobs);
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
   await describeRoutes(app);
   await app.register(helmet);
   await app.register(multipart);
   await app.register(websocket, {options: SOCKET_OPTIONS});
-  await app.register(compress, {
-    encodings: ['gzip'],
-    // A smaller reply fits TCP's first flight anyway.
-    threshold: 14_000,
-    globalDecompression: false,
-  });
+  await encodeReplies(app);
   await app.register(autoload, {
     dir: path.join(__dirname, 'features'),
     dirNameRoutePrefix: false,

@@ -3,20 +3,11 @@ import type {FastifyBaseLogger} from 'fastify';
 import {CamelCasePlugin, Kysely, PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
 import {StartupError} from '../StartupError';
+import {columnTypes} from './columnTypes';
 import type {Tables} from './tables';
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<Tables>;
-
-const {DATE, INT8, NUMERIC, TIMESTAMPTZ} = pg.types.builtins;
-const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
-
-// Left alone, pg shifts a DATE into the local zone and returns sums as text.
-const types = new pg.TypeOverrides();
-types.setTypeParser(DATE, text => text);
-types.setTypeParser(INT8, Number);
-types.setTypeParser(NUMERIC, Number);
-types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
 
 function reasonOf(error: unknown): string {
   const {message, code} = error as NodeJS.ErrnoException;
@@ -32,7 +23,7 @@ export async function openPool(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
-    types,
+    types: columnTypes,
   });
   // A connection that breaks unheard would end the process.
   const report = (err: Error) => log.warn({err}, 'database connection lost');
