@@ -34,7 +34,11 @@ export interface ReadOptions {
 
 /** The server's answer at one moment. */
 export interface Snapshot<Value> {
-  requestedAt: number;
+  /**
+   * The last delivery before the request. Unlike the request's own time, it
+   * leaves an unchanged answer equal to the one before, so nothing is redrawn.
+   */
+  reflectsUpTo: number;
   value?: Value;
   /** "Gone" and "not for you" are answers too, and replace what was cached. */
   refusal?: ErrorBody & {status: number};
@@ -45,13 +49,14 @@ export async function takeSnapshot<E extends Endpoint>(
   endpoint: E,
   request: RequestOf<E>,
 ): Promise<Snapshot<ResponseOf<E>>> {
-  const requestedAt = outbox.stamp();
+  const deliveries = outbox.writes.get().map(write => write.deliveredAt ?? 0);
+  const reflectsUpTo = Math.max(0, ...deliveries);
   try {
-    return {requestedAt, value: await api.call(endpoint, request)};
+    return {reflectsUpTo, value: await api.call(endpoint, request)};
   } catch (error) {
     if (error instanceof ApiError && [403, 404].includes(error.status)) {
       const {status, code, message} = error;
-      return {requestedAt, refusal: {status, code, message}};
+      return {reflectsUpTo, refusal: {status, code, message}};
     }
     throw error;
   }
@@ -68,11 +73,13 @@ export function useSnapshotState(
   query: {error: Error | null; refetch(): Promise<unknown>},
 ): Omit<ServerData<unknown>, 'data'> {
   const allWrites = useObservable(useSession().outbox.writes);
-  const {requestedAt = 0, refusal} = snapshot ?? {};
+  const {reflectsUpTo = 0, refusal} = snapshot ?? {};
   const writes = useMemo(
     () =>
-      allWrites.filter(({deliveredAt = Infinity}) => deliveredAt > requestedAt),
-    [allWrites, requestedAt],
+      allWrites.filter(
+        ({deliveredAt = Infinity}) => deliveredAt > reflectsUpTo,
+      ),
+    [allWrites, reflectsUpTo],
   );
   const error = useMemo(() => {
     if (refusal) {
