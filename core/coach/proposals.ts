@@ -1,17 +1,17 @@
 import type {Proposal} from '../api/coach';
-import {addDays, datesFrom, WEEKDAYS, type LocalDate} from '../calendar';
+import {addDays, datesFrom, type LocalDate} from '../calendar';
 import {formatDate} from '../dateText';
+import {recoveryConcerns} from '../plan/concerns';
 import {
+  applyEdit,
   canBeEased,
   editProblem,
-  editWarnings,
   FARTHEST_SWAP_DAYS,
   wasEased,
   type PlanEdit,
 } from '../plan/edits';
-import {between, isCardio, isHard, isOpen} from '../plan/sessions';
+import {between, isCardio, isOpen} from '../plan/sessions';
 import type {Plan, PlannedSession} from '../plan/types';
-import {weekOn} from '../plan/weeks';
 import {titleOf} from '../plan/wording';
 import {readinessOn} from '../readiness/score';
 
@@ -35,14 +35,6 @@ export const sessionName = (session: PlannedSession) =>
 export const sessionsAhead = (plan: Plan, today: LocalDate) =>
   between(plan.sessions, today, addDays(today, DAYS_AHEAD));
 
-/** Nothing comes forward onto a tired athlete, nor hard work into a comeback. */
-function earliestDayFor(session: PlannedSession, plan: Plan, today: LocalDate) {
-  if (readinessOn(plan, today)?.level === 'ease') {
-    return session.date;
-  }
-  return isHard(session) ? plan.hardFrom : today;
-}
-
 /** Free days nearby that would leave the session time to recover. */
 export function goodDaysFor(
   session: PlannedSession,
@@ -53,19 +45,18 @@ export function goodDaysFor(
   const nearby: Plan = {
     ...plan,
     sessions: between(plan.sessions, addDays(date, -7), addDays(date, 7)),
-    // An unusual weekday is still worth offering, as is one in the next week.
-    goal: {...plan.goal, daysAvailable: [...WEEKDAYS]},
   };
-  const earliest = earliestDayFor(session, plan, today);
+  // Nothing comes forward onto a tired athlete.
+  const earliest = readinessOn(plan, today)?.level === 'ease' ? date : today;
   return NEAREST_FIRST.map(offset => addDays(date, offset)).filter(toDate => {
     const swap: PlanEdit = {type: 'swap', sessionId, toDate};
-    const leavesWeek = weekOn(plan, toDate) !== weekOn(plan, date);
-    return (
-      toDate >= earliest &&
-      !between(nearby.sessions, toDate).some(isCardio) &&
-      !editProblem(nearby, swap, today) &&
-      editWarnings(nearby, swap, today).length === Number(leavesWeek)
-    );
+    const isFree =
+      toDate >= earliest && !between(nearby.sessions, toDate).some(isCardio);
+    if (!isFree || editProblem(nearby, swap, today)) {
+      return false;
+    }
+    const after = applyEdit(nearby, swap, today);
+    return recoveryConcerns(after, [date, toDate]).length === 0;
   });
 }
 

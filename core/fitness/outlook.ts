@@ -6,7 +6,7 @@ import {RECENT_DAYS} from '../plan/limits';
 import {minutesDone, trainingBetween} from '../plan/progress';
 import {between, cardioMinutes, isCardio, isOpen} from '../plan/sessions';
 import type {Plan} from '../plan/types';
-import {firstDayOf} from '../plan/weeks';
+import {firstDayOf, racesWhileEasingBack} from '../plan/weeks';
 import {formatStopwatch} from '../units';
 import {forecastOf, type Forecast} from './forecast';
 import {fitnessOf, type Fitness} from './paces';
@@ -59,20 +59,20 @@ function enduranceFinding(plan: Plan): Finding | undefined {
   if (runs.doneMin >= neededMin) {
     return {
       status: 'on_track',
-      reason: `You have run for ${runs.doneMin} minutes, and this distance calls for ${neededMin}.`,
+      reason: `Your longest recent run was ${runs.doneMin} minutes, and this distance calls for ${neededMin}.`,
     };
   }
   const keyRun = runs.coming.find(run => run.targetMin >= neededMin);
   if (keyRun) {
     return {
       status: 'on_track',
-      reason: `This distance calls for a run of ${neededMin} minutes in the last six weeks. Yours is on ${formatDate(keyRun.date, 'long')}.`,
+      reason: `This distance calls for a run of ${neededMin} minutes in the six weeks before the race. Your first is on ${formatDate(keyRun.date, 'long')}.`,
     };
   }
   const longestMin = Math.max(runs.doneMin, runs.comingMin);
   return {
     status: 'not_ready',
-    reason: `This plan will not prepare you for the distance. That takes a run of ${neededMin} minutes, and without rushing yours reaches ${longestMin} by race day.`,
+    reason: `This plan will not prepare you for the distance. That takes a run of ${neededMin} minutes, and a gradual build-up reaches only ${longestMin} by race day.`,
   };
 }
 
@@ -97,14 +97,27 @@ function keepingUpFinding(plan: Plan, today: LocalDate): Finding {
   };
 }
 
-function injuryFinding({injury}: Plan): Finding | undefined {
-  if (!injury) {
-    return undefined;
+function recoveryFinding(plan: Plan, today: LocalDate): Finding | undefined {
+  const {injury, goal} = plan;
+  const daysToRace = goal.targetDate ? daysBetween(today, goal.targetDate) : -1;
+  const isRaceAhead = daysToRace >= 0 && goal.status === 'active';
+  if (injury) {
+    const paused = `An injury has paused your training since ${formatDate(injury.since, 'long')}.`;
+    return isRaceAhead && daysToRace <= 7
+      ? {
+          status: 'not_ready',
+          reason: `${paused} Do not race on it: see a professional first, or choose a later race.`,
+        }
+      : {status: 'behind', reason: paused};
   }
-  return {
-    status: 'behind',
-    reason: `An injury has paused your training since ${formatDate(injury.since, 'long')}.`,
-  };
+  if (isRaceAhead && racesWhileEasingBack(plan)) {
+    return {
+      status: 'behind',
+      reason:
+        'Your race comes within two weeks of a break. Run it gently, and stop if anything hurts.',
+    };
+  }
+  return undefined;
 }
 
 /** From recorded runs once there are two weeks of them, else from the goal. */
@@ -120,7 +133,7 @@ function weeklyMetres(plan: Plan, {paces}: Fitness, today: LocalDate): number {
 export function outlookOf(plan: Plan, today: LocalDate): Outlook {
   const all = [
     enduranceFinding(plan),
-    injuryFinding(plan),
+    recoveryFinding(plan, today),
     keepingUpFinding(plan, today),
   ].filter(finding => finding !== undefined);
   const findings = GRAVEST_FIRST.flatMap(status =>

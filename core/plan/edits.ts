@@ -1,19 +1,12 @@
-import {addDays, daysBetween, weekdayOf, type LocalDate} from '../calendar';
+import {daysBetween, weekdayOf, type LocalDate} from '../calendar';
 import {formatDate} from '../dateText';
-import {holdsBack} from '../readiness/score';
-import {
-  CALM_DAYS,
-  percentOf,
-  SHORT_DAY_MIN,
-  SHORT_DAYS,
-  SHORTEST_MIN,
-} from './limits';
+import {recoveryConcerns} from './concerns';
+import {percentOf, SHORTEST_MIN} from './limits';
 import {withProgress} from './progress';
 import {
   between,
   changed,
   inPlanOrder,
-  isDemanding,
   isHard,
   isOpen,
   lastChangeOf,
@@ -22,7 +15,6 @@ import {
 } from './sessions';
 import type {Plan, PlannedSession, SessionKind} from './types';
 import {lastDayOf, weekOn} from './weeks';
-import {nameWithDay} from './wording';
 
 /** `restore` takes back a skip and an easing. A swap trades two whole days. */
 export type PlanEdit =
@@ -133,41 +125,6 @@ export function applyEdit(plan: Plan, edit: PlanEdit, today: LocalDate): Plan {
   return withProgress({...plan, sessions}, today);
 }
 
-function concernsAbout(session: PlannedSession, plan: Plan): string[] {
-  const {date} = session;
-  const {targetDate, daysAvailable} = plan.goal;
-  const concerns: string[] = [];
-  const nearby = between(plan.sessions, addDays(date, -1), addDays(date, 1));
-  for (const other of nearby.filter(
-    near => near.date !== date && near.status !== 'skipped',
-  )) {
-    const pair = inPlanOrder([session, other]);
-    if (pair.every(isDemanding) && pair.some(isHard)) {
-      const both = pair.map(nameWithDay).join(' and ');
-      concerns.push(`${both} would leave no day to recover between them.`);
-    }
-  }
-  const daysToRace = targetDate ? daysBetween(date, targetDate) : Infinity;
-  if (
-    (daysToRace <= CALM_DAYS && isHard(session)) ||
-    (daysToRace <= SHORT_DAYS && session.targetMin > SHORT_DAY_MIN)
-  ) {
-    concerns.push(`${nameWithDay(session)} could leave you tired on race day.`);
-  }
-  const isRecovering =
-    date < plan.hardFrom || (plan.checkIn && holdsBack(plan.checkIn, date));
-  if (isRecovering && isHard(session)) {
-    concerns.push(
-      `${nameWithDay(session)} would come before you have recovered.`,
-    );
-  }
-  if (!daysAvailable.includes(weekdayOf(date))) {
-    const weekday = formatDate(date, 'weekdayLong');
-    concerns.push(`${weekday} is not one of your training days.`);
-  }
-  return concerns;
-}
-
 /** What a coach would say against an edit that is allowed all the same. */
 export function editWarnings(plan: Plan, edit: PlanEdit, today: LocalDate) {
   const from = findSession(plan, edit)?.date;
@@ -175,12 +132,21 @@ export function editWarnings(plan: Plan, edit: PlanEdit, today: LocalDate) {
     return [];
   }
   const after = applyEdit(plan, edit, today);
-  const warnings = after.sessions
-    .filter(({date}) => date === from || date === edit.toDate)
-    .filter(isOpen)
-    .flatMap(session => concernsAbout(session, after));
+  const dates = [from, edit.toDate].sort();
+  const unusualDates = dates.filter(
+    date =>
+      !plan.goal.daysAvailable.includes(weekdayOf(date)) &&
+      between(after.sessions, date).some(isOpen),
+  );
+  const warnings = [
+    ...recoveryConcerns(after, dates),
+    ...unusualDates.map(
+      date =>
+        `${formatDate(date, 'weekdayLong')} is not one of your training days.`,
+    ),
+  ];
   if (weekOn(plan, from) !== weekOn(plan, edit.toDate)) {
     warnings.push('This shifts training from one week into another.');
   }
-  return [...new Set(warnings)];
+  return warnings;
 }

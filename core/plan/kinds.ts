@@ -72,7 +72,7 @@ export const SESSION_KINDS: Record<SessionKind, KindDetails> = {
     type: 'yoga',
     intensity: 'easy',
     title: 'Mobility',
-    purpose: 'Loosens the calves, hips and back after the work of the week.',
+    purpose: 'Loosens the calves, hips and back, which training tightens.',
   },
   rest: {
     type: 'rest',

@@ -2,7 +2,7 @@ import type {LocalDate} from '../calendar';
 import {sum} from '../numbers';
 import {coversDistance, type Activity} from '../workout/activity';
 import {isRaceType} from './goals';
-import {between, lastChangeOf} from './sessions';
+import {between, isCardio, lastChangeOf} from './sessions';
 import type {Goal, Occasion, Plan, PlannedSession, PlanWorkout} from './types';
 
 const ALSO_COMPLETED_BY: Partial<Record<PlannedSession['type'], Activity[]>> = {
@@ -77,8 +77,15 @@ export function trainingBetween(plan: Plan, first: LocalDate, last: LocalDate) {
   );
 }
 
+/** Training toward the goal, and the walks that a new runner's plan asked for. */
 export function minutesDone(plan: Plan, first: LocalDate, last: LocalDate) {
-  const workouts = trainingBetween(plan, first, last);
+  const linkedIds = between(plan.sessions, first, last)
+    .filter(isCardio)
+    .map(session => session.workoutId);
+  const workouts = between(plan.workouts, first, last).filter(
+    workout =>
+      countsToward(plan.goal, workout) || linkedIds.includes(workout.id),
+  );
   return Math.round(sum(workouts.map(workout => workout.movingS)) / 60);
 }
 

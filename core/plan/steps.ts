@@ -22,6 +22,11 @@ const REPEAT_STYLES: Partial<Record<SessionKind, RepeatStyle>> = {
   brisk_walk: {label: 'Brisk', work: 'brisk', rest: 'walk', around: 'walk'},
 };
 
+/** Of the time that the repeats leave. */
+const WARM_UP_SHARE = 0.6;
+const LONGEST_WARM_UP_MIN = 15;
+const LONGEST_COOL_DOWN_MIN = 15;
+
 const STRENGTH_EXERCISES = [
   'Squats',
   'Glute bridges',
@@ -57,10 +62,28 @@ function circuit(exercises: string[], minutes: number, effort: StepEffort) {
     .slice(0, minutes);
 }
 
+/** The warm-up, and what follows the repeats. A long session carries on easily. */
+function stepsAround(spareS: number, effort: StepEffort) {
+  const warmUpMin = Math.min(
+    Math.round((spareS * WARM_UP_SHARE) / 60),
+    LONGEST_WARM_UP_MIN,
+  );
+  const afterS = spareS - warmUpMin * 60;
+  const carryOn = effort === 'walk' ? 'Easy walk' : 'Easy run';
+  return {
+    before: {label: 'Warm up', seconds: warmUpMin * 60, effort},
+    after: {
+      label: afterS > LONGEST_COOL_DOWN_MIN * 60 ? carryOn : 'Cool down',
+      seconds: afterS,
+      effort,
+    },
+  };
+}
+
 function repeated(totalS: number, repeats: Repeats, style: RepeatStyle) {
   const {count, workS, restS} = repeats;
   const spareS = totalS - count * workS - (count - 1) * restS;
-  const warmUpS = Math.round((spareS * 0.6) / 60) * 60;
+  const {before, after} = stepsAround(spareS, style.around);
   const work = {label: style.label, seconds: workS, effort: style.work};
   const rest = {
     label: style.rest === 'walk' ? 'Walk' : 'Recover',
@@ -68,10 +91,10 @@ function repeated(totalS: number, repeats: Repeats, style: RepeatStyle) {
     effort: style.rest,
   };
   return [
-    {label: 'Warm up', seconds: warmUpS, effort: style.around},
+    before,
     ...Array.from({length: count - 1}, () => [work, rest]).flat(),
     work,
-    {label: 'Cool down', seconds: spareS - warmUpS, effort: style.around},
+    after,
   ];
 }
 

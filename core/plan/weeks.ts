@@ -1,6 +1,8 @@
 import type {LocalDate} from '../calendar';
 import type {Plan, PlanWeek} from './types';
 
+export const laterOf = (a: LocalDate, b: LocalDate) => (a > b ? a : b);
+
 /** Undefined before the plan began, and from race day on. */
 export function weekOn(plan: Plan, date: LocalDate): PlanWeek | undefined {
   return plan.outline.find(
@@ -29,6 +31,10 @@ export function lastDayOf({outline, startDate}: Plan): LocalDate {
 
 export const hasReachedRace = ({goal}: Plan, today: LocalDate) =>
   goal.targetDate !== null && goal.targetDate <= today;
+
+/** True when race day falls in the gentle weeks that follow a break. */
+export const racesWhileEasingBack = ({goal, hardFrom}: Plan) =>
+  goal.targetDate !== null && goal.targetDate < hardFrom;
 
 export const isRaceOver = ({goal}: Plan, today: LocalDate) =>
   goal.status === 'achieved' ||

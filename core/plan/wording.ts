@@ -25,7 +25,7 @@ import type {
 import {weekOn} from './weeks';
 
 export const PHASE_NAMES: Record<Phase, string> = {
-  lead_in: 'Lead-in',
+  lead_in: 'Getting started',
   build: 'Build',
   cut: 'Recovery',
   taper: 'Taper',
@@ -62,7 +62,7 @@ const CHANGE_REASONS: Record<ChangeCause, string> = {
   return: 'You are coming back from a break, so two weeks stay gentle.',
   rebuilding: 'The plan builds up again from where you restarted.',
   new_days: 'You changed your training days.',
-  recovery: 'You ran hard or long on the day before.',
+  recovery: 'This follows a hard or long run, so it stays easy.',
 };
 
 export const titleOf = ({kind}: Prescription) => SESSION_KINDS[kind].title;
@@ -152,7 +152,7 @@ export function explainChange(session: PlannedSession) {
   );
 }
 
-/** "Week 3 of 8", "Week 14" in a plan that rolls on, or "Lead-in". */
+/** "Week 3 of 8", "Week 14" in a plan that rolls on, or "Getting started". */
 export function weekName(plan: Plan, week: PlanWeek): string {
   if (week.phase === 'lead_in') {
     return PHASE_NAMES.lead_in;

@@ -3,6 +3,7 @@ import {clamp, sum} from '../numbers';
 import {CHECK_IN_REACH_DAYS} from '../plan/limits';
 import {between, isHard} from '../plan/sessions';
 import type {CheckIn, Plan} from '../plan/types';
+import {weekOn} from '../plan/weeks';
 import {capitalise, listInWords} from '../text';
 
 /** Below this score, hard sessions are eased. */
@@ -11,6 +12,7 @@ const PUSH_SCORE = 70;
 const HARD_EFFORT = 7;
 const HARD_DAYS_COST = 25;
 const VERY_SORE = 4;
+const POOR_SLEEP = 2;
 
 export const INJURY_NOTICE =
   'This is fitness guidance, not medical advice. See a professional, such as a doctor or physiotherapist, about your injury.';
@@ -35,7 +37,7 @@ function wasHardDay({sessions, workouts}: RecentTraining, date: LocalDate) {
 function costsOf({sleep, soreness, afterHardDays}: Factors) {
   return [
     {
-      cause: sleep <= 2 ? 'poor sleep' : 'less than your best sleep',
+      cause: sleep <= POOR_SLEEP ? 'poor sleep' : 'less than your best sleep',
       points: (5 - sleep) * 10,
     },
     {cause: 'soreness', points: (soreness - 1) * 10},
@@ -67,6 +69,8 @@ export function scoreCheckIn(
 
 export const isVerySore = ({soreness}: CheckIn) => soreness >= VERY_SORE;
 
+export const sleptBadly = ({sleep}: CheckIn) => sleep <= POOR_SLEEP;
+
 /** True when a low score rules out hard work on the date. */
 export const holdsBack = (checkIn: CheckIn, date: LocalDate) =>
   checkIn.score < LOW_SCORE &&
@@ -92,14 +96,15 @@ function levelOf(checkIn: CheckIn): ReadinessLevel {
   if (checkIn.score < LOW_SCORE) {
     return 'ease';
   }
-  const fresh = !isVerySore(checkIn) && !checkIn.afterHardDays;
+  const fresh =
+    !isVerySore(checkIn) && !sleptBadly(checkIn) && !checkIn.afterHardDays;
   return fresh && checkIn.score >= PUSH_SCORE ? 'push' : 'steady';
 }
 
 /** Whether to push or ease off, and what cost the points. */
-export function explainReadiness(checkIn: CheckIn, easingBack = false) {
+export function explainReadiness(checkIn: CheckIn, isHoldingBack = false) {
   const byScore = levelOf(checkIn);
-  const level = easingBack && byScore === 'push' ? 'steady' : byScore;
+  const level = isHoldingBack && byScore === 'push' ? 'steady' : byScore;
   const costs = costsOf(checkIn).map(
     ({cause, points}) => `${cause} (−${points})`,
   );
@@ -115,6 +120,8 @@ export function readinessOn(plan: Plan, today: LocalDate) {
     return undefined;
   }
   const checkIn = {...plan.checkIn, injured: plan.injury !== null};
-  const explanation = explainReadiness(checkIn, today < plan.hardFrom);
+  const isHoldingBack =
+    today < plan.hardFrom || weekOn(plan, today)?.phase === 'race';
+  const explanation = explainReadiness(checkIn, isHoldingBack);
   return {checkIn, score: checkIn.score, ...explanation};
 }

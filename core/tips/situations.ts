@@ -4,12 +4,11 @@ import {isRaceType, raceClassOf} from '../plan/goals';
 import {between, isOpen} from '../plan/sessions';
 import type {Phase, Plan, PlanWorkout, SessionKind} from '../plan/types';
 import {hasReachedRace, weekOn} from '../plan/weeks';
-import {isVerySore, readinessOn} from '../readiness/score';
+import {isVerySore, readinessOn, sleptBadly} from '../readiness/score';
 
 /** Tips look at the workouts of this many days. */
 export const TIP_LOOK_BACK_DAYS = 28;
 
-const POOR_SLEEP = 2;
 const TOUGH_EFFORT = 8;
 const TOUGH_S = 90 * 60;
 const STEEP_RISE = 1.3;
@@ -113,7 +112,7 @@ export const SITUATIONS = {
   ),
   sleptBadly: passing(
     'After a poor night',
-    feeling(({checkIn}) => checkIn.sleep <= POOR_SLEEP),
+    feeling(({checkIn}) => sleptBadly(checkIn)),
   ),
   intervals: passing('For today’s intervals', dueToday('intervals')),
   tempo: passing('For today’s tempo run', dueToday('tempo')),
@@ -130,9 +129,7 @@ export const SITUATIONS = {
   recoveryWeek: lasting('For your recovery week', inPhase('cut')),
   fresh: lasting(
     'When you feel fresh',
-    feeling(
-      ({level, checkIn}) => level === 'push' && checkIn.sleep > POOR_SLEEP,
-    ),
+    feeling(({level}) => level === 'push'),
   ),
   building: lasting('While you build up', inPhase('build')),
   starting: lasting('Getting started', ({workouts}) => workouts.length < 3),

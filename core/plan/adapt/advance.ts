@@ -5,11 +5,9 @@ import {trainingBetween, withProgress} from '../progress';
 import {extended} from '../schedule/extend';
 import {between, isCardio} from '../sessions';
 import type {Plan} from '../types';
-import {lastDayOf} from '../weeks';
+import {lastDayOf, laterOf} from '../weeks';
 import {lastTrainingBefore, resumed, weeksOff} from './comeback';
 import {withInjuryRest} from './injury';
-
-const laterOf = (a: LocalDate, b: LocalDate) => (a > b ? a : b);
 
 function rolledOn(plan: Plan, today: LocalDate): Plan {
   const weeksBehind = Math.floor(daysBetween(plan.startDate, today) / 7);

@@ -1,12 +1,13 @@
 import {addDays, type LocalDate} from '../../calendar';
 import {holdsBack, isVerySore, LOW_SCORE} from '../../readiness/score';
 import {listInWords} from '../../text';
+import {canBeEased} from '../edits';
 import {CHECK_IN_REACH_DAYS} from '../limits';
 import {
   between,
+  isCardio,
   isDemanding,
   isHard,
-  isOpen,
   lastChangeOf,
   madeEasy,
   withLastChangeUndone,
@@ -97,7 +98,10 @@ export function applyCheckIn(plan: Plan, checkIn: CheckIn, at: string): Plan {
   return adapted({...next, version: plan.version}, reason, at);
 }
 
-/** The hard and long runs that a very sore athlete is offered to have eased. */
+/**
+ * What a very sore athlete is offered to have eased: hard and long
+ * runs, and today's outing unless the check-in has eased it already.
+ */
 export function sessionsToSpare(
   plan: Plan,
   today: LocalDate,
@@ -105,7 +109,11 @@ export function sessionsToSpare(
   if (plan.checkIn?.date !== today || !isVerySore(plan.checkIn)) {
     return [];
   }
+  const isTodaysOuting = (session: PlannedSession) =>
+    session.date === today &&
+    isCardio(session) &&
+    lastChangeOf(session)?.cause !== 'low_readiness';
   return between(plan.sessions, today, addDays(today, CHECK_IN_REACH_DAYS))
-    .filter(isOpen)
-    .filter(isDemanding);
+    .filter(canBeEased)
+    .filter(session => isDemanding(session) || isTodaysOuting(session));
 }

@@ -6,7 +6,7 @@ import {percentOf} from '../limits';
 import {countsToward} from '../progress';
 import {isHard, madeEasy} from '../sessions';
 import type {Occasion, Plan} from '../types';
-import {weekOn} from '../weeks';
+import {racesWhileEasingBack, weekOn} from '../weeks';
 import {adapted, rebuilt} from './rebuild';
 
 /** The share of the last build week after one, two, and three or more off. */
@@ -32,6 +32,9 @@ export function lastTrainingBefore(plan: Plan, date: LocalDate): Training {
 export const weeksOff = (last: Training, date: LocalDate) =>
   Math.floor((daysBetween(last.date, date) - 1) / 7);
 
+const nothingHard = (plan: Plan) =>
+  `with nothing hard ${racesWhileEasingBack(plan) ? 'before your race' : 'for two weeks'}`;
+
 /** A break of under a week costs no minutes, but hard work still waits. */
 function withHardWorkPutOff(plan: Plan, {date, at}: Occasion): Plan {
   const sessions = plan.sessions.map(session => {
@@ -40,7 +43,7 @@ function withHardWorkPutOff(plan: Plan, {date, at}: Occasion): Plan {
       ? madeEasy(session, 'return', date)
       : session;
   });
-  const reason = 'Your sessions are back, with nothing hard for two weeks.';
+  const reason = `Your sessions are back, ${nothingHard(plan)}.`;
   return adapted({...plan, sessions}, reason, at);
 }
 
@@ -82,9 +85,10 @@ export function resumed(
     from: date,
     opening,
     lastWeek: isSuperseded ? week.number : plan.weeks,
-    causeOn: day => (day < gentle.hardFrom ? 'return' : 'rebuilding'),
+    causeOn: (day, hasGrown) =>
+      day < gentle.hardFrom && !hasGrown ? 'return' : 'rebuilding',
   });
   const minutes = weekOn(restarted, date)?.targetMin;
-  const reason = `After ${plural(off, 'week')} off, you restart at ${minutes} minutes a week, with nothing hard for two weeks.`;
+  const reason = `After ${plural(off, 'week')} off, you restart at ${minutes} minutes a week, ${nothingHard(gentle)}.`;
   return adapted(restarted, reason, at);
 }

@@ -1,7 +1,8 @@
 import {addDays, weekdayOf, type LocalDate} from '../../calendar';
 import {buildPlan} from '../schedule/buildPlan';
 import {rhythmOf} from '../schedule/rhythm';
-import {daysProblem, raceDateProblem} from '../goals';
+import {daysProblem, raceClassOf, raceDateProblem} from '../goals';
+import {raceRunOf} from '../progress';
 import {
   between,
   cardioMinutes,
@@ -13,7 +14,7 @@ import {
   madeEasy,
 } from '../sessions';
 import type {Goal, Occasion, Plan, PlanWeek} from '../types';
-import {weekOn, weekReached} from '../weeks';
+import {laterOf, weekOn, weekReached} from '../weeks';
 import {withLowScoreEasing} from './checkIn';
 import {withInjuryRest} from './injury';
 import {adapted, rebuilt} from './rebuild';
@@ -87,13 +88,23 @@ function onNewDays(plan: Plan, week: PlanWeek, {date, at}: Occasion): Plan {
   return adapted(withSeamEased(moved, week, date), reason, at);
 }
 
+/** Hard work waits a week after a race that was run, and two after a long one. */
+function recoveredOn(plan: Plan): LocalDate {
+  const {goal, hardFrom} = plan;
+  if (!goal.targetDate || (goal.status !== 'achieved' && !raceRunOf(plan))) {
+    return hardFrom;
+  }
+  const weeks = raceClassOf(goal)?.endurance ? 2 : 1;
+  return laterOf(hardFrom, addDays(goal.targetDate, weeks * 7 + 1));
+}
+
 function succeeding(old: Plan, goal: Goal, today: LocalDate): Plan {
   const sameFooting =
     old.goal.type !== 'habit_walk' &&
     old.goal.newToRunning === goal.newToRunning;
   const plan = buildPlan(goal, today, {
     level: sameFooting ? weekReached(old, today)?.level : 0,
-    hardFrom: old.hardFrom,
+    hardFrom: recoveredOn(old),
     offSince: old.injury?.since,
   });
 
@@ -106,9 +117,18 @@ function succeeding(old: Plan, goal: Goal, today: LocalDate): Plan {
       session.date > today ||
       !doneToday.some(done => isCardio(done) === isCardio(session)),
   );
-  const {workouts, keptFrom, checkIn, injury, race} = old;
+  const {workouts, keptFrom, unevenRunDates, checkIn, injury, race} = old;
   const sessions = inPlanOrder([...history, ...coming]);
-  return {...plan, sessions, workouts, keptFrom, checkIn, injury, race};
+  return {
+    ...plan,
+    sessions,
+    workouts,
+    keptFrom,
+    unevenRunDates,
+    checkIn,
+    injury,
+    race,
+  };
 }
 
 /** The plan for a goal. Past sessions, an injury and paces are carried over. */

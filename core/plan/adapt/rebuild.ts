@@ -22,7 +22,7 @@ interface Rebuild {
   opening: Load[];
   /** The number of the last week to build, if not the plan's last. */
   lastWeek?: number;
-  causeOn(date: LocalDate): ChangeCause;
+  causeOn(date: LocalDate, hasGrown?: boolean): ChangeCause;
 }
 
 /**
@@ -60,7 +60,8 @@ export function rebuilt(plan: Plan, rebuild: Rebuild): Plan {
     session.waived = old?.waived;
     if (kind !== session.kind || targetMin !== session.targetMin) {
       const was = {kind, targetMin};
-      session.changes = [{cause: causeOn(session.date), on: from, was}];
+      const cause = causeOn(session.date, session.targetMin > targetMin);
+      session.changes = [{cause, on: from, was}];
     }
     return session;
   }

@@ -14,18 +14,18 @@ interface Inheritance {
   offSince?: LocalDate;
 }
 
-/** Fills the days before week 1 with its shortest run, on its usual days. */
+/** Fills the days before week 1 with its shortest outing, on its usual days. */
 function withLeadIn(plan: Plan, leadIn: PlanWeek): Plan {
   const {startDate} = plan;
-  const runs = between(plan.sessions, startDate, addDays(startDate, 6)).filter(
-    isCardio,
-  );
-  const shortestMin = Math.min(...runs.map(run => run.targetMin));
-  const easy: Prescription = runs.some(run => run.kind === 'run_walk')
-    ? runWalk(shortestMin, leadIn.level)
-    : {kind: 'easy', targetMin: shortestMin};
-  const sessions = runs
-    .map(run => newSession(plan.id, addDays(run.date, -7), easy))
+  const firstWeek = between(plan.sessions, startDate, addDays(startDate, 6));
+  const outings = firstWeek.filter(isCardio);
+  const shortestMin = Math.min(...outings.map(outing => outing.targetMin));
+  const gentle = ({kind}: Prescription): Prescription =>
+    kind === 'run_walk'
+      ? runWalk(shortestMin, leadIn.level)
+      : {kind: kind === 'walk' ? 'walk' : 'easy', targetMin: shortestMin};
+  const sessions = outings
+    .map(each => newSession(plan.id, addDays(each.date, -7), gentle(each)))
     .filter(session => session.date >= leadIn.startDate);
   const targetMin = cardioMinutes(sessions);
   const longestMin = Math.min(shortestMin, targetMin);

@@ -1,7 +1,8 @@
+import {clamp} from '../../numbers';
 import {raceClassOf} from '../goals';
 import {percentOf, SHORT_DAY_MIN, SHORT_DAYS} from '../limits';
 import type {Goal, Prescription} from '../types';
-import type {Load} from './load';
+import {PERCENT_OF_BUILD, type Load} from './load';
 import {
   briskWalk,
   intervals,
@@ -27,13 +28,29 @@ export interface Placed {
 
 const HARD_FROM_WEEKLY_MIN = 60;
 const HARD_WORK_PERCENT = 20;
-const NEW_RUNNER_HARD_LEVEL = 10;
+const NEW_RUNNER_LEVELS = 10;
+const NEW_RUNNER_RUNS = 3;
+const RACE_WEEK_RUN_MIN = 60;
 const SHORTEST_HARD_MIN = 15;
 const SHORTEST_VARIED_MIN = 12;
 const SHORTEST_LONG_MIN = 20;
 
-function easyRun({goal, level}: WeekBrief, targetMin: number): Prescription {
-  return goal.newToRunning && needsWalkBreaks(targetMin, level)
+/** Bones need longer than lungs, so new runners start with few, gentle runs. */
+const isStillNew = ({goal, level}: WeekBrief) =>
+  goal.newToRunning && level < NEW_RUNNER_LEVELS;
+
+/** The days on which a race plan runs. On its other days it walks. */
+function runDaysOf({goal, level, count, days}: WeekBrief): number[] {
+  const earned = Math.max(0, Math.floor((level - NEW_RUNNER_LEVELS) / 2));
+  const most = goal.newToRunning ? NEW_RUNNER_RUNS + earned : count;
+  return days.slice(0, Math.min(count, most));
+}
+
+function easyRun(week: WeekBrief, targetMin: number): Prescription {
+  const {goal, level, phase} = week;
+  // Judged at full length, so that a light week brings nothing new.
+  const fullMin = (targetMin * 100) / PERCENT_OF_BUILD[phase];
+  return goal.newToRunning && needsWalkBreaks(fullMin, level)
     ? runWalk(targetMin, level)
     : {kind: 'easy', targetMin};
 }
@@ -41,14 +58,11 @@ function easyRun({goal, level}: WeekBrief, targetMin: number): Prescription {
 function runWithStrides(week: WeekBrief, targetMin: number): Prescription {
   const run = easyRun(week, targetMin);
   const fits = run.kind === 'easy' && targetMin >= SHORTEST_VARIED_MIN;
-  return fits && week.phase !== 'return' ? strides(targetMin) : run;
+  const isReady = week.phase !== 'return' && !isStillNew(week);
+  return fits && isReady ? strides(targetMin) : run;
 }
 
-function walk(
-  week: WeekBrief,
-  targetMin: number,
-  brisk: boolean,
-): Prescription {
+function walk(week: WeekBrief, targetMin: number, brisk = false): Prescription {
   return brisk && targetMin >= SHORTEST_VARIED_MIN
     ? briskWalk(targetMin, week.level)
     : {kind: 'walk', targetMin};
@@ -65,19 +79,18 @@ function longestSession(week: WeekBrief): Prescription {
   return isLong ? {kind: 'long', targetMin} : run;
 }
 
-function hardDaysOf(week: WeekBrief): number[] {
-  const {goal, phase, level, count} = week;
-  const ready =
+function hardDaysOf(week: WeekBrief, runDays: number[]): number[] {
+  const {goal, phase, level} = week;
+  const isReady =
     goal.targetDate !== null &&
-    count >= 3 &&
+    runDays.length >= 3 &&
     week.buildMin >= HARD_FROM_WEEKLY_MIN &&
-    (!goal.newToRunning || level >= NEW_RUNNER_HARD_LEVEL);
-  if (!ready) {
+    !isStillNew(week);
+  if (!isReady) {
     return [];
   }
-  const most = count >= 5 && phase === 'build' && level >= 2 ? 2 : 1;
-  const inUse = week.days.slice(0, count);
-  return week.hardDays.filter(day => inUse.includes(day)).slice(0, most);
+  const most = runDays.length >= 5 && phase === 'build' && level >= 2 ? 2 : 1;
+  return week.hardDays.filter(day => runDays.includes(day)).slice(0, most);
 }
 
 function hardRun(
@@ -97,7 +110,8 @@ function hardRun(
 function trainingWeek(week: WeekBrief): Placed[] {
   const {goal, longestMin} = week;
   const [longDay = 0, ...otherDays] = week.days.slice(0, week.count);
-  const hardDays = hardDaysOf(week);
+  const runDays = runDaysOf(week);
+  const hardDays = hardDaysOf(week, runDays);
   const slots = otherDays.map((day, rank) => ({
     day,
     rank,
@@ -111,9 +125,13 @@ function trainingWeek(week: WeekBrief): Placed[] {
       return walk(week, minutes, rank < 2);
     }
     if (goal.type === 'health') {
-      return rank === 1
+      // The first of the other days lies farthest from the long one.
+      return rank === 0 && week.count > 2
         ? easyRun(week, minutes)
         : walk(week, minutes, rank < 3);
+    }
+    if (!runDays.includes(day)) {
+      return walk(week, minutes);
     }
     if (hardDays.includes(day) && minutes >= SHORTEST_HARD_MIN) {
       const turn = {index: hardDays.indexOf(day), of: hardDays.length};
@@ -134,22 +152,26 @@ function trainingWeek(week: WeekBrief): Placed[] {
 
 /** Runs shrink towards race day, and the middle one has strides. */
 function raceWeek(week: WeekBrief): Placed[] {
+  const runDays = runDaysOf(week).sort();
+  const stridesDay = runDays[Math.floor((runDays.length - 1) / 2)];
+  // Earlier runs take up what the last days cannot hold, within reason.
+  const earlyMin = clamp(RACE_WEEK_RUN_MIN, week.longestMin, week.allowedMin);
+  const followsHardDay = (day: number) => day === 0 && week.hardDays[0] === 6;
   const slots = week.days
     .slice(0, week.count)
     .sort()
     .map(day => ({
       day,
-      weight: 10 - day,
-      mostMin:
-        day >= 7 - SHORT_DAYS
-          ? Math.min(SHORT_DAY_MIN, week.longestMin)
-          : week.longestMin,
+      weight: followsHardDay(day) ? 4 : 10 - day,
+      mostMin: day >= 7 - SHORT_DAYS ? SHORT_DAY_MIN : earlyMin,
     }));
-  const middle = Math.floor((slots.length - 1) / 2);
-  return shareOut(week.totalMin, slots).map(({slot, minutes}, index) => ({
-    day: slot.day,
-    prescription: (index === middle ? runWithStrides : easyRun)(week, minutes),
-  }));
+  return shareOut(week.totalMin, slots).map(({slot: {day}, minutes}) => {
+    const run = day === stridesDay ? runWithStrides : easyRun;
+    return {
+      day,
+      prescription: (runDays.includes(day) ? run : walk)(week, minutes),
+    };
+  });
 }
 
 export function placeCardio(week: WeekBrief): Placed[] {

@@ -45,14 +45,15 @@ export function extended(
     );
     sessions.push(...inPlanOrder(ofWeek));
 
-    const targetMin = sum(cardio.map(placed => placed.prescription.targetMin));
+    const minutes = cardio.map(placed => placed.prescription.targetMin);
+    const targetMin = sum(minutes);
     const week = {
       number,
       startDate: dateOf(0),
       endDate: dateOf(6),
       phase,
       targetMin,
-      longestMin: brief.longestMin,
+      longestMin: Math.max(...minutes),
       // Few days may hold less than was wanted; the next rise starts from that.
       buildMin: phase === 'build' || phase === 'return' ? targetMin : buildMin,
       level,

@@ -9,7 +9,7 @@ const RISE_PERCENT = 110;
 const CUT_EVERY_WEEKS = 4;
 const RACE_BUILD_WEEKS = 18;
 
-const PERCENT_OF_BUILD: Record<Phase, number> = {
+export const PERCENT_OF_BUILD: Record<Phase, number> = {
   lead_in: 100,
   build: 100,
   return: 100,

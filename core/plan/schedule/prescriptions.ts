@@ -9,7 +9,7 @@ const RUN_WALK_STAGES: Repeats[] = [
   {workS: 180, restS: 90, count: 6},
   {workS: 240, restS: 60, count: 6},
   {workS: 360, restS: 60, count: 5},
-  {workS: 540, restS: 60, count: 18},
+  {workS: 540, restS: 60, count: 4},
 ];
 
 const INTERVAL_STAGES: Repeats[] = [
@@ -56,7 +56,13 @@ export function needsWalkBreaks(targetMin: number, level: number): boolean {
 
 export function runWalk(targetMin: number, level: number): Prescription {
   const spanS = targetMin * 60 - Math.min(300, targetMin * 18);
-  const repeats = fitting(RUN_WALK_STAGES.slice(0, level + 1), 2, spanS);
+  // Past the last stage, each level allows one more repeat.
+  const extra = Math.max(0, level + 1 - RUN_WALK_STAGES.length);
+  const stages = RUN_WALK_STAGES.slice(0, level + 1).map(stage => ({
+    ...stage,
+    count: stage.count + extra,
+  }));
+  const repeats = fitting(stages, 2, spanS);
   return {kind: 'run_walk', targetMin, repeats};
 }
 
@@ -65,7 +71,9 @@ export function intervals(
   level: number,
   mostWorkMin: number,
 ): Prescription {
-  const stage = Math.floor(level / 2) % INTERVAL_STAGES.length;
+  // The first stage is an introduction; the others then take turns.
+  const turn = Math.floor(level / 2) - 1;
+  const stage = turn < 0 ? 0 : 1 + (turn % (INTERVAL_STAGES.length - 1));
   const repeats = fitting(
     INTERVAL_STAGES.slice(0, stage + 1),
     3,

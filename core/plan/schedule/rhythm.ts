@@ -1,6 +1,7 @@
 import type {Weekday} from '../../calendar';
 import {usableDayCount} from '../goals';
 import type {Goal, Rhythm} from '../types';
+import {usualSessionCount} from './split';
 
 const SATURDAY = 6;
 
@@ -51,12 +52,13 @@ function rhythmAround(longDay: Weekday, goal: Goal, today: Weekday): Rhythm {
  */
 export function rhythmOf(goal: Goal, today: Weekday): Rhythm {
   const rhythms = goal.daysAvailable.map(day => rhythmAround(day, goal, today));
+  const firstFew = Math.min(usualSessionCount(goal, goal.baselineWeeklyMin), 3);
   return best(rhythms, ({days, hardDays}) => {
     const [longDay = 0] = days;
     return [
       Math.min(hardDays.length, 1),
       Number(longDay >= SATURDAY),
-      Number(days.slice(0, 3).includes(today)),
+      Number(days.slice(0, firstFew).includes(today)),
       longDay,
     ];
   });

@@ -63,7 +63,7 @@ export const RACING: Advice[] = [
   },
   {
     when: 'longRace',
-    title: 'Set three goals for the day',
+    title: 'Set three goals for race day',
     text: 'Have a dream time, a realistic one, and simply finishing. Heat or wind then cannot ruin your race.',
   },
 ];

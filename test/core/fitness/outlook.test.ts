@@ -41,6 +41,29 @@ describe('a goal', () => {
     expect(outlookOn(plan).status).toBe('behind');
   });
 
+  it('warns against racing injured, or just after an injury', () => {
+    const injured = checkIn(followedUntil(planFor(), day(49)), day(50), {
+      injured: true,
+    });
+    expect(outlookOn(injured, day(50)).status).toBe('not_ready');
+    expect(outlookOn(injured, day(50)).reasons[0]).toMatch(/Do not race/);
+
+    const cleared = checkIn(injured, day(53));
+    expect(cleared.adaptReason).toMatch(/nothing hard before your race/);
+    expect(outlookOn(cleared, day(53)).status).toBe('behind');
+  });
+
+  it('counts the walks that a new runner’s plan asked for', () => {
+    const plan = planFor({
+      baselineWeeklyMin: 180,
+      daysAvailable: [1, 2, 4, 7],
+      newToRunning: true,
+    });
+    expect(outlookOn(followedUntil(plan, day(6)), day(7)).reasons).toContain(
+      'You have done 180 minutes so far, with 180 planned.',
+    );
+  });
+
   it('is not ready when the plan is too short for the race', () => {
     const plan = planFor({type: 'race_marathon', targetDate: day(35)});
     expect(outlookOn(plan).status).toBe('not_ready');

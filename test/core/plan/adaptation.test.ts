@@ -1,4 +1,5 @@
 import {planOn, splitOffArchive} from '@stridekin/core/plan/adapt/advance';
+import {sessionsToSpare} from '@stridekin/core/plan/adapt/checkIn';
 import {between, isHard} from '@stridekin/core/plan/sessions';
 import {lastDayOf, weekOn} from '@stridekin/core/plan/weeks';
 import {explainChange} from '@stridekin/core/plan/wording';
@@ -57,6 +58,14 @@ describe('a low score', () => {
     const startAt = `${THURSDAY}T18:00:00Z`;
     expect(kindAfter(workoutOn(THURSDAY, {startAt}))).toBe('easy');
   });
+});
+
+it('offers a sore beginner a walk in place of today’s run/walk, once', () => {
+  const plan = checkIn(planFor({baselineWeeklyMin: 30}), THURSDAY, EXHAUSTED);
+  const [offered] = sessionsToSpare(plan, THURSDAY);
+  const eased = change(plan, THURSDAY, {type: 'ease', sessionId: offered.id});
+  expect(cardioOn(eased, THURSDAY).kind).toBe('walk');
+  expect(sessionsToSpare(eased, THURSDAY)).toEqual([]);
 });
 
 it.each([EXHAUSTED, INJURED])('a second check-in replaces %j', answers => {
@@ -129,6 +138,14 @@ describe('missed weeks', () => {
     expect(weekOn(planOn(tenK(baseline), day(28)), day(28)).targetMin).toBe(
       lowest,
     );
+  });
+
+  it('call no session gentler that has grown', () => {
+    const plan = planOn(followedUntil(tenK(30), day(13)), day(21));
+    const grown = plan.sessions.filter(
+      s => s.targetMin > s.changes?.[0].was.targetMin,
+    );
+    expect(new Set(grown.map(s => s.status))).toEqual(new Set(['planned']));
   });
 
   it('are not cancelled by cycling when the goal is a race', () => {

@@ -154,15 +154,88 @@ describe('a plan reads like a coach’s', () => {
 
   it('takes a new runner from run/walk to unbroken running', () => {
     const plan = planFor({baselineWeeklyMin: 30, targetDate: day(16 * 7)});
-    expect(summaryOf(cardioOn(plan, day(1)), null, 'km')).toBe(
-      '3 × 1 min gentle jog, 90 s walk between',
+    expect(summaryOf(cardioOn(plan, day(3)), null, 'km')).toBe(
+      '4 × 1 min gentle jog, 90 s walk between',
     );
-    expect(cardioOn(plan, day(12 * 7 + 1)).kind).toBe('easy');
+    expect(cardioOn(plan, day(12 * 7 + 3)).kind).toBe('easy');
+  });
+
+  it('gets from the starter week to half an hour in time for a 5K in 13 weeks', () => {
+    const plan = planFor({baselineWeeklyMin: 30, targetDate: day(13 * 7)});
+    expect(Math.max(...plan.outline.map(week => week.longestMin))).toBe(30);
+  });
+
+  describe('for a keen walker who has never run', () => {
+    const plan = planFor({
+      type: 'race_10k',
+      baselineWeeklyMin: 240,
+      daysAvailable: WEEKDAYS,
+      newToRunning: true,
+      targetDate: day(13 * 7 + 6),
+    });
+    const runs = plan.sessions.filter(session => session.type === 'run');
+
+    it('runs on no two days in a row, and walks the rest', () => {
+      const gaps = runs
+        .slice(1)
+        .map((run, i) => daysBetween(runs[i].date, run.date));
+      expect(Math.min(...gaps)).toBe(2);
+      expect(kindsIn(plan.sessions)).toContain('walk');
+    });
+
+    it('tries nothing new in race week', () => {
+      expect(kindsIn(runs)).toEqual(['run_walk']);
+    });
+
+    it('adds at most one repeat’s running to the longest outing', () => {
+      let mostS = 480;
+      for (const {repeats} of runs) {
+        expect(repeats.count * repeats.workS).toBeLessThanOrEqual(mostS + 540);
+        mostS = Math.max(mostS, repeats.count * repeats.workS);
+      }
+    });
+  });
+
+  it('keeps the two runs of a health plan apart', () => {
+    const goal = goalOf({type: 'health', daysAvailable: [1, 2, 3, 4, 5]});
+    const [one, other] = firstWeekOf(buildPlan(goal, day(3))).filter(
+      session => session.type === 'run',
+    );
+    expect(daysBetween(one.date, other.date)).toBeGreaterThan(1);
+  });
+
+  it('starts a daily runner’s long run at what the race needs, and grows it', () => {
+    const plan = planFor({
+      type: 'race_half',
+      baselineWeeklyMin: 350,
+      daysAvailable: WEEKDAYS,
+    });
+    const longRuns = plan.sessions.filter(session => session.kind === 'long');
+    expect(longRuns.map(run => run.targetMin)).toEqual([
+      90, 99, 109, 87, 120, 132, 92,
+    ]);
+  });
+
+  it('pads no marathon session with a long warm-up or a beginner’s repeats', () => {
+    const plan = planFor({
+      type: 'race_marathon',
+      baselineWeeklyMin: 300,
+      daysAvailable: WEEKDAYS,
+      targetDate: day(24 * 7),
+    });
+    for (const session of between(plan.sessions, day(28), day(168)).filter(
+      isHard,
+    )) {
+      expect(stepsOf(session)[0].seconds).toBeLessThanOrEqual(15 * 60);
+      expect(session.repeats.workS).toBeGreaterThan(60);
+    }
   });
 
   it('says where the athlete stands', () => {
     const plan = planFor({targetDate: day(58)});
-    expect(goalLine(plan, MONDAY, 'km')).toBe('5K on 28 April · lead-in');
+    expect(goalLine(plan, MONDAY, 'km')).toBe(
+      '5K on 28 April · getting started',
+    );
     expect(goalLine(plan, day(16), 'km')).toBe('5K on 28 April · week 3 of 8');
     expect(goalLine(plan, day(58), 'km')).toBe('5K · race day');
   });

@@ -1,7 +1,7 @@
 import {weekdayOf} from '@stridekin/core/calendar';
 import {planOn} from '@stridekin/core/plan/adapt/advance';
 import {applyEdit, editProblem, editWarnings} from '@stridekin/core/plan/edits';
-import {between, cardioMinutes} from '@stridekin/core/plan/sessions';
+import {between, cardioMinutes, isHard} from '@stridekin/core/plan/sessions';
 import {weekOn} from '@stridekin/core/plan/weeks';
 import {
   cardioOn,
@@ -137,6 +137,24 @@ describe('a changed goal', () => {
       kind: 'easy',
       status: 'adapted',
     });
+  });
+
+  it('holds nothing hard in the week after a race', () => {
+    const raced = withWorkouts(
+      followedUntil(plan, day(55)),
+      workoutOn(day(56)),
+    );
+    const after = changeGoal(raced, day(57), {targetDate: day(120)});
+    const firstHard = between(after.sessions, day(57), day(120)).find(isHard);
+    expect(firstHard.date > day(63)).toBe(true);
+  });
+
+  it('remembers which archived runs were no race efforts', () => {
+    const unevenRunDates = [day(-50)];
+    const after = changeGoal({...plan, unevenRunDates}, MONDAY, {
+      type: 'race_10k',
+    });
+    expect(after.unevenRunDates).toEqual(unevenRunDates);
   });
 
   it('keeps resting an injury', () => {

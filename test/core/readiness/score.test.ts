@@ -1,6 +1,17 @@
 import {planOn} from '@stridekin/core/plan/adapt/advance';
-import {explainReadiness, scoreCheckIn} from '@stridekin/core/readiness/score';
-import {day, planFor, withWorkouts, workoutOn} from '../plan/athletes';
+import {
+  explainReadiness,
+  readinessOn,
+  scoreCheckIn,
+} from '@stridekin/core/readiness/score';
+import {
+  checkIn,
+  day,
+  followedUntil,
+  planFor,
+  withWorkouts,
+  workoutOn,
+} from '../plan/athletes';
 
 const FRIDAY = day(4);
 
@@ -39,8 +50,17 @@ it('names what cost the points', () => {
   });
 });
 
-it('advises no push on very sore legs or after three hard days', () => {
+it('advises no push on very sore legs, poor sleep or three hard days', () => {
   expect(explainReadiness(scored(4, 2)).level).toBe('push');
+  expect(explainReadiness(scored(2, 1)).level).toBe('steady');
   expect(explainReadiness(scored(5, 4)).level).toBe('steady');
   expect(explainReadiness(scored(5, 1, [8, 8, 8])).level).toBe('steady');
+});
+
+it('advises no push in race week', () => {
+  const plan = checkIn(followedUntil(planFor(), day(52)), day(53));
+  expect(readinessOn(plan, day(53))).toMatchObject({
+    score: 100,
+    level: 'steady',
+  });
 });
