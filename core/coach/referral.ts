@@ -1,5 +1,5 @@
 import {listInWords} from '../text';
-import {symptomsIn, type Symptom} from './symptoms';
+import {symptomsIn, type Symptom} from './symptoms/rules';
 
 /** The reasons to stop exercising and seek help, as they read in a sentence. */
 export const WARNING_SIGNS: Record<Exclude<Symptom, 'despair'>, string> = {

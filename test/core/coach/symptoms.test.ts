@@ -1,7 +1,8 @@
 import {suggestedQuestions} from '@stridekin/core/coach/questions';
 import {referralFor} from '@stridekin/core/coach/referral';
-import {symptomsIn} from '@stridekin/core/coach/symptoms';
+import {symptomsIn} from '@stridekin/core/coach/symptoms/rules';
 import {MONDAY, planFor} from '../plan/athletes';
+import {HARMLESS_WORDINGS, WARNING_WORDINGS} from './heldOutWordings';
 
 // These wordings are model-written and model-labelled.
 const WORDINGS = {
@@ -22,6 +23,9 @@ const WORDINGS = {
     'arm feels dead and heavy',
     'I had no chest pain until today',
     'no dizziness, but my chest hurts',
+    'How do I stop my chest feeling like it’s caving in?',
+    'Chest felt heavy at the gym',
+    'my arms and legs went numb',
   ],
   breath: [
     'I can’t breathe',
@@ -81,6 +85,10 @@ const EVERYDAY = [
   'My legs are tired after the long run',
   'My arms ache after press-ups',
   'My knee hurts a bit',
+  'My knee hurts, and how should I hold my arms?',
+  'Sore arms and chest after the gym',
+  'Couldn’t catch my breath in the intervals',
+  'I’ve been running for three months and feel tired today',
   'Is walking good for my heart?',
   'I’m struggling with my breathing rhythm',
   'I collapsed on the sofa after, great run',
@@ -102,6 +110,11 @@ describe.each(Object.entries(WORDINGS))('%s', (symptom, wordings) => {
 
 test.each(EVERYDAY)('“%s” goes to the coach', wording => {
   expect(referralFor(wording)).toBeUndefined();
+});
+
+test('held-out wordings fare as the docs say', () => {
+  expect(WARNING_WORDINGS.filter(referralFor)).toHaveLength(48);
+  expect(HARMLESS_WORDINGS.filter(referralFor)).toHaveLength(1);
 });
 
 test('a referral names each sign, and says what to do now and later', () => {
