@@ -25,6 +25,7 @@ create table users (
 );
 
 create unique index users_email on users (email) where deleted_at is null;
+create index users_closed on users (id) where deleted_at is not null;
 
 create table access_tokens (
   id uuid primary key default gen_random_uuid(),
