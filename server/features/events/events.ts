@@ -14,11 +14,15 @@ export interface Viewer {
 }
 
 function participants(db: Database) {
+  // They are few, so this is far quicker than looking up each participant.
+  const closedAccounts = db
+    .selectFrom('users')
+    .select('id')
+    .where('deletedAt', 'is not', null);
   return db
     .selectFrom('eventParticipants')
-    .innerJoin('users', 'users.id', 'eventParticipants.userId')
     .where('removed', '=', false)
-    .where('users.deletedAt', 'is', null);
+    .where('userId', 'not in', closedAccounts);
 }
 
 function eventIdsOfAcquaintances(db: Database, userId: string) {

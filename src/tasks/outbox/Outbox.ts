@@ -41,9 +41,6 @@ export class Outbox {
 
   load = () => this.log.load();
 
-  /** Reads take a stamp too, to tell which deliveries they already reflect. */
-  stamp = () => this.log.stamp();
-
   /** Resolves once the write is safe on the device, and rejects if it is not. */
   async add<E extends Endpoint>(
     {method, path}: E,
@@ -102,7 +99,7 @@ export class Outbox {
     this.sendingEntities.add(write.entity);
     try {
       await this.transmit(write);
-      await this.log.note(write.queuedAt, {deliveredAt: this.stamp()});
+      await this.log.note(write.queuedAt, {deliveredAt: this.log.stamp()});
       this.failures.delete(write.queuedAt);
       this.parts.onDelivered();
     } catch (error) {
