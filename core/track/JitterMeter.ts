@@ -1,5 +1,3 @@
-import {sum} from '../numbers';
-
 const SAMPLES_REMEMBERED = 60;
 const FIRST_GUESS_WORTH = 3;
 
@@ -43,14 +41,17 @@ export class JitterMeter<Reading extends {t: number}> {
 
   /** The third divided difference, scaled so that white noise keeps its size. */
   private leftOverM(): number {
-    const times = this.recent.map(({t}) => t);
-    const weights = times.map(t =>
-      times.reduce((weight, other) => weight / (t - other || 1), 1),
-    );
     const metres = this.toMetres(this.recent);
-    const difference = sum(
-      weights.map((weight, at) => weight * (metres[at] ?? 0)),
-    );
-    return (SIGMA_PER_MEAN * Math.abs(difference)) / Math.hypot(...weights);
+    let difference = 0;
+    let squares = 0;
+    for (const [at, {t}] of this.recent.entries()) {
+      let weight = 1;
+      for (const other of this.recent) {
+        weight /= t - other.t || 1;
+      }
+      difference += weight * (metres[at] ?? 0);
+      squares += weight * weight;
+    }
+    return (SIGMA_PER_MEAN * Math.abs(difference)) / Math.sqrt(squares);
   }
 }

@@ -10,6 +10,9 @@ const DIGITS = Array.from({length: 128}, (_, charCode) =>
 export const MAX_PACKED_LENGTH = 10;
 const MAX_WEIGHT = BASE ** (MAX_PACKED_LENGTH - 1);
 
+/** Text that grows by single characters is slow to build and to read. */
+const CHARACTERS_AT_ONCE = 1024;
+
 // Codes 0, 1, 2, 3, 4… stand for unknown, 0, -1, 1, -2…
 function toCode(value: number | null): number {
   if (value === null) {
@@ -27,16 +30,21 @@ function fromCode(code: number): number | null {
 
 /** Integers as text, one character each from -15 to 15. */
 export function packIntegers(values: readonly (number | null)[]): string {
+  const charCodes: number[] = [];
   let text = '';
   for (const value of values) {
     let code = toCode(value);
     while (code >= BASE) {
-      text += ALPHABET.charAt(BASE + (code % BASE));
-      code = Math.floor(code / BASE);
+      const rest = Math.floor(code / BASE);
+      charCodes.push(ALPHABET.charCodeAt(BASE + code - rest * BASE));
+      code = rest;
     }
-    text += ALPHABET.charAt(code);
+    charCodes.push(ALPHABET.charCodeAt(code));
+    if (charCodes.length >= CHARACTERS_AT_ONCE) {
+      text += String.fromCharCode(...charCodes.splice(0));
+    }
   }
-  return text;
+  return text + String.fromCharCode(...charCodes);
 }
 
 /** Null unless the text holds exactly `count` packed integers. */

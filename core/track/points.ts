@@ -14,9 +14,13 @@ export function speedBetween(from: Fix, to: Fix): number {
 }
 
 /** Many times quicker than `flat` on long arrays. */
-export function pointsOf(route: Route): RoutePoint[] {
-  const points: RoutePoint[] = [];
-  forEachPoint(route, point => points.push(point));
+export function pointsOf<Point>(stretches: Point[][]): Point[] {
+  const points: Point[] = [];
+  for (const stretch of stretches) {
+    for (const point of stretch) {
+      points.push(point);
+    }
+  }
   return points;
 }
 

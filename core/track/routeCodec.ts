@@ -37,6 +37,19 @@ const COLUMNS: Record<keyof RoutePoint, Column> = {
   hr: {scale: 1, ...HEART_RATE_RANGE},
 };
 
+// Several times quicker than `point[name]`.
+const READERS: Record<keyof RoutePoint, (point: RoutePoint) => number | null> =
+  {
+    t: point => point.t,
+    distanceM: point => point.distanceM,
+    movingS: point => point.movingS,
+    lat: point => point.lat,
+    lon: point => point.lon,
+    altM: point => point.altM,
+    accuracyM: point => point.accuracyM,
+    hr: point => point.hr,
+  };
+
 const columnField = z.string().max(MAX_ROUTE_POINTS * MAX_PACKED_LENGTH);
 
 /** Checks the shape only; `decodeRoute` checks what the columns hold. */
@@ -68,19 +81,22 @@ function encodeColumn(points: RoutePoint[], name: keyof RoutePoint): string {
   const {scale, steady, rising} = column;
   let previous = 0;
   let expectedDelta = 0;
-  const deltas = points.map(({[name]: value}) => {
+  const read = READERS[name];
+  const surprises: (number | null)[] = [];
+  for (const point of points) {
+    const value = read(point);
     const isKnown = isPossible(value, column);
     if (!isKnown && !rising) {
-      return null;
+      surprises.push(null);
+      continue;
     }
     const scaled = isKnown ? Math.round(value * scale) : previous;
     const delta = rising ? Math.max(0, scaled - previous) : scaled - previous;
-    const surprise = delta - expectedDelta;
+    surprises.push(delta - expectedDelta);
     previous += delta;
     expectedDelta = steady ? delta : 0;
-    return surprise;
-  });
-  return packIntegers(deltas);
+  }
+  return packIntegers(surprises);
 }
 
 function decodeColumn(text: string, name: keyof RoutePoint, count: number) {
