@@ -1,8 +1,8 @@
 import type {Workout, WorkoutUpload} from '../api/workouts';
 import {isoAt} from '../clock';
-import {routeTotals} from '../track/totals';
+import {routeTotals, type RouteTotals} from '../track/totals';
 import type {Route} from '../track/types';
-import {coversDistance} from './activity';
+import {coversDistance, type Activity} from './activity';
 import {applyEdit} from './edit';
 import type {RoutedWorkout} from './routed';
 
@@ -12,6 +12,8 @@ export interface Arrival extends Omit<WorkoutUpload, 'route'> {
   source: Workout['source'];
   /** The sender's id for it, else a hash of its file. */
   externalId?: string | null;
+  /** The sport in its file's words, which may be vaguer than `type`. */
+  statedType?: Activity;
   route: Route;
 }
 
@@ -19,7 +21,8 @@ const rounded = (value: number | null) => value && Math.round(value);
 
 export function workoutFrom(arrival: Arrival): RoutedWorkout {
   const {type, route, title = ''} = arrival;
-  const sensed = routeTotals(route);
+  let totals: RouteTotals | undefined;
+  const sensed = () => (totals ??= routeTotals(route));
   const hasDistance = coversDistance(type);
   const workout: Workout = {
     id: arrival.id,
@@ -33,13 +36,13 @@ export function workoutFrom(arrival: Arrival): RoutedWorkout {
     durationS: Math.round(Math.max(arrival.durationS, arrival.movingS)),
     movingS: Math.round(arrival.movingS),
     distanceM: hasDistance
-      ? (arrival.distanceM ?? (sensed.distanceM || null))
+      ? (arrival.distanceM ?? (sensed().distanceM || null))
       : null,
     distanceEstimated: arrival.distanceEstimated ?? false,
     consoleDistanceM: null,
-    elevGainM: arrival.elevGainM ?? sensed.elevGainM,
-    avgHr: rounded(arrival.avgHr ?? sensed.avgHr),
-    maxHr: rounded(arrival.maxHr ?? sensed.maxHr),
+    elevGainM: arrival.elevGainM ?? sensed().elevGainM,
+    avgHr: rounded(arrival.avgHr ?? sensed().avgHr),
+    maxHr: rounded(arrival.maxHr ?? sensed().maxHr),
     effort: arrival.effort ?? null,
     title,
     titleEdited: title !== '' && arrival.source !== 'import',

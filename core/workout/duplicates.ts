@@ -1,6 +1,7 @@
 import type {Workout} from '../api/workouts';
 import {SECOND_MS} from '../clock';
 import type {Activity} from './activity';
+import type {Arrival} from './arrival';
 
 export const SAME_START_MS = 120 * SECOND_MS;
 const SIMILAR_DURATION_SHARE = 0.8;
@@ -22,6 +23,8 @@ export interface KnownRecording extends Recording {
   presentType: Activity | null;
 }
 
+type Newcomer = Workout & Pick<Arrival, 'byHand' | 'statedType'>;
+
 type Timed = {durationS: number};
 
 export const isOverTwiceAsLong = (one: Timed, other: Timed) =>
@@ -39,11 +42,13 @@ function isSameRecording(known: Recording, newcomer: Workout): boolean {
   );
 }
 
-function startsAlike(known: KnownRecording, newcomer: Workout): boolean {
+function startsAlike(known: KnownRecording, newcomer: Newcomer): boolean {
   const apartMs = Date.parse(known.startAt) - Date.parse(newcomer.startAt);
   return (
     Math.abs(apartMs) <= SAME_START_MS &&
-    [known.type, known.presentType].includes(newcomer.type)
+    [known.type, known.presentType].some(
+      type => type === newcomer.type || type === newcomer.statedType,
+    )
   );
 }
 
@@ -78,7 +83,7 @@ export interface Match {
 
 /** Finds the workout, live or deleted, that a newcomer is a recording of. */
 export function findMatch(
-  newcomer: Workout & {byHand?: boolean},
+  newcomer: Newcomer,
   known: KnownRecording[],
 ): Match | null {
   const repeated = known.find(one => isSameRecording(one, newcomer));

@@ -35,15 +35,15 @@ export function tempoOf(type: Activity, units: Units) {
   };
 }
 
-/** "5.00 km · 25:00 · 5:00 /km", or the time alone without a distance. */
+/** "5.00 km · 25:00 · 5:00 /km", or "25 min" without a distance. */
 export function describeWorkout(
   workout: Covered & {type: Activity},
   units: Units,
 ): string {
-  const time = formatStopwatch(workout.movingS);
   if (!workout.distanceM) {
-    return time;
+    return formatMinutes(Math.max(1, workout.movingS / 60));
   }
+  const time = formatStopwatch(workout.movingS);
   const tempo = tempoOf(workout.type, units).format(speedOf(workout));
   return `${formatDistance(workout.distanceM, units)} · ${time} · ${tempo}`;
 }

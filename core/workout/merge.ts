@@ -40,6 +40,14 @@ function bestTitle(workouts: Workout[]) {
   return {title: named?.title ?? '', titleEdited: named?.titleEdited ?? false};
 }
 
+/** A file's run may be taken for a treadmill run only for its lack of a map. */
+function mergedType(stored: RoutedWorkout, newcomer: RoutedWorkout) {
+  const {type, source} = stored.workout;
+  const gainsMap = !hasPositions(stored.route) && hasPositions(newcomer.route);
+  const wasOutdoors = type === 'treadmill' && source === 'import' && gainsMap;
+  return wasOutdoors ? newcomer.workout.type : type;
+}
+
 /**
  * Joins a second recording to a workout. It keeps the athlete's edits, and its
  * own distance and time unless the newcomer is over twice as long.
@@ -62,12 +70,13 @@ export function mergeWorkouts(
     externalId: first.externalId ?? second.externalId,
     notes: first.notes || second.notes,
     effort: first.effort ?? second.effort,
-    exercises: first.exercises.length > 0 ? first.exercises : second.exercises,
+    exercises:
+      [first.exercises, second.exercises].find(list => list.length > 0) ?? [],
   };
   const consoleDistanceM =
     first.consoleDistanceM ?? second.consoleDistanceM ?? undefined;
   return applyEdit(
     {workout, route: measured.route},
-    {type: first.type, consoleDistanceM},
+    {type: mergedType(stored, newcomer), consoleDistanceM},
   );
 }

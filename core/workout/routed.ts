@@ -1,6 +1,5 @@
 import type {Workout} from '../api/workouts';
 import {SECOND_MS} from '../clock';
-import {sum} from '../numbers';
 import {bestEfforts} from '../track/bestEfforts';
 import {barePoint, endsOf} from '../track/points';
 import {rescaleRoute} from '../track/rescale';
@@ -66,19 +65,27 @@ function routeIdOf({workout, route}: RoutedWorkout): string | null {
   if (!ends) {
     return null;
   }
-  const countKnown = (field: 'lat' | 'hr') =>
-    sum(
-      route.map(
-        stretch => stretch.filter(point => point[field] !== null).length,
-      ),
-    );
+  let positions = 0;
+  let pulses = 0;
+  for (const stretch of route) {
+    for (const {lat, hr} of stretch) {
+      positions += lat === null ? 0 : 1;
+      pulses += hr === null ? 0 : 1;
+    }
+  }
   const marks = [
     Math.round(ends.first.t),
     Math.round(ends.last.t),
-    countKnown('lat'),
-    countKnown('hr'),
+    positions,
+    pulses,
   ];
   return [workout.id, ...marks.map(mark => mark.toString(36))].join('.');
+}
+
+/** Whether both routes have the same ends, and as many positions and pulses. */
+export function haveSameRoute(one: Workout, other: Workout): boolean {
+  const marksOf = ({id, routeId}: Workout) => routeId?.slice(id.length);
+  return marksOf(one) === marksOf(other);
 }
 
 function readFromRoute(routed: RoutedWorkout): Partial<Workout> {

@@ -4,8 +4,11 @@ import {
   SAME_START_MS,
   type KnownRecording,
 } from '@stridekin/core/workout/duplicates';
+import type {QueryCreator} from 'kysely';
 import type {Database} from '../../db/database';
-import {idTaken} from './rows';
+import type {Tables} from '../../db/tables';
+import {conflict} from '../../http/errors';
+import type {PreparedWorkout} from './prepare';
 
 // A match's own partner may have started as far again from the newcomer.
 const NEARBY_MS = 2 * SAME_START_MS;
@@ -54,12 +57,15 @@ export function longestRecordingOf(db: Database, workoutId: string) {
     .executeTakeFirstOrThrow();
 }
 
+const idTaken = () =>
+  conflict('That id is in use. Send the workout with a new one.');
+
 export async function rememberRecording(
-  db: Database,
-  newcomer: Workout,
+  db: QueryCreator<Tables>,
+  {workout, statedType: type = workout.type}: PreparedWorkout,
   workoutId: string | null,
 ): Promise<void> {
-  const {id, userId, externalId, deviceId, type, startAt, durationS} = newcomer;
+  const {id, userId, externalId, deviceId, startAt, durationS} = workout;
   const asRecorded = {externalId, deviceId, type, startAt, durationS};
   await db
     .insertInto('recordings')

@@ -1,4 +1,4 @@
-import {deflateRawSync, inflateRawSync} from 'node:zlib';
+import {constants, deflateRawSync, inflateRawSync} from 'node:zlib';
 import {
   decodeRoute,
   encodeRoute,
@@ -7,9 +7,12 @@ import {
 import type {Route} from '@stridekin/core/track/types';
 import type {Database} from '../../db/database';
 
+// Twice as quick as the default level, for 7% more bytes.
+const QUICKLY = {level: constants.Z_BEST_SPEED};
+
 export function deflateRoute(route: Route): Uint8Array | null {
   return route.length > 0
-    ? deflateRawSync(JSON.stringify(encodeRoute(route)))
+    ? deflateRawSync(JSON.stringify(encodeRoute(route)), QUICKLY)
     : null;
 }
 
@@ -34,20 +37,17 @@ export async function findRoute(db: Database, workoutId: string) {
   return encoded ? decodeRoute(encoded) : [];
 }
 
-export async function saveRoute(
+export function routeUpsert(
   db: Database,
   workoutId: string,
-  deflated: Uint8Array | null,
-): Promise<void> {
-  if (deflated) {
-    await db
-      .insertInto('routes')
-      .values({workoutId, deflated})
-      .onConflict(known =>
-        known
-          .column('workoutId')
-          .doUpdateSet(({ref}) => ({deflated: ref('excluded.deflated')})),
-      )
-      .execute();
-  }
+  deflated: Uint8Array,
+) {
+  return db
+    .insertInto('routes')
+    .values({workoutId, deflated})
+    .onConflict(known =>
+      known
+        .column('workoutId')
+        .doUpdateSet(({ref}) => ({deflated: ref('excluded.deflated')})),
+    );
 }

@@ -1,10 +1,12 @@
 import type {Workout} from '@stridekin/core/api/workouts';
 import type {RoutedWorkout} from '@stridekin/core/workout/routed';
+import type {QueryCreator} from 'kysely';
 import {withLock, type Database} from '../../db/database';
-import {conflict} from '../../http/errors';
+import type {Tables} from '../../db/tables';
 import type {PreparedWorkout} from './prepare';
-import {addBestEfforts, recountAround, replaceBestEfforts} from './rollups';
-import {deflateRoute, saveRoute} from './routeStorage';
+import {rememberRecording} from './recordings';
+import {bestEffortsInsert, recountAround, replaceBestEfforts} from './rollups';
+import {deflateRoute, routeUpsert} from './routeStorage';
 
 /** Every write below runs inside this, one at a time for each athlete. */
 export function withWorkoutsLocked<Result>(
@@ -15,9 +17,6 @@ export function withWorkoutsLocked<Result>(
   return withLock(db, `workouts:${userId}`, work);
 }
 
-export const idTaken = () =>
-  conflict('That id is in use. Send the workout with a new one.');
-
 const toRow = (workout: Workout) => ({
   ...workout,
   exercises: JSON.stringify(workout.exercises),
@@ -25,18 +24,28 @@ const toRow = (workout: Workout) => ({
   bestEfforts: JSON.stringify(workout.bestEfforts),
 });
 
+/**
+ * All the rows go in one round trip. Every workout has a recording with its
+ * id, so a taken id fails there, and that rolls the rest back.
+ */
 export async function insertWorkout(
   db: Database,
-  {workout, deflatedRoute}: PreparedWorkout,
+  prepared: PreparedWorkout,
 ): Promise<void> {
-  await db
-    .insertInto('workouts')
-    .values(toRow(workout))
-    .onConflict(known => known.doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(idTaken);
-  await saveRoute(db, workout.id, deflatedRoute);
-  await addBestEfforts(db, workout);
+  const {workout, deflatedRoute} = prepared;
+  const writes = {
+    workout: db
+      .insertInto('workouts')
+      .values(toRow(workout))
+      .onConflict(known => known.doNothing()),
+    route: deflatedRoute && routeUpsert(db, workout.id, deflatedRoute),
+    efforts: bestEffortsInsert(db, workout),
+  };
+  const withWrites = Object.entries(writes).reduce<QueryCreator<Tables>>(
+    (query, [name, write]) => (write ? query.with(name, () => write) : query),
+    db,
+  );
+  await rememberRecording(withWrites, prepared, workout.id);
   await recountAround(db, workout);
 }
 
@@ -50,8 +59,10 @@ export async function updateWorkout(
     .set(toRow(workout))
     .where('id', '=', before.id)
     .execute();
-  if (workout.routeId !== before.routeId) {
-    await saveRoute(db, workout.id, deflateRoute(route));
+  const changedRoute =
+    workout.routeId !== before.routeId && deflateRoute(route);
+  if (changedRoute) {
+    await routeUpsert(db, workout.id, changedRoute).execute();
   }
   await replaceBestEfforts(db, workout);
   await recountAround(db, workout);

@@ -74,7 +74,7 @@ it.each([
   ['run', 6.63 * 1609.344, 2810, 'mi', '6.63 mi · 46:50 · 7:04 /mi'],
   ['run', 5000, 1798, 'km', '5.00 km · 29:58 · 6:00 /km'],
   ['cycle', 30_000, 3600, 'km', '30.00 km · 1:00:00 · 30.0 km/h'],
-  ['yoga', null, 1200, 'km', '20:00'],
+  ['yoga', null, 1200, 'km', '20 min'],
 ])('describes a %s of %d m', (type, distanceM, movingS, units, text) => {
   expect(describeWorkout({type, distanceM, movingS}, units)).toBe(text);
 });
