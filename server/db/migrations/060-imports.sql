@@ -31,7 +31,7 @@ create table archives (
   depth smallint not null,
   size_bytes bigint not null default 0,
   unpacked_bytes bigint not null default 0,
-  touched_at timestamptz not null
+  created_at timestamptz not null
 );
 
 create index archives_user on archives (user_id);
@@ -52,7 +52,8 @@ create table archive_members (
   import_id uuid not null references imports on delete cascade,
   archive_id uuid not null references archives on delete cascade,
   name text not null,
-  entry jsonb not null
+  entry jsonb not null,
+  caption jsonb
 );
 
 create index archive_members_next on archive_members (import_id, id);

@@ -2,7 +2,8 @@ import path from 'node:path';
 import {MINUTE_MS} from '@stridekin/core/clock';
 import type {FastifyInstance} from 'fastify';
 import {Piscina} from 'piscina';
-import type {ParsedFile, ParseReply, ParseTask} from './parseFile';
+import type {PreparedWorkout} from '../workouts/prepare';
+import type {ParseReply, ParseTask} from './parseFile';
 import {Refusal} from './Refusal';
 
 // A file's samples all die together, so a roomy nursery saves copying them.
@@ -22,7 +23,7 @@ export class FileParser {
     app.addHook('onClose', async () => this.pool?.close());
   }
 
-  async parse(task: ParseTask): Promise<ParsedFile> {
+  async parse(task: ParseTask): Promise<PreparedWorkout[]> {
     this.pool ??= this.startPool();
     const reply = await this.pool
       .run(task)
@@ -32,7 +33,7 @@ export class FileParser {
           : error;
       });
     if ('workouts' in reply) {
-      return reply;
+      return reply.workouts;
     }
     if (reply.fault) {
       this.app.log.error({err: reply.fault}, 'workout file not understood');

@@ -1,3 +1,5 @@
+import {IMPORT_LIMITS} from '@stridekin/core/api/imports';
+
 export type RefusalCode =
   'not_a_workout' | 'damaged_file' | 'unsupported_sport' | 'too_large';
 
@@ -42,3 +44,9 @@ export const cutShort = () => damaged('is incomplete: its end is cut off');
 
 export const tooLarge = (what: string, limitMb: number) =>
   new Refusal('too_large', `${what} is larger than ${limitMb} MB.`);
+
+export const tooManyWorkouts = () =>
+  new Refusal(
+    'too_large',
+    `The file holds more than ${IMPORT_LIMITS.fileWorkouts} workouts. Export them in parts.`,
+  );

@@ -1,8 +1,11 @@
 import type {User} from '@stridekin/core/api/account';
 import type {FileOutcome} from '@stridekin/core/api/imports';
 import type {Database} from '../../db/database';
-import {storeWorkout} from '../workouts/store';
+import type {PreparedWorkout} from '../workouts/prepare';
+import {withWorkoutsLocked} from '../workouts/rows';
+import {admitWorkout} from '../workouts/store';
 import type {FileParser} from './FileParser';
+import type {WorkoutFile} from './parseFile';
 
 const DELETED_EARLIER = 'You deleted this workout, so it was not brought back.';
 
@@ -19,18 +22,14 @@ export interface FileEnding {
   workoutIds?: string[];
 }
 
-/** Stores a file's workouts, or throws a `Refusal`. */
-export async function importFile(
-  {db, parser, user}: Importer,
-  bytes: Buffer,
-  externalId?: string,
+async function admitAll(
+  db: Database,
+  workouts: PreparedWorkout[],
 ): Promise<FileEnding> {
-  const {id: userId, timeZone} = user;
-  const {workouts} = await parser.parse({bytes, userId, timeZone, externalId});
   const outcomes = new Set<string>();
   const workoutIds: string[] = [];
   for (const workout of workouts) {
-    const {outcome, workoutId} = await storeWorkout(db, workout);
+    const {outcome, workoutId} = await admitWorkout(db, workout);
     outcomes.add(outcome);
     if (workoutId) {
       workoutIds.push(workoutId);
@@ -43,4 +42,20 @@ export async function importFile(
   const changes = ['imported', 'merged'] as const;
   const status = changes.find(change => outcomes.has(change)) ?? 'duplicate';
   return {status, workoutIds};
+}
+
+/**
+ * Stores a file's workouts and lets `log` note how that ended, all or nothing.
+ * Throws a `Refusal` if the file has none.
+ */
+export async function importFile<Logged>(
+  {db, parser, user}: Importer,
+  file: WorkoutFile,
+  log: (transaction: Database, ending: FileEnding) => Promise<Logged>,
+): Promise<Logged> {
+  const {id: userId, timeZone} = user;
+  const workouts = await parser.parse({...file, userId, timeZone});
+  return withWorkoutsLocked(db, userId, async transaction =>
+    log(transaction, await admitAll(transaction, workouts)),
+  );
 }

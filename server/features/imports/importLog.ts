@@ -3,7 +3,8 @@ import type {ParsedRequestOf} from '@stridekin/core/api/endpoint';
 import type {Import, listImports} from '@stridekin/core/api/imports';
 import type {Page} from '@stridekin/core/api/paging';
 import {isoAt} from '@stridekin/core/clock';
-import type {Selectable} from 'kysely';
+import type {ExpressionBuilder, Selectable} from 'kysely';
+import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {Database} from '../../db/database';
 import {newestFirst} from '../../db/paging';
 import type {Tables} from '../../db/tables';
@@ -20,14 +21,24 @@ export interface ArrivedFile {
   now: number;
 }
 
-export type Ending = Pick<Import, 'status'> &
+type Ending = Pick<Import, 'status'> &
   Partial<Pick<ImportRow, 'reason' | 'workoutIds' | 'progress'>>;
+
+/** Names a row's workouts. History shows as much of a locked one. */
+function itsWorkouts(eb: ExpressionBuilder<Tables, 'imports'>) {
+  const workouts = eb
+    .selectFrom('workouts')
+    .select(['workouts.id', 'type', 'title', 'date'])
+    .where('workouts.id', '=', eb.fn.any('imports.workoutIds'))
+    .orderBy('startAt');
+  return jsonArrayFrom(workouts).as('workouts');
+}
 
 export function logImport(
   db: Database,
   {now, fileName, ...arrival}: ArrivedFile,
   {progress, workoutIds = [], ...ending}: Ending,
-): Promise<ImportRow> {
+): Promise<Import> {
   return db
     .insertInto('imports')
     .values({
@@ -40,30 +51,11 @@ export function logImport(
       createdAt: isoAt(now),
     })
     .returningAll()
+    .returning(itsWorkouts)
     .executeTakeFirstOrThrow();
 }
 
-/** Names the rows' workouts. History shows as much of a locked one. */
-async function describer(db: Database, rows: ImportRow[]) {
-  const ids = rows.flatMap(row => row.workoutIds);
-  const workouts = await db
-    .selectFrom('workouts')
-    .select(['id', 'type', 'title', 'date'])
-    .where('id', '=', eb => eb.fn.any(eb.val(ids)))
-    .orderBy('startAt')
-    .execute();
-  return (row: ImportRow): Import => ({
-    ...row,
-    workouts: workouts.filter(({id}) => row.workoutIds.includes(id)),
-  });
-}
-
-export async function describeImport(db: Database, row: ImportRow) {
-  const describe = await describer(db, [row]);
-  return describe(row);
-}
-
-export async function findImports(
+export function findImports(
   db: Database,
   userId: string,
   {zipId, status, ...page}: ParsedRequestOf<typeof listImports>['query'],
@@ -71,15 +63,15 @@ export async function findImports(
   let query = db
     .selectFrom('imports')
     .selectAll()
+    .select(itsWorkouts)
     .where('userId', '=', userId)
     .where('zipId', zipId ? '=' : 'is', zipId ?? null);
   if (status) {
     query = query.where('status', '=', status);
   }
-  const {items, nextCursor} = await newestFirst(
+  return newestFirst(
     query,
     {time: 'createdAt', id: 'id', timeOf: row => row.createdAt},
     page,
   );
-  return {items: items.map(await describer(db, items)), nextCursor};
 }

@@ -1,7 +1,11 @@
 import type {FastifyInstance} from 'fastify';
 import {FileParser} from './FileParser';
-import {importNextMembers} from './zip/importMembers';
-import {importZipJob, recoverZipImports} from './zip/zipImports';
+import {advanceZipImport} from './zip/importMembers';
+import {
+  forgetBrokenUploads,
+  importZipJob,
+  resumeZipImports,
+} from './zip/zipImports';
 
 export default async function importJobs(app: FastifyInstance) {
   const {db, jobs, services} = app;
@@ -9,9 +13,10 @@ export default async function importJobs(app: FastifyInstance) {
   const parser = new FileParser(app, {threads: 1});
 
   jobs.handle(importZipJob, ({importId}) =>
-    importNextMembers({db, parser, now: services.clock.now()}, importId),
+    advanceZipImport({db, parser, now: services.clock.now()}, importId),
   );
-  jobs.hourly('recover_zip_imports', () =>
-    recoverZipImports(db, services.clock.now()),
+  jobs.everyMinute('resume_zip_imports', () => resumeZipImports(db));
+  jobs.hourly('forget_broken_uploads', () =>
+    forgetBrokenUploads(db, services.clock.now()),
   );
 }

@@ -18,13 +18,13 @@ export async function receive(
   store: (zip: AsyncIterable<Buffer>) => Promise<Archive>,
 ): Promise<Received> {
   const rest = source[Symbol.asyncIterator]();
-  let head = Buffer.alloc(0);
+  let head: Buffer = Buffer.alloc(0);
   while (head.length < SIGNATURE_BYTES) {
     const {done, value} = await rest.next();
     if (done) {
       return {bytes: head};
     }
-    head = Buffer.concat([head, value]);
+    head = head.length === 0 ? value : Buffer.concat([head, value]);
   }
   async function* whole() {
     yield head;

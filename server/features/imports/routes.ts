@@ -13,7 +13,7 @@ import {enforceLimit, type RateLimit} from '../../http/rateLimit';
 import {route} from '../../http/route';
 import {FileParser} from './FileParser';
 import {importFile, type Importer} from './importFile';
-import {describeImport, findImports, logImport} from './importLog';
+import {findImports, logImport} from './importLog';
 import {noteSync} from './links';
 import {receive, type Received} from './receive';
 import {asRefusal, Refusal} from './Refusal';
@@ -51,8 +51,11 @@ async function importUpload(
     if ('archive' in content) {
       return await startZipImport(db, content.archive, arrival);
     }
-    const ending = await importFile(importer, content.bytes, externalId);
-    return await logImport(db, arrival, ending);
+    return await importFile(
+      importer,
+      {...content, externalId},
+      (transaction, ending) => logImport(transaction, arrival, ending),
+    );
   } catch (error) {
     const {code, message} = asRefusal(error);
     await logImport(db, arrival, {status: 'refused', reason: message});
@@ -69,13 +72,13 @@ export default async function importRoutes(app: FastifyInstance) {
     await enforceLimit(db, UPLOADS, user.id, now);
     const importer = {db, parser, user, now};
     const upload = await receiveUpload(importer, reply);
-    const row = await importUpload(importer, upload, query.externalId);
+    const logged = await importUpload(importer, upload, query.externalId);
     if (tokenKind === 'app') {
-      return describeImport(db, row);
+      return logged;
     }
     await noteSync(db, user.id, now);
     // An upload key reads nothing, not even the title of a duplicate.
-    return {...row, workouts: []};
+    return {...logged, workouts: []};
   });
 
   route(app, listImports, ({user, query}) => findImports(db, user.id, query));

@@ -1,6 +1,7 @@
 import type {Import, ZipProgress} from '@stridekin/core/api/imports';
 import type {Generated} from 'kysely';
 import type {Json, Timestamp} from '../../db/tables';
+import type {Caption} from './formats/recording';
 import type {EntryPlace} from './zip/zipReader';
 
 declare module '../../db/tables' {
@@ -28,7 +29,7 @@ declare module '../../db/tables' {
       depth: number;
       sizeBytes: Generated<number>;
       unpackedBytes: Generated<number>;
-      touchedAt: Timestamp;
+      createdAt: Timestamp;
     };
     archiveChunks: {archiveId: string; seq: number; bytes: Buffer};
     archiveMembers: {
@@ -37,6 +38,7 @@ declare module '../../db/tables' {
       archiveId: string;
       name: string;
       entry: Json<EntryPlace>;
+      caption: Json<Caption | null>;
     };
   }
 }

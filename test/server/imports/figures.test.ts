@@ -118,6 +118,14 @@ describe('faulty samples', () => {
     expect(Math.min(...lats)).toBeGreaterThan(52);
   });
 
+  it.each([0, -32_768])('lose heights of %d before a fix', async unknownM => {
+    const samples = run().map((sample, index) => ({
+      ...sample,
+      altM: index < 10 ? unknownM : sample.altM + 800,
+    }));
+    expect((await readOne(toGpx([samples]))).elevGainM).toBeLessThan(35);
+  });
+
   it('lose heart rates of 0 and 255', async () => {
     const samples = run().map((sample, index) => ({
       ...sample,

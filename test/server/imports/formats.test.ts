@@ -102,6 +102,7 @@ it.each([
   ['a swim', toFit(run(), {sessions: [{sport: 'swimming'}]}), /swimming/],
   ['a single point', toGpx([run().slice(0, 1)]), /empty/],
   ['broken XML', gpx.replace('</ele>', '</elf>'), /line 3/],
+  ['a bare ampersand', toGpx([run()], {name: 'Up & down'}), /stray "&"/],
   ['an ambiguous date', gpx.replaceAll('2027-02-27T', '01/02/2027 '), /01\/02/],
   ['an unset clock', toGpx([later(run({startAt: 0}), 1)]), /dated 1970/],
   ['a gzip bomb', gzipSync(Buffer.alloc(101 * 2 ** 20)), /100 MB/],

@@ -3,7 +3,7 @@ import {readWorkouts} from '../../../server/features/imports/parseFile';
 
 /** Reads a file for an athlete in Berlin, under one id whatever its bytes. */
 export async function readAll(file) {
-  const arrivals = await readWorkouts({
+  const arrivals = readWorkouts({
     bytes: Buffer.from(file),
     userId: 'ana',
     timeZone: 'Europe/Berlin',

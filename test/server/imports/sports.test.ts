@@ -33,6 +33,7 @@ it.each([
 
 it.each([
   [{type: 'TrailRun'}, 2000, 'run'],
+  [{type: 'mountainbike'}, 5000, 'cycle'],
   [{type: '10'}, 3500, 'walk'],
   [{type: 'Laufen'}, 5000, 'run'],
   [{name: 'Sunday hike'}, 2000, 'trek'],
@@ -44,7 +45,41 @@ it.each([
   expect((await readOne(toGpx([run({distanceM})], labels))).type).toBe(type);
 });
 
-it('takes a run with no positions for a treadmill run', async () => {
+it('tells a ride by its speed while moving', async () => {
+  const samples = withRest(run({distanceM: 10_000}), 7200).flat();
+  expect((await readOne(toGpx([samples]))).type).toBe('cycle');
+});
+
+it.each([
+  ['however slow', run({distanceM: 2000, seconds: 4000})],
+  ['without positions', without(run(), 'lat', 'lon')],
+])('keeps what a watch calls a run, %s', async (_oddity, samples) => {
+  const file = toFit(samples, {sessions: [{sport: 'running'}]});
+  expect((await readOne(file)).type).toBe('run');
+});
+
+it.each([
+  [
+    'run to bike transition',
+    toFit(run(), {
+      sessions: [{sport: 'transition', subSport: 'run_to_bike_transition'}],
+    }),
+  ],
+  [
+    'cross country skiing',
+    toTcx([run()])
+      .replace('Running', 'Other')
+      .replace(
+        '</Activity>',
+        '<Training><Plan><Name>Cross-country skiing</Name></Plan></Training>$&',
+      ),
+  ],
+  ['motorbike', toGpx([run()], {type: 'motorbike'})],
+])('does not take %s for one of our sports', async (sport, file) => {
+  await expect(readAll(file)).rejects.toThrow(`does not track ${sport}.`);
+});
+
+it('takes a TCX run with no positions for a treadmill run', async () => {
   const file = toTcx([without(run(), 'lat', 'lon')]);
   expect(await readOne(file)).toMatchObject({
     type: 'treadmill',
@@ -75,8 +110,8 @@ it('gives a workout for each sport of a triathlon that we support', async () => 
   expect(workouts[1].route[0][0].distanceM).toBe(0);
 });
 
-it('ends a session before the wait for the next one', async () => {
-  const sessions = [{timerS: 1500}, {timerS: 1500, startAt: START + 7_200_000}];
+it('ends a session before the wait for the next, in whatever order they come', async () => {
+  const sessions = [{timerS: 1500, startAt: START + 7_200_000}, {timerS: 1500}];
   const file = toFit([...run(), ...later(run(), 7200)], {sessions});
   expect(await readAll(file)).toMatchObject([
     {durationS: 1500},
@@ -98,4 +133,12 @@ it('joins the tracks of one outing, and keeps those of two days apart', async ()
     );
   expect(await readAll(tracks(120))).toHaveLength(1);
   expect(await readAll(tracks(86_400))).toHaveLength(2);
+});
+
+it("gives a workout for each day of a handheld's running log", async () => {
+  const log = toGpx([...withRest(run(), 3600), later(run(), 3 * 86_400)]);
+  expect(await readAll(log)).toMatchObject([
+    {durationS: 5100},
+    {durationS: 1500},
+  ]);
 });

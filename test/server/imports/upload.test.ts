@@ -36,6 +36,46 @@ it('stores a run once, with splits and zones, however often it comes', async () 
   expect(workout.hrZonesS).toEqual([0, 90, 505, 905, 0]);
 });
 
+it('knows a run again however its file was saved', async () => {
+  const ana = await server.signIn();
+  const gpx = toGpx([run()], {name: 'Côte à côte'});
+  await send(ana, gpx);
+  for (const file of [
+    gpx.replaceAll('\n', '\r\n'),
+    `\ufeff${gpx}`,
+    gpx.normalize('NFD'),
+  ]) {
+    expect((await send(ana, file)).body.status).toBe('duplicate');
+  }
+});
+
+describe('a TCX run without GPS', () => {
+  const bandFile = ana => send(ana, toTcx([without(run(), 'lat', 'lon')]));
+  const mappedRun = ana => send(ana, toFit(run()));
+  const treadmill = ana =>
+    ana.post('/workouts', {
+      id: randomUUID(),
+      type: 'treadmill',
+      startAt: isoAt(START),
+      timeZone: 'UTC',
+      durationS: 1500,
+      movingS: 1500,
+    });
+
+  it.each([
+    ['an earlier', 'run', [mappedRun, bandFile]],
+    ['a later', 'run', [bandFile, mappedRun]],
+    ['an earlier', 'treadmill', [treadmill, bandFile]],
+    ['a later', 'treadmill', [bandFile, treadmill]],
+  ])('is one workout with %s %s recording', async (_order, type, arrivals) => {
+    const ana = await server.signIn();
+    for (const arrive of arrivals) {
+      await arrive(ana);
+    }
+    expect(await itemsAt(ana, '/workouts')).toMatchObject([{type}]);
+  });
+});
+
 it('leaves one workout after twenty simultaneous uploads to two instances', async () => {
   const ana = await server.signIn();
   const clients = [ana, clientOf(await server.addInstance(), ana.token)];

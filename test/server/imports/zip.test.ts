@@ -1,6 +1,5 @@
 import {randomBytes} from 'node:crypto';
 import {gzipSync} from 'node:zlib';
-import {HOUR_MS} from '@stridekin/core/clock';
 import {sql} from 'kysely';
 import {serverForThisFile} from '../../support/testServer';
 import {later, run, toFit, toGpx, toTcx, toZip, without} from './workoutFiles';
@@ -12,6 +11,11 @@ const send = (athlete, zip) => athlete.upload('/imports', zip, 'export.zip');
 const newest = async athlete => (await athlete.get('/imports')).body.items[0];
 const storedChunks = () =>
   server.db.selectFrom('archiveChunks').select('seq').execute();
+
+function monthOfRuns() {
+  const files = Array.from({length: 30}, (_, day) => toFit(daysAgo(day)));
+  return toZip({...files});
+}
 
 afterEach(async () => {
   expect(await storedChunks()).toEqual([]);
@@ -54,15 +58,10 @@ it('imports a whole history in the background, and passes over the rest', async 
 
 it('is finished by another instance when its own has died', async () => {
   const ana = await server.signIn();
-  const files = Array.from({length: 30}, (_, day) => [
-    day,
-    toFit(daysAgo(day)),
-  ]);
-  await send(ana, await toZip(Object.fromEntries(files)));
+  await send(ana, await monthOfRuns());
   await sql`select graphile_worker.complete_jobs(array_agg(id))
     from graphile_worker.jobs`.execute(server.db);
 
-  server.clock.advance(HOUR_MS);
   const {jobs} = await server.addInstance();
   await jobs.runChores();
   await jobs.runQueued();
@@ -70,6 +69,45 @@ it('is finished by another instance when its own has died', async () => {
     status: 'finished',
     progress: {total: 30, imported: 30},
   });
+});
+
+it('counts each file once when two instances take up one ZIP', async () => {
+  const ana = await server.signIn();
+  await send(ana, await monthOfRuns());
+  const {jobs} = await server.addInstance();
+  await jobs.runChores();
+  await Promise.all([jobs.runQueued(), server.app.jobs.runQueued()]);
+  expect(await newest(ana)).toMatchObject({
+    status: 'finished',
+    progress: {total: 30, imported: 30, duplicate: 0},
+  });
+});
+
+it("takes titles, notes and missing sports from Strava's table", async () => {
+  const ana = await server.signIn();
+  const zip = await toZip({
+    'export/activities/1.gpx': toGpx([daysAgo(1)]),
+    'export/activities/2.fit.gz': gzipSync(
+      toFit(daysAgo(2), {sessions: [{subSport: 'treadmill'}]}),
+    ),
+    'export/activities/3.gpx': toGpx([daysAgo(3)], {name: 'Not listed'}),
+    'export/activities.csv': [
+      '\ufeffAktivitäts-ID,Datum,Name,Art,Beschreibung,Distanz,Dateiname',
+      '1,"Feb 26, 2027","Côte, twice",Ride,"Windy,\r\nwet",5,activities/1.gpx',
+      'a broken row',
+      '2,"Feb 25, 2027",Hotel gym,Run,,5,activities/2.fit.gz',
+    ].join('\r\n'),
+  });
+  await send(ana, zip);
+  await server.app.jobs.runQueued();
+  const {items} = (await ana.get('/workouts')).body;
+  expect(items).toMatchObject([
+    {title: 'Côte, twice', type: 'cycle'},
+    {title: 'Hotel gym', type: 'treadmill'},
+    {title: 'Not listed', type: 'run'},
+  ]);
+  const ride = await ana.get(`/workouts/${items[0].id}`);
+  expect(ride.body.notes).toBe('Windy,\nwet');
 });
 
 it('opens ZIPs three deep and no deeper', async () => {

@@ -1,4 +1,4 @@
-import {endsOf} from '@stridekin/core/track/points';
+import {endsOf, pointsOf} from '@stridekin/core/track/points';
 import {rescaleRoute} from '@stridekin/core/track/rescale';
 import {routeFromFixes} from '@stridekin/core/track/routeFromFixes';
 import type {Route, RoutePoint} from '@stridekin/core/track/types';
@@ -9,7 +9,7 @@ import type {Timing} from './timing';
 const FASTEST_MOMENT_MPS = 50;
 const FASTEST_AVERAGE_MPS = {onFoot: 11, cycling: 25};
 
-export const distanceOf = (route: Route) => endsOf(route)?.last.distanceM ?? 0;
+const distanceOf = (route: Route) => endsOf(route)?.last.distanceM ?? 0;
 
 /**
  * Follows a device's running distance, which may carry on from an earlier
@@ -64,7 +64,7 @@ function measuredByGps({stretches}: Timing, activity: GpsActivity): Route {
 /** The share of the workout after which the route's distance stopped rising. */
 function measuredShare(route: Route, {startAt, durationS}: Timing): number {
   const totalM = distanceOf(route);
-  const arrival = route.flat().find(point => point.distanceM === totalM);
+  const arrival = pointsOf(route).find(point => point.distanceM === totalM);
   return ((arrival?.t ?? startAt) - startAt) / 1000 / durationS;
 }
 

@@ -1,8 +1,11 @@
-import {MINUTE_MS} from '@stridekin/core/clock';
+import {DAY_MS, MINUTE_MS} from '@stridekin/core/clock';
 import {isTimeZone, wallTimeAt} from '@stridekin/core/timeZone';
 import type {Recording} from '../formats/recording';
 
 const NAMED_ZONES = Intl.supportedValuesOf('timeZone');
+
+/** By offset in minutes. Searching is slow, and an earlier find mostly holds. */
+const earlierFinds = new Map<number, string>();
 
 /**
  * The athlete's own zone, unless the file's local time says otherwise. A file
@@ -23,5 +26,12 @@ export function localZoneOf(
     const offsetMs = Date.parse(`${wallTimeAt(startAt, zone)}Z`) - startAt;
     return Math.abs(offsetMs - utcOffsetMs) < 5 * MINUTE_MS;
   };
-  return [homeZone, ...NAMED_ZONES].find(agrees) ?? homeZone;
+  if (agrees(homeZone) || Math.abs(utcOffsetMs) > DAY_MS) {
+    return homeZone;
+  }
+  const offsetMin = Math.round(utcOffsetMs / MINUTE_MS);
+  const likeliest = earlierFinds.get(offsetMin) ?? 'UTC';
+  const found = [likeliest, ...NAMED_ZONES].find(agrees);
+  earlierFinds.set(offsetMin, found ?? likeliest);
+  return found ?? homeZone;
 }

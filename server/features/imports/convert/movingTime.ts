@@ -1,18 +1,20 @@
 import {clamp} from '@stridekin/core/numbers';
-import {secondsBetween} from '@stridekin/core/track/points';
-import type {Route, RoutePoint} from '@stridekin/core/track/types';
+import type {Route} from '@stridekin/core/track/types';
 
-function forEachStep(
-  route: Route,
-  visit: (point: RoutePoint, seconds: number, isStanding: boolean) => void,
-) {
+/** Writes a running time onto the points, and returns its total. */
+function countTime(route: Route, weight: {moving: number; standing: number}) {
+  let totalS = 0;
   for (const stretch of route) {
-    stretch.forEach((point, index) => {
-      const before = stretch[index - 1] ?? point;
-      const isStanding = point.distanceM === before.distanceM;
-      visit(point, secondsBetween(before, point), isStanding);
-    });
+    let before = stretch[0];
+    for (const point of stretch) {
+      const seconds = (point.t - (before ?? point).t) / 1000;
+      const isStanding = point.distanceM === before?.distanceM;
+      totalS += seconds * (isStanding ? weight.standing : weight.moving);
+      point.movingS = totalS;
+      before = point;
+    }
   }
+  return totalS;
 }
 
 /**
@@ -20,20 +22,13 @@ function forEachStep(
  * the timer did not count is taken first from where the athlete stood still.
  */
 export function spreadTimer(route: Route, timerS?: number): void {
-  let sampledS = 0;
-  let standingS = 0;
-  forEachStep(route, (_, seconds, isStanding) => {
-    sampledS += seconds;
-    standingS += isStanding ? seconds : 0;
-  });
-  const totalS = timerS ?? sampledS;
-  const unstoodS = clamp(sampledS - totalS, 0, standingS);
-  const standingWeight = standingS > 0 ? 1 - unstoodS / standingS : 1;
-  const scale = sampledS > 0 ? totalS / (sampledS - unstoodS) : 0;
-
-  let movingS = 0;
-  forEachStep(route, (point, seconds, isStanding) => {
-    movingS += seconds * scale * (isStanding ? standingWeight : 1);
-    point.movingS = movingS;
-  });
+  const sampledS = countTime(route, {moving: 1, standing: 1});
+  if (!timerS || sampledS === 0) {
+    return;
+  }
+  const standingS = countTime(route, {moving: 0, standing: 1});
+  const uncountedS = clamp(sampledS - timerS, 0, standingS);
+  const moving = timerS / (sampledS - uncountedS);
+  const countedShare = standingS > 0 ? 1 - uncountedS / standingS : 1;
+  countTime(route, {moving, standing: moving * countedShare});
 }

@@ -1,9 +1,9 @@
 import {SECOND_MS} from '@stridekin/core/clock';
 import {median, sum} from '@stridekin/core/numbers';
 import {metresBetween} from '@stridekin/core/track/geo';
-import {secondsBetween} from '@stridekin/core/track/points';
+import {pointsOf, secondsBetween} from '@stridekin/core/track/points';
 import {hasPosition, type Sample} from '../formats/recording';
-import {endOf, joined, splitWhere, startOf} from './samples';
+import {endOf, splitWhere, startOf} from './samples';
 
 const SHORTEST_PAUSE_S = 10;
 /** With no timer to confirm it, a silence must be longer to count. */
@@ -22,7 +22,7 @@ function stepsWithin(stretch: Sample[]): Step[] {
   });
 }
 
-const stepsOf = (stretches: Sample[][]) => joined(stretches.map(stepsWithin));
+const stepsOf = (stretches: Sample[][]) => pointsOf(stretches.map(stepsWithin));
 
 const usualSeconds = (steps: Step[]) =>
   median(steps.map(step => step.seconds)) || Infinity;
@@ -65,6 +65,9 @@ function silencesOffTheTimer(stretches: Sample[][], timerS: number): Step[] {
 }
 
 function splitAt(stretches: Sample[][], pauses: Step[]): Sample[][] {
+  if (pauses.length === 0) {
+    return stretches;
+  }
   const resumptions = new Set(pauses.map(pause => pause.to));
   return stretches.flatMap(stretch =>
     splitWhere(stretch, (_, sample) => resumptions.has(sample)),
@@ -86,7 +89,7 @@ export function settlePauses(
   const usualS = usualSeconds(steps);
   const marked = new Set(stretches.map(([first]) => first));
   const rejoined = splitWhere(
-    joined(stretches),
+    pointsOf(stretches),
     (from, to) => marked.has(to) && secondsBetween(from, to) > 2 * usualS,
   );
   const shortestS = Math.max(SHORTEST_UNCONFIRMED_PAUSE_S, 5 * usualS);

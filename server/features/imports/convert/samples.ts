@@ -1,11 +1,15 @@
 import {DAY_MS} from '@stridekin/core/clock';
 import {metresBetween} from '@stridekin/core/track/geo';
 import {HEART_RATE_RANGE} from '@stridekin/core/track/HeartRateLog';
-import {secondsBetween} from '@stridekin/core/track/points';
+import {pointsOf, secondsBetween} from '@stridekin/core/track/points';
+import type {LatLon} from '@stridekin/core/track/types';
 import {hasPosition, type Sample} from '../formats/recording';
 
 const IMPOSSIBLE_MPS = 100;
-const MOST_STRAYS_IN_A_ROW = 15;
+/** Under 100 m anywhere on Earth, so most steps need no measuring. */
+const NEARBY_DEGREES = 0.0008;
+const LAND_M = {lowest: -450, nearSea: 20, highest: 9000};
+export const MOST_STRAYS_IN_A_ROW = 15;
 
 /** Sensors write 0 or 255 while they have no contact. */
 export function realHeartRate(bpm = NaN): number | undefined {
@@ -29,13 +33,6 @@ export function splitWhere<Item>(
   return groups;
 }
 
-/** As `flat`, which is slow on long arrays. */
-export function joined<Item>(groups: Item[][]): Item[] {
-  const items: Item[] = [];
-  groups.forEach(group => group.forEach(item => items.push(item)));
-  return items;
-}
-
 /** The few items that a leap cuts off from the rest. */
 function straysAmong<Item>(
   items: Item[],
@@ -45,6 +42,17 @@ function straysAmong<Item>(
     length <= MOST_STRAYS_IN_A_ROW && length * 10 < items.length;
   return splitWhere(items, isLeap).filter(isFew).flat();
 }
+
+function isOutOfReach(from: Sample & LatLon, to: Sample & LatLon): boolean {
+  const degrees = Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon);
+  return (
+    degrees > NEARBY_DEGREES &&
+    metresBetween(from, to) > IMPOSSIBLE_MPS * (secondsBetween(from, to) + 1)
+  );
+}
+
+export const hasGps = (stretches: Sample[][]) =>
+  stretches.some(stretch => stretch.some(hasPosition));
 
 export function forgetPosition(sample: Sample) {
   sample.lat = undefined;
@@ -59,6 +67,20 @@ function forgetImpossibleValues(sample: Sample) {
     forgetPosition(sample);
   }
   sample.hr = realHeartRate(sample.hr);
+}
+
+/** For a height that they do not know, devices write 0 or the likes of -32768. */
+function forgetUnknownHeights(samples: Sample[]) {
+  const nearsSeaLevel = samples.some(
+    ({altM}) => altM && Math.abs(altM) < LAND_M.nearSea,
+  );
+  for (const sample of samples) {
+    const {altM = NaN} = sample;
+    const isOnLand = altM >= LAND_M.lowest && altM <= LAND_M.highest;
+    if (!isOnLand || (altM === 0 && !nearsSeaLevel)) {
+      sample.altM = undefined;
+    }
+  }
 }
 
 /** Some devices write one sample for each sensor, all with the same time. */
@@ -97,7 +119,7 @@ function inTimeOrder(stretches: Sample[][]): Sample[][] {
   const overlap = sorted.some(
     (stretch, index) => startOf(stretch) < endOf(sorted[index - 1] ?? []),
   );
-  return (overlap ? [joined(sorted).sort(byTime)] : sorted).map(
+  return (overlap ? [pointsOf(sorted).sort(byTime)] : sorted).map(
     oneForEachMoment,
   );
 }
@@ -106,16 +128,17 @@ function inTimeOrder(stretches: Sample[][]): Sample[][] {
 export function tidySamples(stretches: Sample[][]): Sample[][] {
   stretches.forEach(stretch => stretch.forEach(forgetImpossibleValues));
   const ordered = inTimeOrder(stretches);
-  const samples = joined(ordered);
+  const samples = pointsOf(ordered);
+  forgetUnknownHeights(samples);
 
-  straysAmong(
-    samples.filter(hasPosition),
-    (a, b) => metresBetween(a, b) > IMPOSSIBLE_MPS * (secondsBetween(a, b) + 1),
-  ).forEach(forgetPosition);
+  straysAmong(samples.filter(hasPosition), isOutOfReach).forEach(
+    forgetPosition,
+  );
 
+  if (endOf(samples) - startOf(samples) <= DAY_MS) {
+    return ordered;
+  }
   // Samples taken before the device had set its clock.
   const mistimed = new Set(straysAmong(samples, (a, b) => b.t - a.t > DAY_MS));
-  return mistimed.size > 0
-    ? keepSamples(ordered, sample => !mistimed.has(sample))
-    : ordered;
+  return keepSamples(ordered, sample => !mistimed.has(sample));
 }

@@ -1,5 +1,8 @@
 import type {Activity} from '@stridekin/core/workout/activity';
 import type {Recording} from '../formats/recording';
+import {roughSpeedOf} from './roughSpeed';
+import {hasGps} from './samples';
+import type {Timing} from './timing';
 
 // The first match wins, so "indoor running" is a treadmill before it is a run.
 const SPORT_WORDS: [Activity, RegExp][] = [
@@ -7,7 +10,7 @@ const SPORT_WORDS: [Activity, RegExp][] = [
   ['trek', /\b(hik(e|ing)|trek|mountaineering|ruck|backpacking|snowshoe)/],
   ['run', /\b(run|running|jog|jogging|marathon|orienteering)\b/],
   ['walk', /\bwalk(ing)?\b/],
-  ['cycle', /\b((bi)?cycl(e|ing)|e?bik(e|ing)|ride|mtb|spin|spinning)\b/],
+  ['cycle', /(\bcycl|bicycl|bik)(e|ing)\b|\b(ride|mtb|spin|spinning)\b/],
   ['yoga', /\b(yoga|pilates)\b/],
   ['strength', /\b(strength|weight|gym|hiit|mobility|flexibility|crossfit)/],
   ['strength', /^(cardio )?training$/],
@@ -15,7 +18,10 @@ const SPORT_WORDS: [Activity, RegExp][] = [
 
 /** Where the word for the sport is the athlete's own, only these rule it out. */
 const OTHER_SPORTS =
-  /\b(swim|ski|snowboard|row|paddl|kayak|canoe|sail|surf|skat|golf|climb|horse|motor|driv|fly|transition)/;
+  /\b(swim|ski|snowboard|row|paddl|kayak|canoe|sail|surf|skat|golf|climb|driv|fly|tennis|soccer|football|elliptical)/;
+
+/** As in "run to bike transition", "motorbike" and "horse ride". */
+const ONLY_SOUNDS_LIKE_OURS = /\b(transition|motor|horse)/;
 
 const INDOORS = /\b(treadmill|indoor|virtual|spin)/;
 
@@ -31,15 +37,6 @@ const SPEEDS_MPS: Record<Activity, [least: number, most: number]> = {
 
 const FASTEST_WALK_MPS = 1.9;
 const FASTEST_RUN_MPS = 5;
-/** 21 minutes a kilometre. */
-const SLOWEST_RUN_MPS = 0.8;
-
-export interface Evidence {
-  distanceM: number;
-  movingS: number;
-  /** True when the device took samples, and none has a position. */
-  withoutGps: boolean;
-}
 
 /** "TrailRun" and "trail_run" both become "trail run". */
 function toWords(text = ''): string {
@@ -53,22 +50,31 @@ function toWords(text = ''): string {
 
 export function activityNamed(text: string | undefined): Activity | undefined {
   const words = toWords(text);
-  return SPORT_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
+  return ONLY_SOUNDS_LIKE_OURS.test(words)
+    ? undefined
+    : SPORT_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
 }
 
 /** The recording's sport in plain words, if it is none of ours. */
 export function otherSportOf({sport, isListedSport}: Recording) {
   const words = toWords(sport);
-  const isOther = isListedSport ? words !== '' : OTHER_SPORTS.test(words);
+  const isOther =
+    isListedSport ||
+    OTHER_SPORTS.test(words) ||
+    ONLY_SOUNDS_LIKE_OURS.test(words);
   return isOther && !activityNamed(sport) ? words : undefined;
 }
 
 /** Games such as Zwift write the positions of a world of their own. */
 export const isIndoors = ({sport}: Recording) => INDOORS.test(toWords(sport));
 
-function guessBySpeed(speedMps: number): Activity {
-  if (speedMps === 0) {
-    return 'strength';
+function guess(hinted: Activity[], speedMps: number): Activity {
+  const fitting = hinted.find(activity => {
+    const [least, most] = SPEEDS_MPS[activity];
+    return speedMps <= most && (speedMps === 0 || speedMps >= least);
+  });
+  if (fitting || speedMps === 0) {
+    return fitting ?? 'strength';
   }
   if (speedMps <= FASTEST_WALK_MPS) {
     return 'walk';
@@ -77,26 +83,20 @@ function guessBySpeed(speedMps: number): Activity {
 }
 
 /** The stated sport, else one that a name gives away, else a guess by speed. */
-export function activityOf(recording: Recording, evidence: Evidence): Activity {
-  const speedMps = evidence.distanceM / evidence.movingS || 0;
-  const hinted = recording.hints.map(activityNamed).find(activity => {
-    const [least, most] = activity ? SPEEDS_MPS[activity] : [NaN, NaN];
-    return speedMps <= most && (speedMps === 0 || speedMps >= least);
-  });
-  const activity =
-    activityNamed(recording.sport) ?? hinted ?? guessBySpeed(speedMps);
-
+export function activityOf(recording: Recording, timing: Timing): Activity {
+  const stated = activityNamed(recording.sport);
+  const hinted = recording.hints.flatMap(hint => activityNamed(hint) ?? []);
+  if (!stated) {
+    return guess(hinted, roughSpeedOf(recording, timing));
+  }
   if (recording.isOwnExport) {
-    return activity;
+    return stated;
   }
-  // TCX and older watches have no word for a treadmill or a hike.
-  if (activity === 'run' && evidence.withoutGps) {
-    return 'treadmill';
+  const {stretches} = timing;
+  if (stated === 'run' && stretches.length > 0 && !hasGps(stretches)) {
+    // FIT has a word for a treadmill, and TCX has none.
+    const meansRun = recording.isListedSport && !hinted.includes('treadmill');
+    return meansRun ? 'run' : 'treadmill';
   }
-  const isTooSlowToRun =
-    toWords(recording.sport) === 'running' &&
-    evidence.distanceM > 1000 &&
-    speedMps < SLOWEST_RUN_MPS;
-  const isHike = isTooSlowToRun || (activity === 'walk' && hinted === 'trek');
-  return isHike ? 'trek' : activity;
+  return stated === 'walk' && hinted.includes('trek') ? 'trek' : stated;
 }

@@ -1,9 +1,10 @@
 import {LONGEST_WORKOUT_S} from '@stridekin/core/api/workouts';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@stridekin/core/clock';
+import {pointsOf} from '@stridekin/core/track/points';
 import {blankSample, type Recording, type Sample} from '../formats/recording';
 import {damaged, notAWorkout, Refusal, routeWithoutTimes} from '../Refusal';
 import {settlePauses} from './pauses';
-import {endOf, joined, keepSamples, startOf, tidySamples} from './samples';
+import {endOf, keepSamples, startOf, tidySamples} from './samples';
 
 // A clock that was never set counts from 1970, 1980 or 1989.
 const EARLIEST_START = Date.UTC(1995, 0);
@@ -84,7 +85,7 @@ function fromStartToFinish(
 
 export function timingOf(recording: Recording): Timing {
   const tidy = tidySamples(recording.stretches);
-  undoClockJump(joined(tidy), recording.totals.elapsedS);
+  undoClockJump(pointsOf(tidy), recording.totals.elapsedS);
   const startAt = chooseStart(recording.startAt, tidy[0]?.[0]?.t);
   const lastSampleAt = tidy.at(-1)?.at(-1)?.t ?? startAt;
   const sampledS = (lastSampleAt - startAt) / SECOND_MS;

@@ -5,20 +5,16 @@ import {listInWords} from '@stridekin/core/text';
 import {endsOf} from '@stridekin/core/track/points';
 import {rescaleRoute} from '@stridekin/core/track/rescale';
 import type {Route} from '@stridekin/core/track/types';
-import {
-  coversDistance,
-  usesGps,
-  type Activity,
-} from '@stridekin/core/workout/activity';
+import {coversDistance, usesGps} from '@stridekin/core/workout/activity';
 import type {Arrival} from '@stridekin/core/workout/arrival';
-import {hasPosition, type Recording, type Sample} from '../formats/recording';
-import {asRefusal, damaged, Refusal} from '../Refusal';
+import type {Recording, Sample} from '../formats/recording';
+import {asRefusal, damaged, Refusal, tooManyWorkouts} from '../Refusal';
 import {measureDistance} from './distance';
 import {localZoneOf} from './localZone';
 import {spreadTimer} from './movingTime';
-import {forgetPosition, joined, realHeartRate} from './samples';
+import {forgetPosition, hasGps, realHeartRate} from './samples';
 import {activityNamed, activityOf, isIndoors, otherSportOf} from './sport';
-import {timingOf, type Timing} from './timing';
+import {timingOf} from './timing';
 import {notesOf, titleOf} from './wording';
 
 const FASTEST_CLIMB_MPS = 1;
@@ -34,35 +30,19 @@ function forgetPlace(sample: Sample) {
   sample.altM = undefined;
 }
 
-/** The speed may decide the sport, and the sport decides how GPS is filtered. */
-function identify(recording: Recording, timing: Timing, hasGps: boolean) {
-  const measureAs = (activity: Activity) =>
-    measureDistance(
-      timing,
-      usesGps(activity) ? activity : 'run',
-      recording.totals.distanceM,
-    );
-  const assumed = activityNamed(recording.sport) ?? 'cycle';
-  const first = measureAs(assumed);
-  const gpsMovingS = first.byGps ? movingTimeOf(first.route) : undefined;
-  const type = activityOf(recording, {
-    distanceM: first.distanceM,
-    movingS: timing.timerS ?? gpsMovingS ?? timing.durationS,
-    withoutGps: !hasGps && timing.stretches.length > 0,
-  });
-  return {type, ...(first.byGps && type !== assumed ? measureAs(type) : first)};
-}
-
 function toWorkout(recording: Recording, homeZone: string): FileWorkout {
   const timing = timingOf(recording);
   const {startAt, durationS, timerS, stretches} = timing;
-  const hasGps =
-    !isIndoors(recording) &&
-    stretches.some(stretch => stretch.some(hasPosition));
-  if (!hasGps) {
-    joined(stretches).forEach(forgetPlace);
+  const isOutdoors = !isIndoors(recording) && hasGps(stretches);
+  if (!isOutdoors) {
+    stretches.forEach(stretch => stretch.forEach(forgetPlace));
   }
-  const {type, byGps, ...measured} = identify(recording, timing, hasGps);
+  const type = activityOf(recording, timing);
+  const {byGps, ...measured} = measureDistance(
+    timing,
+    usesGps(type) ? type : 'run',
+    recording.totals.distanceM,
+  );
   if (measured.distanceM > FARTHEST_WORKOUT_M) {
     throw damaged('has a workout of more than 5,000 km');
   }
@@ -79,12 +59,13 @@ function toWorkout(recording: Recording, homeZone: string): FileWorkout {
   const movingS = timerS ?? (movingTimeOf(route) || durationS);
   return {
     type,
+    statedType: activityNamed(recording.sport),
     startAt: isoAt(startAt),
     timeZone: localZoneOf(recording, startAt, homeZone),
     durationS: Math.round(durationS),
     movingS: Math.round(Math.min(movingS, durationS)),
     distanceM: hasDistance ? measured.distanceM : null,
-    elevGainM: hasGps || route.length === 0 ? elevGainM : null,
+    elevGainM: isOutdoors || route.length === 0 ? elevGainM : null,
     avgHr: realHeartRate(stated.avgHr),
     maxHr: realHeartRate(stated.maxHr),
     effort: effort >= 1 && effort <= 10 ? Math.round(effort) : null,
@@ -108,10 +89,7 @@ export function toWorkouts(
   homeZone: string,
 ): FileWorkout[] {
   if (recordings.length > IMPORT_LIMITS.fileWorkouts) {
-    throw new Refusal(
-      'too_large',
-      `The file holds more than ${IMPORT_LIMITS.fileWorkouts} workouts. Export them in parts.`,
-    );
+    throw tooManyWorkouts();
   }
   const workouts: FileWorkout[] = [];
   let refusal: Refusal | undefined;

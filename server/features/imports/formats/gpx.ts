@@ -1,12 +1,12 @@
-import {MINUTE_MS} from '@stridekin/core/clock';
 import {notAWorkout, routeWithoutTimes} from '../Refusal';
+import {continues, outingsIn} from './gpxOutings';
 import {
   blankSample,
   type Recording,
   type Sample,
   type StatedTotals,
 } from './recording';
-import type {XmlElement, XmlFormat} from './xml';
+import type {ElementReader, XmlFormat} from './xml';
 import {readNumber, type ReadTime} from './xmlValues';
 
 // GPX itself has only `ele`; the rest are makers' extensions and our own.
@@ -40,63 +40,33 @@ const STRAVA_SPORTS = new Map([
   ['10', 'walking'],
 ]);
 
-const LONGEST_BREAK_MS = 30 * MINUTE_MS;
+const sportNamed = (type: string) => STRAVA_SPORTS.get(type) ?? type;
+
+/** A track point must have a position, so our export has `sample` too. */
+const isPoint = (name: string) => name === 'trkpt' || name === 'sample';
 
 const newRecording = (): Recording => ({hints: [], totals: {}, stretches: []});
-
-/** Some apps begin a new track at each lap or pause. */
-function continues(earlier: Recording, later: Recording): boolean {
-  const breakMs =
-    Number(later.stretches[0]?.[0]?.t) -
-    Number(earlier.stretches.at(-1)?.at(-1)?.t);
-  return (
-    earlier.sport === later.sport && breakMs >= 0 && breakMs < LONGEST_BREAK_MS
-  );
-}
 
 export class Gpx implements XmlFormat {
   private readonly recordings: Recording[] = [];
   private recording = newRecording();
-  private sample: Sample | undefined;
+  private sample = blankSample();
   private documentName = '';
   private hasPlannedRoute = false;
 
   constructor(private readonly readTime: ReadTime) {}
 
-  open(name: string, attributes: Record<string, string>): void {
-    switch (name) {
-      // A track point must have a position, so our export has `sample` too.
-      case 'trkpt':
-      case 'sample':
-        this.sample = blankSample();
-        this.sample.lat = readNumber(attributes.lat);
-        this.sample.lon = readNumber(attributes.lon);
-        this.recording.stretches.at(-1)?.push(this.sample);
-        break;
-      case 'trkseg':
-        this.recording.stretches.push([]);
-        break;
-      case 'trk':
-        this.recording = newRecording();
-        break;
-      case 'stridekin':
-        this.recording.isOwnExport = true;
-        break;
-      case 'rte':
-        this.hasPlannedRoute = true;
+  readerOf([name = '', ...ancestors]: string[]): ElementReader | undefined {
+    const [parent] = ancestors;
+    if (ancestors.some(isPoint)) {
+      return this.readerInSample(name);
     }
-  }
-
-  close({name, parent, place}: XmlElement, text: string): void {
-    if (this.sample) {
-      this.closeInSample(this.sample, name, text);
-    } else if (parent === 'stridekin') {
-      this.closeInSummary(name, text);
-    } else if (name === 'trk') {
-      this.closeTrack();
-    } else {
-      this.closeDescription(place, text);
+    if (isPoint(name)) {
+      return {open: ({lat, lon}) => this.openSample(lat, lon)};
     }
+    return parent === 'stridekin'
+      ? this.readerInSummary(name)
+      : this.readerInOutline(`${parent}/${name}`);
   }
 
   finish(): Recording[] {
@@ -108,56 +78,72 @@ export class Gpx implements XmlFormat {
       : notAWorkout('This GPX file holds no recorded track.');
   }
 
-  private closeInSample(sample: Sample, name: string, text: string) {
-    const field = SAMPLE_FIELDS.get(name);
-    if (field) {
-      sample[field] ??= readNumber(text);
-    } else if (name === 'time') {
-      sample.t = this.readTime(text);
-    } else if (name === 'trkpt' || name === 'sample') {
-      this.sample = undefined;
+  private readerInSample(name: string): ElementReader | undefined {
+    if (name === 'time') {
+      return {close: text => (this.sample.t = this.readTime(text))};
     }
+    const field = SAMPLE_FIELDS.get(name);
+    return field && {close: text => (this.sample[field] ??= readNumber(text))};
   }
 
-  private closeInSummary(name: string, text: string) {
+  private readerInSummary(name: string): ElementReader | undefined {
     const field = SUMMARY_FIELDS.get(name);
     if (field) {
-      this.recording.totals[field] = readNumber(text);
-    } else if (name === 'start') {
-      this.recording.startAt = this.readTime(text);
-    } else if (name === 'timezone') {
-      this.recording.timeZone = text;
-    } else if (name === 'effort') {
-      this.recording.effort = readNumber(text);
+      return {close: text => (this.recording.totals[field] = readNumber(text))};
+    }
+    switch (name) {
+      case 'start':
+        return {close: text => (this.recording.startAt = this.readTime(text))};
+      case 'timezone':
+        return {close: text => (this.recording.timeZone = text)};
+      case 'effort':
+        return {close: text => (this.recording.effort = readNumber(text))};
     }
   }
 
-  private closeDescription(place: string, text: string) {
+  private readerInOutline(place: string): ElementReader | undefined {
     switch (place) {
       case 'gpx/name':
       case 'metadata/name':
-        this.documentName = text;
-        break;
+        return {close: text => (this.documentName = text)};
+      case 'gpx/rte':
+        return {open: () => (this.hasPlannedRoute = true)};
+      case 'gpx/trk':
+        return {
+          open: () => (this.recording = newRecording()),
+          close: () => this.closeTrack(),
+        };
       case 'trk/name':
-        this.recording.title = text;
-        break;
+        return {close: text => (this.recording.title = text)};
       case 'trk/desc':
-        this.recording.notes = text;
-        break;
+        return {close: text => (this.recording.notes = text)};
       case 'trk/type':
       case 'extensions/activity':
-        this.recording.sport = STRAVA_SPORTS.get(text) ?? text;
+        return {close: text => (this.recording.sport = sportNamed(text))};
+      case 'trk/trkseg':
+        return {open: () => this.recording.stretches.push([])};
+      case 'extensions/stridekin':
+        return {open: () => (this.recording.isOwnExport = true)};
     }
   }
 
+  private openSample(lat?: string, lon?: string) {
+    this.sample = blankSample();
+    this.sample.lat = readNumber(lat);
+    this.sample.lon = readNumber(lon);
+    this.recording.stretches.at(-1)?.push(this.sample);
+  }
+
   private closeTrack() {
-    const track = this.recording;
-    const previous = this.recordings.at(-1);
-    if (previous && continues(previous, track)) {
-      track.stretches.forEach(stretch => previous.stretches.push(stretch));
-    } else {
-      const title = track.title || this.documentName;
-      this.recordings.push({...track, title, hints: [title]});
+    const title = this.recording.title || this.documentName;
+    for (const stretches of outingsIn(this.recording)) {
+      const outing = {...this.recording, title, hints: [title], stretches};
+      const previous = this.recordings.at(-1);
+      if (previous && continues(previous, outing)) {
+        stretches.forEach(stretch => previous.stretches.push(stretch));
+      } else {
+        this.recordings.push(outing);
+      }
     }
   }
 }

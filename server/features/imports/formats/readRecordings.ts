@@ -10,9 +10,9 @@ import {
   unknownFormat,
 } from '../Refusal';
 import {readFit} from './fit';
+import {isFit} from './FitFile';
 import {Gpx} from './gpx';
 import type {Recording} from './recording';
-import {isFit} from './slimFit';
 import {Tcx} from './tcx';
 import {readXml} from './xml';
 import {timeReader} from './xmlValues';
@@ -39,10 +39,7 @@ export function unpack(bytes: Buffer): Buffer {
 }
 
 /** Goes by content, since names are lost and changed on a file's way here. */
-export async function readRecordings(
-  bytes: Buffer,
-  timeZone: string,
-): Promise<Recording[]> {
+export function readRecordings(bytes: Buffer, timeZone: string): Recording[] {
   if (bytes.length === 0) {
     throw notAWorkout('The file is empty. Export it again.');
   }

@@ -57,6 +57,19 @@ export interface Recording {
   stretches: Sample[][];
 }
 
+/** What the table in a ZIP says of one of its files. */
+export type Caption = Pick<Recording, 'title' | 'sport' | 'notes'>;
+
+export function withCaption(recording: Recording, caption: Caption): Recording {
+  return {
+    ...recording,
+    title: caption.title || recording.title,
+    notes: caption.notes || recording.notes,
+    sport: recording.sport || caption.sport,
+    hints: [caption.sport ?? '', ...recording.hints],
+  };
+}
+
 export function hasPosition<Point extends Sample>(
   sample: Point,
 ): sample is Point & {lat: number; lon: number} {

@@ -6,7 +6,7 @@ import {
   type Sample,
   type StatedTotals,
 } from './recording';
-import type {XmlElement, XmlFormat} from './xml';
+import type {ElementReader, XmlFormat} from './xml';
 import {readNumber, type ReadTime} from './xmlValues';
 
 // Keyed by parent and element, since laps and points use the same names.
@@ -50,58 +50,42 @@ export class Tcx implements XmlFormat {
   private lap: StatedTotals = {};
   private lapHasTrack = false;
   private sample = blankSample();
+  /** Polar's name for the sport. */
+  private profile = '';
   private hasCourse = false;
 
   constructor(private readonly readTime: ReadTime) {}
 
-  open(name: string, attributes: Record<string, string>): void {
-    switch (name) {
-      case 'trackpoint':
-        this.sample = blankSample();
-        this.recording.stretches.at(-1)?.push(this.sample);
-        break;
-      case 'track':
-        // Each lap opens a track; a further one follows a pause.
-        if (this.lapHasTrack) {
-          this.recording.stretches.push([]);
-        }
-        this.lapHasTrack = true;
-        break;
-      case 'lap':
-        this.lap = {};
-        this.laps.push(this.lap);
-        this.lapHasTrack = false;
-        this.recording.startAt ??= this.readTime(attributes.StartTime ?? '');
-        break;
-      case 'activity':
-        this.recording = newRecording();
-        this.laps = [];
-        // The schema knows only Running, Biking and Other.
-        this.recording.sport = attributes.Sport?.replace(/^other$/i, '');
-        break;
-      case 'course':
-        this.hasCourse = true;
-    }
-  }
-
-  close({name, place}: XmlElement, text: string): void {
+  readerOf([name, parent]: string[]): ElementReader | undefined {
+    const place = `${parent}/${name}`;
     const sampleField = SAMPLE_FIELDS.get(place);
-    const lapField = LAP_FIELDS.get(place);
     if (sampleField) {
-      this.sample[sampleField] = readNumber(text);
-    } else if (lapField) {
-      this.lap[lapField] = readNumber(text);
-    } else if (place === 'trackpoint/time') {
-      this.sample.t = this.readTime(text);
-    } else if (place === 'activity/notes') {
-      this.recording.notes = text;
-      this.recording.hints.push(text);
-    } else if (place === 'plan/name') {
-      // Polar puts the name of its sport profile here.
-      this.recording.hints.unshift(text);
-    } else if (name === 'activity') {
-      this.recordings.push({...this.recording, totals: addUp(this.laps)});
-      this.recording = newRecording();
+      return {close: text => (this.sample[sampleField] = readNumber(text))};
+    }
+    const lapField = LAP_FIELDS.get(place);
+    if (lapField) {
+      return {close: text => (this.lap[lapField] = readNumber(text))};
+    }
+    switch (name === 'activity' || name === 'course' ? name : place) {
+      case 'activity':
+        return {
+          open: ({Sport}) => this.openActivity(Sport),
+          close: () => this.closeActivity(),
+        };
+      case 'activity/lap':
+        return {open: ({StartTime}) => this.openLap(StartTime)};
+      case 'lap/track':
+        return {open: () => this.openTrack()};
+      case 'track/trackpoint':
+        return {open: () => this.openSample()};
+      case 'trackpoint/time':
+        return {close: text => (this.sample.t = this.readTime(text))};
+      case 'activity/notes':
+        return {close: text => (this.recording.notes = text)};
+      case 'plan/name':
+        return {close: text => (this.profile = text)};
+      case 'course':
+        return {open: () => (this.hasCourse = true)};
     }
   }
 
@@ -112,5 +96,43 @@ export class Tcx implements XmlFormat {
     throw this.hasCourse
       ? plannedCourse()
       : notAWorkout('This TCX file holds no recorded workout.');
+  }
+
+  private openActivity(sport = '') {
+    // The schema knows only Running, Biking and Other.
+    this.recording = {...newRecording(), sport: sport.replace(/^other$/i, '')};
+    this.laps = [];
+    this.profile = '';
+  }
+
+  private openLap(startTime = '') {
+    this.lap = {};
+    this.laps.push(this.lap);
+    this.lapHasTrack = false;
+    this.recording.startAt ??= this.readTime(startTime);
+  }
+
+  /** Each lap opens a track; a further one follows a pause. */
+  private openTrack() {
+    if (this.lapHasTrack) {
+      this.recording.stretches.push([]);
+    }
+    this.lapHasTrack = true;
+  }
+
+  private openSample() {
+    this.sample = blankSample();
+    this.recording.stretches.at(-1)?.push(this.sample);
+  }
+
+  private closeActivity() {
+    const {sport, notes = ''} = this.recording;
+    this.recordings.push({
+      ...this.recording,
+      sport: sport || this.profile,
+      hints: [this.profile, notes],
+      totals: addUp(this.laps),
+    });
+    this.recording = newRecording();
   }
 }

@@ -2,40 +2,50 @@ import {SaxesParser} from 'saxes';
 import {cutShort, damaged, unknownFormat} from '../Refusal';
 import type {Recording} from './recording';
 
-/** Names are in lower case and without the prefix, which each maker chooses. */
-export interface XmlElement {
-  name: string;
-  parent: string;
-  /** Both together, as in `lap/distancemeters`. */
-  place: string;
+export interface ElementReader {
+  open?(attributes: Record<string, string>): void;
+  close?(text: string): void;
 }
 
 /** Gathers recordings from a stream of elements. */
 export interface XmlFormat {
-  open(name: string, attributes: Record<string, string>): void;
-  close(element: XmlElement, text: string): void;
+  /**
+   * `path` leads from an element up to the root. Its names are in lower case
+   * and without the prefix, which each maker chooses.
+   */
+  readerOf(path: string[]): ElementReader | undefined;
   finish(): Recording[];
 }
 
 const DEEPEST_NESTING = 50;
 
+const plainName = (tag: string) =>
+  tag.slice(tag.indexOf(':') + 1).toLowerCase();
+
 /** A file repeats a few elements at every point, so each is worked out once. */
-class KnownElement implements XmlElement {
-  readonly place: string;
+class KnownElement {
+  readonly open: ElementReader['open'];
+  readonly close: ElementReader['close'];
   private readonly children = new Map<string, KnownElement>();
 
   constructor(
-    readonly name: string,
-    readonly parent: string,
+    readonly format: XmlFormat,
+    readonly path: string[] = [],
+    readonly parent?: KnownElement,
   ) {
-    this.place = `${parent}/${name}`;
+    if (path.length > DEEPEST_NESTING) {
+      throw damaged('is damaged: its XML is nested too deeply');
+    }
+    const reader = format.readerOf(path);
+    this.open = reader?.open;
+    this.close = reader?.close;
   }
 
   child(tag: string): KnownElement {
     let child = this.children.get(tag);
     if (!child) {
-      const name = tag.slice(tag.indexOf(':') + 1).toLowerCase();
-      child = new KnownElement(name, this.name);
+      const path = [plainName(tag), ...this.path];
+      child = new KnownElement(this.format, path, this);
       this.children.set(tag, child);
     }
     return child;
@@ -48,40 +58,47 @@ export function readXml(
   formatOf: (root: string) => XmlFormat,
 ): Recording[] {
   const parser = new SaxesParser();
-  const ancestors: KnownElement[] = [];
-  let element = new KnownElement('', '');
-  let format: XmlFormat | undefined;
+  let element: KnownElement | undefined;
+  let rootTag = '';
   let text = '';
 
+  function addText(part: string) {
+    if (element?.close) {
+      text += part;
+    }
+  }
   parser.on('opentag', tag => {
-    if (ancestors.push(element) > DEEPEST_NESTING) {
-      parser.fail('nested too deeply');
+    if (!element) {
+      rootTag = tag.name;
+      element = new KnownElement(formatOf(plainName(rootTag)));
     }
     element = element.child(tag.name);
+    element.open?.(tag.attributes);
     text = '';
-    format ??= formatOf(element.name);
-    format.open(element.name, tag.attributes);
   });
-  parser.on('text', part => (text += part));
-  parser.on('cdata', part => (text += part));
+  parser.on('text', addText);
+  parser.on('cdata', addText);
   parser.on('closetag', () => {
-    format?.close(element, text.trim());
-    element = ancestors.pop() ?? element;
+    element?.close?.(text.trim());
+    element = element?.parent;
     text = '';
   });
   parser.on('error', () => {
-    throw format
+    throw element
       ? damaged(`is damaged: its XML is broken on line ${parser.line}`)
       : unknownFormat();
   });
 
   // Strava's exports put spaces before the XML declaration.
   parser.write(document.trimStart());
-  if (!format) {
+  if (!element) {
     throw unknownFormat();
   }
-  if (ancestors.length > 0) {
-    throw cutShort();
+  if (element.parent) {
+    // After a bare "&", the parser waits for a semicolon until the very end.
+    throw document.trimEnd().endsWith(`</${rootTag}>`)
+      ? damaged('is damaged: its XML has a stray "&" or an unclosed comment')
+      : cutShort();
   }
-  return format.finish();
+  return element.format.finish();
 }

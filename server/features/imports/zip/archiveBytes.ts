@@ -41,7 +41,7 @@ export async function storeArchive(
 ): Promise<Archive> {
   const {id} = await db
     .insertInto('archives')
-    .values({userId, depth, touchedAt: isoAt(now)})
+    .values({userId, depth, createdAt: isoAt(now)})
     .returning('id')
     .executeTakeFirstOrThrow();
   let sizeBytes = 0;

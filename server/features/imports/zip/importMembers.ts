@@ -1,15 +1,15 @@
 import {IMPORT_LIMITS} from '@stridekin/core/api/imports';
 import type {ZipFile} from 'yauzl';
-import type {Database} from '../../../db/database';
+import {unlessLocked, type Database} from '../../../db/database';
+import {enqueue} from '../../../jobs/enqueue';
 import {findUser} from '../../account/users';
-import type {FileParser} from '../FileParser';
 import {importFile, type FileEnding, type Importer} from '../importFile';
 import {logImport} from '../importLog';
 import {receive} from '../receive';
 import {asRefusal, Refusal} from '../Refusal';
 import {storeArchive, type Archive} from './archiveBytes';
 import {addToCount, queueMembers} from './progress';
-import {continueZipImport, finishZipImport, withMembers} from './zipImports';
+import {finishZipImport, importZipJob, withMembers} from './zipImports';
 import {openZip, readMember} from './zipReader';
 
 // A step takes about a second, so that no other job waits longer for a slot.
@@ -40,22 +40,20 @@ async function takeOffQueue(transaction: Database, {id}: QueuedMember) {
 }
 
 /** With no ending, the member was no workout and is passed over. */
-function settle(
-  {db, user, now}: Importer,
+async function settle(
+  transaction: Database,
   member: QueuedMember,
-  ending?: FileEnding,
+  ending: FileEnding | null,
+  now: number,
 ) {
-  const {importId: zipId, name: fileName} = member;
-  return db.transaction().execute(async transaction => {
-    if (!(await takeOffQueue(transaction, member))) {
-      return;
-    }
-    await addToCount(transaction, zipId, ending?.status ?? 'skipped', 1);
-    if (ending) {
-      const arrival = {userId: user.id, fileName, zipId, now};
-      await logImport(transaction, arrival, ending);
-    }
-  });
+  const {importId: zipId, userId, name: fileName} = member;
+  if (!(await takeOffQueue(transaction, member))) {
+    return;
+  }
+  await addToCount(transaction, zipId, ending?.status ?? 'skipped', 1);
+  if (ending) {
+    await logImport(transaction, {userId, fileName, zipId, now}, ending);
+  }
 }
 
 function replaceByItsMembers(db: Database, member: QueuedMember, zip: Archive) {
@@ -73,7 +71,7 @@ async function importMember(
   member: QueuedMember,
 ) {
   const {db, now} = importer;
-  const {entry, userId, depth} = member;
+  const {entry, caption, userId, depth} = member;
   const storeInnerZip = (bytes: AsyncIterable<Buffer>) => {
     if (depth >= IMPORT_LIMITS.zipDepth) {
       throw new Refusal(
@@ -89,29 +87,30 @@ async function importMember(
     if ('archive' in file) {
       await replaceByItsMembers(db, member, file.archive);
     } else {
-      await settle(importer, member, await importFile(importer, file.bytes));
+      await importFile(importer, {...file, caption}, (transaction, ending) =>
+        settle(transaction, member, ending, now),
+      );
     }
   } catch (error) {
     const {code, message: reason} = asRefusal(error);
-    const refused = {status: 'refused', reason} as const;
-    await settle(
-      importer,
-      member,
-      code === 'not_a_workout' ? undefined : refused,
-    );
+    const ending: FileEnding | null =
+      code === 'not_a_workout' ? null : {status: 'refused', reason};
+    await db
+      .transaction()
+      .execute(transaction => settle(transaction, member, ending, now));
   }
 }
 
-/** One step of a ZIP's import. Each file is settled alone, so it can resume. */
-export async function importNextMembers(
-  {db, parser, now}: {db: Database; parser: FileParser; now: number},
+/** False when none is left. Each file is settled alone, so a step can resume. */
+async function importNextMembers(
+  {db, parser, now}: Omit<Importer, 'user'>,
   importId: string,
-): Promise<void> {
+): Promise<boolean> {
   const members = await nextMembers(db, importId);
   const [first] = members;
   const user = first && (await findUser(db, first.userId, now));
   if (!first || !user) {
-    return finishZipImport(db, importId);
+    return false;
   }
   const zip = await openZip(db, {...first, id: first.archiveId});
   let bytesLeft = PACKED_BYTES_PER_STEP;
@@ -121,5 +120,19 @@ export async function importNextMembers(
       bytesLeft -= member.entry.compressedSize;
     }
   }
-  await continueZipImport(db, importId, now);
+  return true;
+}
+
+/** The lock dies with its instance, and a job that finds it held is surplus. */
+export function advanceZipImport(
+  importer: Omit<Importer, 'user'>,
+  importId: string,
+): Promise<void> {
+  return unlessLocked(importer.db, `zip:${importId}`, async transaction => {
+    if (await importNextMembers(importer, importId)) {
+      await enqueue(transaction, importZipJob, {importId});
+    } else {
+      await finishZipImport(transaction, importId);
+    }
+  });
 }

@@ -31,7 +31,7 @@ export function addToCount(
       progress: sql`progress || jsonb_build_object(${count}::text, ${counted})`,
     })
     .where('id', '=', importId)
-    .returningAll()
+    .returning('progress')
     .executeTakeFirstOrThrow();
 }
 
@@ -42,8 +42,13 @@ export async function queueMembers(
   {id: archiveId, sizeBytes}: Archive,
   members: Member[],
 ) {
-  const row = await addToCount(transaction, importId, 'total', members.length);
-  if (Number(row.progress?.total) > IMPORT_LIMITS.zipFiles) {
+  const {progress} = await addToCount(
+    transaction,
+    importId,
+    'total',
+    members.length,
+  );
+  if (Number(progress?.total) > IMPORT_LIMITS.zipFiles) {
     throw tooManyFiles();
   }
 
@@ -66,13 +71,14 @@ export async function queueMembers(
   for (let from = 0; from < members.length; from += MEMBERS_PER_INSERT) {
     const rows = members
       .slice(from, from + MEMBERS_PER_INSERT)
-      .map(({name, entry}) => ({
+      .map(({name, entry, caption}) => ({
         importId,
         archiveId,
         name,
         entry: JSON.stringify(entry),
+        caption: caption ? JSON.stringify(caption) : null,
       }));
     await transaction.insertInto('archiveMembers').values(rows).execute();
   }
-  return row;
+  return progress;
 }

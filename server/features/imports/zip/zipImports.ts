@@ -1,5 +1,5 @@
 import {IMPORT_LIMITS} from '@stridekin/core/api/imports';
-import {HOUR_MS, isoAt, MINUTE_MS} from '@stridekin/core/clock';
+import {HOUR_MS, isoAt} from '@stridekin/core/clock';
 import type {Database} from '../../../db/database';
 import {HttpError} from '../../../http/errors';
 import {enqueue, type Job} from '../../../jobs/enqueue';
@@ -9,7 +9,6 @@ import {deleteArchive, storeArchive, type Archive} from './archiveBytes';
 import {NO_PROGRESS, queueMembers} from './progress';
 import {listMembers, openZip, type Member} from './zipReader';
 
-const STALLED_AFTER_MS = 15 * MINUTE_MS;
 const SLOWEST_UPLOAD_MS = 6 * HOUR_MS;
 
 /** Imports a few files and queues itself again, behind all other work. */
@@ -65,58 +64,51 @@ export function startZipImport(
     if (members.length === 0) {
       throw notAWorkout('This ZIP holds no FIT, TCX or GPX files.');
     }
-    const {id: importId} = await logImport(transaction, arrival, {
+    const logged = await logImport(transaction, arrival, {
       status: 'unpacking',
       progress: NO_PROGRESS,
     });
+    const importId = logged.id;
     await enqueue(transaction, importZipJob, {importId});
-    return queueMembers(transaction, importId, archive, members);
+    const progress = await queueMembers(
+      transaction,
+      importId,
+      archive,
+      members,
+    );
+    return {...logged, progress};
   });
 }
 
-export function finishZipImport(db: Database, importId: string) {
-  return db.transaction().execute(async transaction => {
-    await transaction
-      .updateTable('imports')
-      .set({status: 'finished'})
-      .where('id', '=', importId)
-      .execute();
-    await transaction
-      .deleteFrom('archives')
-      .where('importId', '=', importId)
-      .execute();
-  });
-}
-
-export async function continueZipImport(
-  db: Database,
-  importId: string,
-  now: number,
-) {
-  await db
-    .updateTable('archives')
-    .set({touchedAt: isoAt(now)})
+export async function finishZipImport(transaction: Database, importId: string) {
+  await transaction
+    .updateTable('imports')
+    .set({status: 'finished'})
+    .where('id', '=', importId)
+    .execute();
+  await transaction
+    .deleteFrom('archives')
     .where('importId', '=', importId)
+    .execute();
+}
+
+/** The job of a killed instance stays locked for four hours. */
+export async function resumeZipImports(db: Database) {
+  const underWay = await db
+    .selectFrom('archives')
+    .innerJoin('imports', 'imports.id', 'archives.importId')
+    .select('imports.id as importId')
     .where('depth', '=', 1)
     .execute();
-  await enqueue(db, importZipJob, {importId});
+  for (const {importId} of underWay) {
+    await enqueue(db, importZipJob, {importId});
+  }
 }
 
-/** A killed instance leaves half an upload, or a job locked for four hours. */
-export async function recoverZipImports(db: Database, now: number) {
+export async function forgetBrokenUploads(db: Database, now: number) {
   await db
     .deleteFrom('archives')
     .where('importId', 'is', null)
-    .where('touchedAt', '<', isoAt(now - SLOWEST_UPLOAD_MS))
+    .where('createdAt', '<', isoAt(now - SLOWEST_UPLOAD_MS))
     .execute();
-  const stalled = await db
-    .selectFrom('archives')
-    .innerJoin('imports', 'imports.id', 'archives.importId')
-    .select('imports.id')
-    .where('depth', '=', 1)
-    .where('touchedAt', '<', isoAt(now - STALLED_AFTER_MS))
-    .execute();
-  for (const {id} of stalled) {
-    await continueZipImport(db, id, now);
-  }
 }

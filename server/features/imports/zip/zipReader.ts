@@ -4,8 +4,10 @@ import {IMPORT_LIMITS} from '@stridekin/core/api/imports';
 import {cleanText} from '@stridekin/core/text';
 import {Entry, fromRandomAccessReaderPromise, type ZipFile} from 'yauzl';
 import type {Database} from '../../../db/database';
+import type {Caption} from '../formats/recording';
 import {damaged, Refusal} from '../Refusal';
 import {ArchiveReader, ArchiveUnavailable, type Archive} from './archiveBytes';
+import {isStravaTable, readCaptions} from './stravaTable';
 
 /** What is needed to read a member later, without listing the ZIP again. */
 export type EntryPlace = Pick<
@@ -20,6 +22,7 @@ export type EntryPlace = Pick<
 export interface Member {
   name: string;
   entry: EntryPlace;
+  caption?: Caption;
 }
 
 /** Folders, and what exports hold besides workouts. The rest is looked into. */
@@ -74,10 +77,13 @@ export async function listMembers(zip: ZipFile): Promise<Member[]> {
     throw tooManyFiles();
   }
   const members: Member[] = [];
+  let table: Entry | undefined;
   try {
     for await (const entry of zip.eachEntry()) {
       if (!PASSED_OVER.test(entry.fileName)) {
         members.push(toMember(entry));
+      } else if (isStravaTable(entry)) {
+        table = entry;
       }
       // Reading from the chunk in hand never waits, so requests would have to.
       if (zip.entriesRead % ENTRIES_BETWEEN_BREATHS === 0) {
@@ -87,7 +93,8 @@ export async function listMembers(zip: ZipFile): Promise<Member[]> {
   } catch (error) {
     blameTheZip(error);
   }
-  return members;
+  const captions = table && (await readCaptions(readMember(zip, table)));
+  return members.map(each => ({...each, caption: captions?.get(each.name)}));
 }
 
 /** A member's bytes. yauzl stops one that outgrows the size that it declared. */
