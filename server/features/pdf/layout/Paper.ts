@@ -24,6 +24,8 @@ const DISCLAIMER = 'Fitness guidance, not medical advice.';
 const MARGIN = 36;
 const FOOTER_HEIGHT = 14;
 const HEADING_HEIGHT = 36;
+// At the font's own spacing, the fullest day overflows its calendar cell.
+const TIGHTER_LINES = -1;
 
 export interface Box {
   x: number;
@@ -122,6 +124,7 @@ export class Paper {
       width: at.width,
       height,
       align,
+      lineGap: TIGHTER_LINES,
       ellipsis: true,
     });
     return pdf.y;
