@@ -7,7 +7,7 @@ import {
 } from './vocabulary';
 
 const IDEAS = {...SUBJECTS, ...FEELINGS, ...STATES, ...CIRCUMSTANCES};
-export type Idea = keyof typeof IDEAS;
+type Idea = keyof typeof IDEAS;
 
 /** True when a statement holds any of the ideas. */
 export type Says = (...ideas: Idea[]) => boolean;

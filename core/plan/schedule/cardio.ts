@@ -1,82 +1,28 @@
+// Which days of a week are long, hard, easy or walked, and for how many minutes.
 import {clamp} from '../../numbers';
-import {raceClassOf} from '../goals';
-import {percentOf, SHORT_DAY_MIN, SHORT_DAYS} from '../limits';
-import type {Goal, Prescription} from '../types';
-import {PERCENT_OF_BUILD, type Load} from './load';
+import {SHORT_DAY_MIN, SHORT_DAYS} from '../limits';
 import {
-  briskWalk,
-  intervals,
-  needsWalkBreaks,
-  runWalk,
-  strides,
-  tempo,
-} from './prescriptions';
-import {shareOut, type WeekSize} from './split';
-
-/** Days are counted from the first day of the plan's week, which is 0. */
-export interface WeekBrief extends Load, WeekSize {
-  goal: Goal;
-  /** Every usable day, in the order in which sessions take them. */
-  days: number[];
-  hardDays: number[];
-}
-
-export interface Placed {
-  day: number;
-  prescription: Prescription;
-}
+  easyRun,
+  hardRun,
+  isStillNew,
+  longestSession,
+  NEW_RUNNER_LEVELS,
+  runWithStrides,
+  walk,
+} from './outings';
+import {shareOut} from './split';
+import type {Placed, WeekBrief} from './week';
 
 const HARD_FROM_WEEKLY_MIN = 60;
-const HARD_WORK_PERCENT = 20;
-const NEW_RUNNER_LEVELS = 10;
 const NEW_RUNNER_RUNS = 3;
 const RACE_WEEK_RUN_MIN = 60;
 const SHORTEST_HARD_MIN = 15;
-const SHORTEST_VARIED_MIN = 12;
-const SHORTEST_LONG_MIN = 20;
-
-/** Bones need longer than lungs, so new runners start with few, gentle runs. */
-const isStillNew = ({goal, level}: WeekBrief) =>
-  goal.newToRunning && level < NEW_RUNNER_LEVELS;
 
 /** The days on which a race plan runs. On its other days it walks. */
 function runDaysOf({goal, level, count, days}: WeekBrief): number[] {
   const earned = Math.max(0, Math.floor((level - NEW_RUNNER_LEVELS) / 2));
   const most = goal.newToRunning ? NEW_RUNNER_RUNS + earned : count;
   return days.slice(0, Math.min(count, most));
-}
-
-function easyRun(week: WeekBrief, targetMin: number): Prescription {
-  const {goal, level, phase} = week;
-  // Judged at full length, so that a light week brings nothing new.
-  const fullMin = (targetMin * 100) / PERCENT_OF_BUILD[phase];
-  return goal.newToRunning && needsWalkBreaks(fullMin, level)
-    ? runWalk(targetMin, level)
-    : {kind: 'easy', targetMin};
-}
-
-function runWithStrides(week: WeekBrief, targetMin: number): Prescription {
-  const run = easyRun(week, targetMin);
-  const fits = run.kind === 'easy' && targetMin >= SHORTEST_VARIED_MIN;
-  const isReady = week.phase !== 'return' && !isStillNew(week);
-  return fits && isReady ? strides(targetMin) : run;
-}
-
-function walk(week: WeekBrief, targetMin: number, brisk = false): Prescription {
-  return brisk && targetMin >= SHORTEST_VARIED_MIN
-    ? briskWalk(targetMin, week.level)
-    : {kind: 'walk', targetMin};
-}
-
-function longestSession(week: WeekBrief): Prescription {
-  const {goal, count, longestMin: targetMin} = week;
-  const standsOut = count > 1 && targetMin >= SHORTEST_LONG_MIN;
-  if (goal.type === 'habit_walk') {
-    return {kind: standsOut ? 'long_walk' : 'walk', targetMin};
-  }
-  const run = easyRun(week, targetMin);
-  const isLong = standsOut && run.kind === 'easy' && goal.type !== 'health';
-  return isLong ? {kind: 'long', targetMin} : run;
 }
 
 function hardDaysOf(week: WeekBrief, runDays: number[]): number[] {
@@ -91,20 +37,6 @@ function hardDaysOf(week: WeekBrief, runDays: number[]): number[] {
   }
   const most = runDays.length >= 5 && phase === 'build' && level >= 2 ? 2 : 1;
   return week.hardDays.filter(day => runDays.includes(day)).slice(0, most);
-}
-
-function hardRun(
-  week: WeekBrief,
-  targetMin: number,
-  turn: {index: number; of: number},
-): Prescription {
-  const {level, totalMin} = week;
-  const mostWorkMin = percentOf(totalMin, HARD_WORK_PERCENT / turn.of);
-  const intervalWeek = raceClassOf(week.goal)?.endurance
-    ? level % 3 === 2
-    : level % 2 === 0;
-  const design = intervalWeek === (turn.index === 0) ? intervals : tempo;
-  return design(targetMin, level, mostWorkMin);
 }
 
 function trainingWeek(week: WeekBrief): Placed[] {

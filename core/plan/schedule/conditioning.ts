@@ -1,5 +1,5 @@
 import {isDemanding} from '../sessions';
-import type {Placed, WeekBrief} from './cardio';
+import type {Placed, WeekBrief} from './week';
 
 const MOBILITY_MIN = 10;
 const STRENGTH_ROUND_MIN = 10;

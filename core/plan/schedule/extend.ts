@@ -2,10 +2,11 @@ import {addDays, daysBetween, weekdayOf, type Weekday} from '../../calendar';
 import {sum} from '../../numbers';
 import {inPlanOrder, newSession} from '../sessions';
 import type {Plan, PlanWeek} from '../types';
-import {placeCardio, type WeekBrief} from './cardio';
+import {placeCardio} from './cardio';
 import {placeConditioning} from './conditioning';
 import {loadAfter, type Load} from './load';
 import {sizeOf} from './split';
+import type {WeekBrief} from './week';
 
 /**
  * Builds the weeks that the outline lacks, up to `lastWeek`. The first of
