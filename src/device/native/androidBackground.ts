@@ -2,6 +2,7 @@ import {SECOND_MS, type Clock} from '@stridekin/core/clock';
 import {AppState} from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
 import type {BackgroundNotice, BackgroundService} from '../background';
+import {createQueue} from './createQueue';
 import {STATUS_BAR_ICON} from './statusBarIcon';
 
 const START_TIMEOUT_MS = 10 * SECOND_MS;
@@ -44,7 +45,7 @@ function startService(
 export function createAndroidBackground(clock: Clock): BackgroundService {
   let wanted: BackgroundNotice | null = null;
   let runningTypes: ServiceType[] = [];
-  let lastChange = Promise.resolve();
+  const inTurn = createQueue();
 
   async function stopService() {
     runningTypes = [];
@@ -74,9 +75,7 @@ export function createAndroidBackground(clock: Clock): BackgroundService {
 
   function want(notice: BackgroundNotice | null) {
     wanted = notice;
-    const change = lastChange.then(applyWanted);
-    lastChange = change.catch(() => {});
-    return change;
+    return inTurn(applyWanted);
   }
 
   AppState.addEventListener('change', state => {

@@ -15,8 +15,13 @@ function linkOf(notification: Notification | undefined): string | null {
 export function createLinks(): Links {
   const listeners = new Set<(url: string) => void>();
   let launchLink: string | null = null;
-  const announce = (url: string) =>
+  let unheardLink: string | null = null;
+
+  // On iOS, the tap that launched the app comes as an event, maybe before any screen.
+  function announce(url: string) {
+    unheardLink = listeners.size === 0 ? url : null;
     listeners.forEach(listener => listener(url));
+  }
 
   async function onNotificationEvent({type, detail}: Event) {
     const link = linkOf(detail.notification);
@@ -34,7 +39,9 @@ export function createLinks(): Links {
       const tapped = await notifee.getInitialNotification();
       const address = await Linking.getInitialURL();
       // Notifee reports the tap only once.
-      launchLink = linkOf(tapped?.notification) ?? address ?? launchLink;
+      launchLink =
+        linkOf(tapped?.notification) ?? unheardLink ?? address ?? launchLink;
+      unheardLink = null;
       return launchLink;
     },
     onOpen(listener) {

@@ -1,11 +1,11 @@
 import {Platform} from 'react-native';
-import {ContainedImage} from '../../../components/ContainedImage';
 import {RouteSketch} from '../../../components/RouteSketch';
 import type {PlatformViews} from '../../views';
 import {buildSettings} from '../buildSettings';
 import {Gradient} from './Gradient';
 import {DatePicker, TimePicker} from './pickers';
 import {PdfView} from './PdfView';
+import {ServerImage} from './ServerImage';
 import {StreetMap} from './StreetMap';
 
 export function choosePlatformViews(): PlatformViews {
@@ -13,7 +13,7 @@ export function choosePlatformViews(): PlatformViews {
   const hasStreetMap = Platform.OS === 'ios' || buildSettings.hasGoogleMapsKey;
   return {
     Gradient,
-    ServerImage: ContainedImage,
+    ServerImage,
     Map: hasStreetMap ? StreetMap : RouteSketch,
     DatePicker,
     TimePicker,

@@ -10,6 +10,21 @@ test('Android without a map key sketches the route', () => {
   expect(choosePlatformViews().Map).toBe(RouteSketch);
 });
 
+test("a photo's request carries the token on Android", () => {
+  const {ServerImage} = choosePlatformViews();
+  const headers = {Authorization: 'Bearer token'};
+  render(
+    <ServerImage url="https://a.test/1" headers={headers} label="Photo" />,
+  );
+  const {source} = screen.getByLabelText('Photo').props;
+
+  const AndroidImage = jest.requireActual(
+    'react-native/Libraries/Image/Image.android',
+  ).default;
+  render(<AndroidImage source={source} />);
+  expect(screen.toJSON().props.headers).toEqual(headers);
+});
+
 test('the street map opens around every line and marker', () => {
   const {Map} = choosePlatformViews();
   const line = [

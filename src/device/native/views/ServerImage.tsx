@@ -1,0 +1,17 @@
+import {Image, StyleSheet} from 'react-native';
+import type {ServerImageProps} from '../../views';
+
+export function ServerImage({url, headers, label, onError}: ServerImageProps) {
+  return (
+    <Image
+      accessible
+      role="img"
+      aria-label={label}
+      // Android sends a source's headers only when it comes in a list.
+      source={[{uri: url, headers}]}
+      resizeMode="contain"
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
