@@ -50,6 +50,8 @@ const circleSchema = z.object({
   receivedInvites: z.array(receivedInviteSchema),
   /** The caller's running live share, whichever phone started it. */
   shareId: z.string().nullable(),
+  /** A back-by timer that another of the caller's phones has set. */
+  timerElsewhere: z.object({id: z.string(), dueAt: z.string()}).nullable(),
 });
 export type Circle = z.output<typeof circleSchema>;
 

@@ -5,6 +5,8 @@ export const CIRCLE_SIZE = 10;
 export const INVITE_LIFETIME_DAYS = 14;
 export const MESSAGE_LENGTH = 280;
 
+export const LONGEST_RECONNECT_WAIT_MS = 30 * SECOND_MS;
+
 export const POSITION_INTERVAL_MS = 30 * SECOND_MS;
 export const STALE_AFTER_MS = 5 * MINUTE_MS;
 export const LONGEST_SHARE_MS = 12 * HOUR_MS;

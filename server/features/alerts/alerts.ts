@@ -17,6 +17,7 @@ import {findRunningShare} from '../live/shares';
 import {signalChange} from '../socket/signals';
 import {mailAgain, postWithMail} from './alertMails';
 import {isAlarm, listRecipientIds} from './recipients';
+import {isOpenAt} from './reports';
 
 type NewAlert = Omit<Alert, 'athlete'> & {userId: string};
 
@@ -81,23 +82,33 @@ export async function cancelAlert(
   await signalChange(db, 'alerts', [userId]);
 }
 
-async function moveAlert(
+/** Brings the position of an alert that still stands up to date. Needs the lock. */
+export async function moveAlert(
   db: Database,
-  alert: NewAlert,
+  id: string,
   to: Position,
   now: number,
 ) {
+  const alert = await db
+    .selectFrom('sosAlerts')
+    .select('position')
+    .where('id', '=', id)
+    .where(isOpenAt(now))
+    .where(isOlderThan(to))
+    .executeTakeFirst();
+  if (!alert) {
+    return;
+  }
   await db
     .updateTable('sosAlerts')
     .set({position: JSON.stringify(to)})
-    .where('id', '=', alert.id)
-    .where(isOlderThan(to))
+    .where('id', '=', id)
     .execute();
   const from = alert.position;
   if (!from || (isStale(from, now) && !isStale(to, now))) {
-    await mailAgain(db, alert.id, now);
+    await mailAgain(db, id, now);
   }
-  await signalChange(db, 'alerts', await listRecipientIds(db, alert.id));
+  await signalChange(db, 'alerts', await listRecipientIds(db, id));
 }
 
 /** A repeat alerts no one twice, but brings the alert's position up to date. */
@@ -115,8 +126,8 @@ export function sendSos(
     if (!known) {
       const alert = {id, userId, position, raisedAt, cause: 'sos'} as const;
       await raiseAlert(transaction, alert, now);
-    } else if (position && !known.cancelledAt) {
-      await moveAlert(transaction, known, position, now);
+    } else if (position) {
+      await moveAlert(transaction, id, position, now);
     }
     return {type: 'sos:ack', id, cancelled: Boolean(known?.cancelledAt)};
   });

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {ClientFrameOf, ServerFrame} from '@stridekin/core/api/socket';
 import {newerPosition, positionIn} from '@stridekin/core/circle/position';
 import {isoAt} from '@stridekin/core/clock';
@@ -6,9 +5,9 @@ import type {Insertable} from 'kysely';
 import type {Database} from '../../db/database';
 import type {Tables} from '../../db/tables';
 import {withCircleLock} from '../circle/lock';
-import {postItems} from '../inbox/items';
 import type {Sender} from '../socket/Connection';
-import {cancelAlert, idTaken, raiseAlert} from './alerts';
+import {signalChange} from '../socket/signals';
+import {cancelAlert, idTaken, moveAlert} from './alerts';
 
 async function findOwnTimer(db: Database, userId: string, id: string) {
   const timer = await db
@@ -35,7 +34,7 @@ async function saveTimer(
   return {type: 'timer:ack', id, revision, state};
 }
 
-/** Sets or extends a timer. Repeats bring the phone's latest position. */
+/** Sets or extends a timer. Repeats bring a new position, to its alert too. */
 export function setTimer(
   db: Database,
   sender: Sender,
@@ -43,8 +42,12 @@ export function setTimer(
   now: number,
 ): Promise<ServerFrame> {
   const {id, revision, dueAt, sentAt = now} = frame;
+  const reported = positionIn(frame, now);
   return withCircleLock(db, sender.userId, async transaction => {
     const known = await findOwnTimer(transaction, sender.userId, id);
+    if (known?.alertId && reported) {
+      await moveAlert(transaction, known.alertId, reported, now);
+    }
     if (known && (known.state !== 'running' || known.revision > revision)) {
       return {
         type: 'timer:ack',
@@ -53,7 +56,9 @@ export function setTimer(
         state: known.state,
       };
     }
-    const reported = positionIn(frame, now);
+    if (known?.revision !== revision) {
+      await signalChange(transaction, 'circle', [sender.userId]);
+    }
     const kept = known?.position ?? null;
     const position = reported ? newerPosition(kept, reported) : kept;
     return saveTimer(transaction, {
@@ -79,6 +84,7 @@ export function cancelTimer(
     if (known?.alertId) {
       await cancelAlert(transaction, sender.userId, known.alertId, now);
     }
+    await signalChange(transaction, 'circle', [sender.userId]);
     return saveTimer(transaction, {
       ...sender,
       id,
@@ -90,49 +96,14 @@ export function cancelTimer(
   });
 }
 
-async function fireTimer(db: Database, id: string, now: number) {
-  const timer = await dueTimers(db, now)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (!timer) {
-    return;
-  }
-  const {userId, position, dueAt: raisedAt} = timer;
-  const alertId = randomUUID();
-  await raiseAlert(
-    db,
-    {id: alertId, cause: 'overdue', userId, position, raisedAt},
-    now,
-  );
-  await db
-    .updateTable('backByTimers')
-    .set({state: 'fired', alertId, position: null})
-    .where('id', '=', id)
-    .execute();
-  await postItems(db, [
-    {
-      kind: 'timerFired',
-      userId,
-      senderId: userId,
-      alertId,
-      createdAt: isoAt(now),
-    },
-  ]);
-}
-
-function dueTimers(db: Database, now: number) {
+/** The next timer to run out among those of the user's other phones. */
+export function findTimerElsewhere(db: Database, {userId, tokenId}: Sender) {
   return db
     .selectFrom('backByTimers')
-    .selectAll()
+    .select(['id', 'dueAt'])
+    .where('userId', '=', userId)
+    .where('tokenId', '!=', tokenId)
     .where('state', '=', 'running')
-    .where('dueAt', '<=', isoAt(now));
-}
-
-/** Every instance tries. Under the lock, only the first finds a timer running. */
-export async function fireDueTimers(db: Database, now: number): Promise<void> {
-  for (const {id, userId} of await dueTimers(db, now).execute()) {
-    await withCircleLock(db, userId, transaction =>
-      fireTimer(transaction, id, now),
-    );
-  }
+    .orderBy('dueAt')
+    .executeTakeFirst();
 }

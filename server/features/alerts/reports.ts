@@ -12,6 +12,11 @@ import {isAlarm, listRecipientIds, listRecipients} from './recipients';
 
 const MOST_LISTED = 50;
 
+export const isOpenAt = (now: number) => sql<boolean>`(
+  sos_alerts.cancelled_at is null
+  and sos_alerts.created_at > ${isoAt(now - ALERT_OPEN_MS)}
+)`;
+
 function selectAlertsVisibleTo(db: Database, userId: string) {
   const received = db
     .selectFrom('inboxItems')
@@ -61,8 +66,7 @@ async function report(
 
 export function reportOpenAlerts(db: Database, userId: string, now: number) {
   const open = selectAlertsVisibleTo(db, userId)
-    .where('cancelledAt', 'is', null)
-    .where('sosAlerts.createdAt', '>', isoAt(now - ALERT_OPEN_MS))
+    .where(isOpenAt(now))
     .orderBy('sosAlerts.createdAt', 'desc')
     .limit(MOST_LISTED);
   return report(db, open, userId, now);

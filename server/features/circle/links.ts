@@ -1,66 +1,14 @@
 import type {User} from '@stridekin/core/api/account';
-import type {Circle} from '@stridekin/core/api/circle';
 import {isoAt} from '@stridekin/core/clock';
 import type {Database} from '../../db/database';
 import {HttpError, notFound} from '../../http/errors';
 import {postItems} from '../inbox/items';
-import {selectWatched} from '../live/liveViews';
-import {findRunningShare} from '../live/shares';
 import {isWelcomeInvite} from '../people/isWelcomeInvite';
-import {presenceOfUser} from '../socket/presence';
 import {signalChange} from '../socket/signals';
-import {contactName} from './contacts';
-import {selectInvitesTo, toSentInvite, withdrawNotices} from './invites';
+import {toSentInvite, withdrawNotices} from './invites';
 import {withCircleLock} from './lock';
 
 type Account = Pick<User, 'id' | 'email'>;
-
-function listMembers(db: Database, ownerId: string, now: number) {
-  return db
-    .selectFrom('circleLinks')
-    .innerJoin('users', 'users.id', 'circleLinks.memberId')
-    .crossJoinLateral(presenceOfUser(now).as('presence'))
-    .select(['users.id', contactName.as('name'), 'circleLinks.id as linkId'])
-    .selectAll('presence')
-    .where('ownerId', '=', ownerId)
-    .where('status', '=', 'active')
-    .where('users.deletedAt', 'is', null)
-    .orderBy('name')
-    .execute();
-}
-
-export async function readCircle(
-  db: Database,
-  user: Account,
-  now: number,
-): Promise<Circle> {
-  const watched = await selectWatched(db, user.id).orderBy('name').execute();
-  const sent = await db
-    .selectFrom('circleLinks')
-    .selectAll()
-    .where('ownerId', '=', user.id)
-    .where('status', '=', 'pending')
-    .orderBy('inviteEmail')
-    .execute();
-  const received = await selectInvitesTo(db, [user.email], now)
-    .orderBy('invitedAt', 'desc')
-    .execute();
-  return {
-    members: await listMembers(db, user.id, now),
-    watching: watched.map(({id, name, linkId, shareId}) => ({
-      id,
-      name,
-      linkId,
-      sharing: shareId !== null,
-    })),
-    sentInvites: sent.map(link => toSentInvite(link, now)),
-    receivedInvites: received.map(({id, ownerId, name, email}) => ({
-      id,
-      from: {id: ownerId, name, email},
-    })),
-    shareId: (await findRunningShare(db, user.id))?.id ?? null,
-  };
-}
 
 export async function accept(
   db: Database,

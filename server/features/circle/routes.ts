@@ -7,12 +7,15 @@ import {
 import type {FastifyInstance} from 'fastify';
 import {route} from '../../http/route';
 import {invite} from './invites';
-import {accept, endLink, readCircle} from './links';
+import {accept, endLink} from './links';
+import {readCircle} from './readCircle';
 
 export default async function circleRoutes(app: FastifyInstance) {
   const {db} = app;
 
-  route(app, getCircle, ({user, now}) => readCircle(db, user, now));
+  route(app, getCircle, ({user, tokenId, now}) =>
+    readCircle(db, {user, tokenId}, now),
+  );
 
   route(app, inviteToCircle, ({user, body: {email}, request, now}) =>
     invite(db, user, {email, ip: request.ip}, now),

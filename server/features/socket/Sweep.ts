@@ -1,8 +1,9 @@
+import {LONGEST_RECONNECT_WAIT_MS} from '@stridekin/core/circle/limits';
 import {SECOND_MS, type Cancel, type Clock} from '@stridekin/core/clock';
 import type {FastifyBaseLogger} from 'fastify';
 import type {Database} from '../../db/database';
 import {requeueOwedMails} from '../alerts/alertMails';
-import {fireDueTimers} from '../alerts/backByTimers';
+import {fireDueTimers} from '../alerts/dueTimers';
 import {endForgottenShares} from '../live/shares';
 import type {Hub} from './Hub';
 import {HEARTBEAT_MS} from './presence';
@@ -28,6 +29,7 @@ export class Sweep {
   private turn = 0;
   private running?: Promise<void>;
   private cancelNext?: Cancel;
+  private timersHeldUntil?: number;
 
   constructor(private readonly parts: SweepParts) {}
 
@@ -46,12 +48,28 @@ export class Sweep {
     this.cancelNext?.();
   }
 
+  /**
+   * After an outage, phones get the time to say that their athletes are back.
+   * A hold is never prolonged, so a flapping database cannot silence the timers.
+   */
+  holdTimers(): void {
+    const now = this.parts.clock.now();
+    this.timersHeldUntil ??= now + LONGEST_RECONNECT_WAIT_MS + SWEEP_MS;
+  }
+
+  private async fireTimers(now: number): Promise<void> {
+    if (now >= (this.timersHeldUntil ?? now)) {
+      this.timersHeldUntil = undefined;
+      await fireDueTimers(this.parts.db, now);
+    }
+  }
+
   private async sweep(): Promise<void> {
     const {db, hub, listener, clock, log} = this.parts;
     this.turn = (this.turn + 1) % SWEEPS_PER_HEARTBEAT;
     const chores = [
       () => listener.keepListening(),
-      () => fireDueTimers(db, clock.now()),
+      () => this.fireTimers(clock.now()),
       () => hub.sendUnacknowledged(),
       () => requeueOwedMails(db, clock.now()),
       () => endForgottenShares(db, clock.now()),

@@ -23,7 +23,10 @@ export default async function socketRoutes(app: FastifyInstance) {
     settings.databaseUrl,
     {
       onSignal: signal => hub.relay(signal).catch(report),
-      onListening: () => hub.sendUnacknowledged().catch(report),
+      onListening() {
+        sweep.holdTimers();
+        hub.sendUnacknowledged().catch(report);
+      },
     },
     log,
   );

@@ -37,6 +37,11 @@ const RUNNING: BackgroundNotice = {
   text: 'Your position is kept in case you are late.',
   usesLocation: true,
 };
+const OVERDUE: BackgroundNotice = {
+  title: 'Your back-by time has passed',
+  text: 'The alert shows your circle where you are.',
+  usesLocation: true,
+};
 const CANCELLING: BackgroundNotice = {
   title: 'Ending your back-by timer',
   text: 'The server has not been told yet.',
@@ -101,6 +106,17 @@ export class BackByTimer implements CircleTask {
     }
   }
 
+  /** Ends a timer that another phone set, which may be dead by now. */
+  finishElsewhere(id: string): void {
+    const {cancelling, busyUntil} = this.state.get();
+    this.state.change({
+      cancelling: [...cancelling, id],
+      busyUntil: Math.max(busyUntil, this.now() + SOS_GIVE_UP_MS),
+    });
+    this.transmit();
+    this.socket.hurry();
+  }
+
   clearIfFired(): void {
     if (this.state.get().timer?.hasFired) {
       this.finish();
@@ -130,7 +146,7 @@ export class BackByTimer implements CircleTask {
       return null;
     }
     if (timer) {
-      return timer.hasFired ? null : RUNNING;
+      return timer.hasFired ? OVERDUE : RUNNING;
     }
     return cancelling.length > 0 ? CANCELLING : null;
   }
@@ -161,9 +177,14 @@ export class BackByTimer implements CircleTask {
       if (!this.state.get().timer) {
         this.reminder.clear();
       }
-    } else if (timer?.id === id && state === 'fired') {
-      this.state.change({timer: {...timer, hasFired: true}});
-    } else if (timer?.id === id && timer.revision === revision) {
+    } else if (timer?.id !== id || timer.hasFired) {
+      return;
+    } else if (state === 'fired') {
+      this.state.change({
+        timer: {...timer, hasFired: true},
+        busyUntil: this.now() + SOS_GIVE_UP_MS,
+      });
+    } else if (timer.revision === revision) {
       this.state.change({timer: {...timer, confirmedDueAt: timer.dueAt}});
     }
   }

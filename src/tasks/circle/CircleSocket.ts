@@ -3,13 +3,11 @@ import {
   type ClientFrame,
   type ServerFrame,
 } from '@stridekin/core/api/socket';
-import {SECOND_MS} from '@stridekin/core/clock';
+import {LONGEST_RECONNECT_WAIT_MS} from '@stridekin/core/circle/limits';
 import {backoffMs} from '../backoff';
 import {Observable} from '../Observable';
 import type {Session} from '../Session';
 import {Line} from './Line';
-
-const LONGEST_WAIT_MS = 30 * SECOND_MS;
 
 /** Keeps a signed-in connection to the server, reconnecting with backoff. */
 export class CircleSocket {
@@ -35,7 +33,7 @@ export class CircleSocket {
     ];
     while (!this.isStopped) {
       await this.connectUntilDropped();
-      await this.wait(backoffMs(++this.failures, LONGEST_WAIT_MS));
+      await this.wait(backoffMs(++this.failures, LONGEST_RECONNECT_WAIT_MS));
     }
     stops.forEach(stop => stop());
   }

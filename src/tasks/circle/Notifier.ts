@@ -58,8 +58,10 @@ export class Notifier implements CircleTask {
     }
     this.alarms.set([alert, ...alarms]);
     if (this.rememberIfNew('shown', alert.id)) {
-      this.session.device.vibration.buzz(ALARM_BUZZES);
-      this.show(alarmNotification(alert));
+      const {clock, vibration} = this.session.device;
+      const serverNow = clock.now() + this.socket.clockOffsetMs.get();
+      vibration.buzz(ALARM_BUZZES);
+      this.show(alarmNotification(alert, serverNow));
     }
   }
 

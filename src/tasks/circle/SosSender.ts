@@ -33,6 +33,8 @@ interface SosState {
   cancelledAt: number;
 }
 
+const WARNING_ID = 'sos-not-delivered';
+
 const ACTIVE: BackgroundNotice = {
   title: 'SOS is active',
   text: NO_EMERGENCY_SERVICES,
@@ -62,6 +64,13 @@ export class SosSender implements CircleTask {
       onFix: fix => this.follow(fix),
     });
     this.state.subscribe(() => this.duty.set(this.notice()));
+    // The sign-in page then hides the screen that says "not delivered yet".
+    session.token.subscribe(token => {
+      const {sos} = this.state.get();
+      if (!token && sos?.stage === 'unsent') {
+        this.warn(sos, 'Sign in again to send it, or call for help.');
+      }
+    });
   }
 
   async load(): Promise<void> {
@@ -76,10 +85,9 @@ export class SosSender implements CircleTask {
   /** Goes out at once, with whatever fix there is. Returns the alert's id. */
   raise(): string {
     const earlier = this.state.get().sos;
-    // It may have arrived unconfirmed, and must then alert no one twice.
-    const unconfirmed = earlier?.stage === 'stored' ? null : earlier;
     const sos: OwnSos = {
-      id: unconfirmed?.id ?? newId(),
+      // One that was given up may have arrived, and its id would alert no one.
+      id: earlier?.stage === 'unsent' ? earlier.id : newId(),
       stage: 'unsent',
       raisedAt: this.now(),
       activeUntil: this.now() + SOS_GIVE_UP_MS,
@@ -88,7 +96,7 @@ export class SosSender implements CircleTask {
     this.state.change({sos});
     this.transmit();
     this.socket.hurry();
-    Promise.allSettled([this.notifications.cancel(sos.id)]);
+    this.clearWarning();
     return sos.id;
   }
 
@@ -148,6 +156,7 @@ export class SosSender implements CircleTask {
       });
     } else if (sos?.id === id && sos.stage !== 'stored') {
       this.state.change({sos: {...sos, stage: 'stored'}});
+      this.clearWarning();
     }
   }
 
@@ -162,7 +171,8 @@ export class SosSender implements CircleTask {
   private retry(): void {
     const {sos, cancelling} = this.state.get();
     if (sos?.stage === 'unsent' && this.now() >= sos.activeUntil) {
-      this.giveUp(sos);
+      this.state.change({sos: {...sos, stage: 'givenUp'}});
+      this.warn(sos, 'Send it again, or call for help.');
     } else if (sos?.stage === 'unsent' || cancelling.length > 0) {
       this.transmit();
       this.socket.hurry();
@@ -170,13 +180,16 @@ export class SosSender implements CircleTask {
     this.duty.set(this.notice());
   }
 
-  private giveUp(sos: OwnSos): void {
-    this.state.change({sos: {...sos, stage: 'givenUp'}});
+  private clearWarning(): void {
+    Promise.allSettled([this.notifications.cancel(WARNING_ID)]);
+  }
+
+  private warn(sos: OwnSos, body: string): void {
     const shown = this.notifications.show({
-      id: sos.id,
+      id: WARNING_ID,
       channel: 'alerts',
       title: 'Your SOS was not delivered',
-      body: 'Send it again, or call for help.',
+      body,
       link: `stridekin://sos/${sos.id}`,
     });
     Promise.allSettled([shown]);

@@ -1,22 +1,32 @@
 import type {Alert} from '@stridekin/core/api/alerts';
 import type {InboxItem} from '@stridekin/core/api/inbox';
-import {formatCoordinates} from '@stridekin/core/circle/position';
+import {STALE_AFTER_MS} from '@stridekin/core/circle/limits';
+import {ageOf, formatCoordinates} from '@stridekin/core/circle/position';
 import {
   detailOf,
   headlineOf,
   NO_EMERGENCY_SERVICES,
 } from '@stridekin/core/circle/wording';
+import {formatAge} from '@stridekin/core/dateText';
 import type {SystemNotification} from '../../device/notifications';
 import {BACK_BY_NOTIFICATION} from './BackByReminder';
 
-export function alarmNotification(alert: Alert): SystemNotification {
-  const where = alert.position
-    ? `Last position: ${formatCoordinates(alert.position)}.`
+/** An alert may have waited for hours, and carry a fix that is older still. */
+export function alarmNotification(
+  alert: Alert,
+  serverNow: number,
+): SystemNotification {
+  const {position} = alert;
+  const headline = headlineOf(alert.cause, alert.athlete.name);
+  const ageMs = serverNow - Date.parse(alert.raisedAt);
+  const where = position
+    ? `Last seen ${formatAge(ageOf(position, serverNow))} at ${formatCoordinates(position)}.`
     : 'No position yet.';
   return {
     id: alert.id,
     channel: 'alerts',
-    title: headlineOf(alert.cause, alert.athlete.name),
+    title:
+      ageMs > STALE_AFTER_MS ? `${headline} · ${formatAge(ageMs)}` : headline,
     body: `${where} ${NO_EMERGENCY_SERVICES}`,
     link: `stridekin://alert/${alert.id}`,
   };

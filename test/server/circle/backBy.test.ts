@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {HOUR_MS, MINUTE_MS} from '@stridekin/core/clock';
-import {fireDueTimers} from '../../../server/features/alerts/backByTimers';
+import {HOUR_MS, isoAt, MINUTE_MS} from '@stridekin/core/clock';
+import {fireDueTimers} from '../../../server/features/alerts/dueTimers';
 import {circleOf, connect} from '../../support/circle';
 import {twoInstancesForThisFile} from './twoInstances';
 
@@ -104,4 +104,36 @@ test('no one else can cancel it', async () => {
 
   await sweepIn(60);
   expect(await alerts()).toHaveLength(1);
+});
+
+test('a late athlete whose phone finds a signal again is followed by the alert', async () => {
+  const {ben, phone, tell, alerts} = await anaWithTimer();
+  await sweepIn(60);
+  const [{id, position}] = await alerts();
+  expect(position).toBeNull();
+
+  await tell({lat: 53, lon: 14});
+  expect(await alerts()).toMatchObject([{position: {lat: 53, lon: 14}}]);
+
+  await phone.ask({type: 'sos:cancel', id}, 'sos:ack');
+  await tell({lat: 54, lon: 15});
+  expect((await ben.get(`/alerts/${id}`)).body.position).toBeNull();
+});
+
+test('the timer of a dead phone can be seen and ended on another', async () => {
+  const {ana, timer, alerts} = await anaWithTimer();
+  const tablet = await server.signIn({email: ana.email});
+  const seenBy = async user => (await user.get('/circle')).body.timerElsewhere;
+  expect(await seenBy(ana)).toBeNull();
+  expect(await seenBy(tablet)).toEqual({
+    id: timer.id,
+    dueAt: isoAt(timer.dueAt),
+  });
+
+  const socket = await connect(server.there, tablet);
+  await socket.ask({type: 'timer:cancel', id: timer.id}, 'timer:ack');
+
+  await sweepIn(60);
+  expect(await alerts()).toEqual([]);
+  expect(await seenBy(tablet)).toBeNull();
 });

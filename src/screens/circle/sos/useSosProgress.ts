@@ -7,7 +7,10 @@ import {describeSos, type LocalStage} from './describeSos';
 /** How far one of the athlete's own alerts has got. */
 export function useSosProgress(id: string, {poll = false} = {}) {
   const {sos, cancelling} = useObservable(useCircleTasks().sos.state);
-  const ownStage = sos?.id === id ? sos.stage : undefined;
+  // The alert may have arrived although its confirmation never did.
+  const isOnServer = useOpenAlerts()?.some(alert => alert.id === id);
+  const sentStage = sos?.id === id ? sos.stage : undefined;
+  const ownStage = isOnServer ? 'stored' : sentStage;
   const stage: LocalStage = cancelling.includes(id) ? 'cancelling' : ownStage;
   const enabled = stage === undefined || stage === 'stored';
   const report = useAlertReport(id, {enabled, poll});

@@ -81,3 +81,16 @@ test('finishing a workout ends the timer, but discarding a false start does not'
   ana.live.set(null);
   expect(stateOn(ana).timer).toBeNull();
 });
+
+test('a phone that learns late that its timer has fired reports for ten minutes', async () => {
+  const {ana, clock, server, pass} = await anaDueInAnHour();
+  const deliver = server.deliver.bind(server);
+  server.deliver = (peer, frame) => deliver(peer, {...frame, state: 'fired'});
+
+  const reopened = await ana.restart({afterMs: 2 * HOUR_MS});
+  await pass(5 * MINUTE_MS);
+  expect(clock.now() - server.all('timer:set').at(-1).at).toBeLessThan(2000);
+
+  await pass(6 * MINUTE_MS);
+  expect(reopened.location.watchers.size).toBe(0);
+});

@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {MINUTE_MS} from '@stridekin/core/clock';
+import {isoAt, MINUTE_MS} from '@stridekin/core/clock';
+import {TEST_START} from '../../../support/testStart';
 import {createCircleWorld} from './circleWorld';
 
 const ANA = {id: 'Ana', name: 'Ana'};
-const AT = '2027-03-01T08:00:00.000Z';
+const AT = isoAt(TEST_START);
 
 const alertFrame = id => ({
   type: 'sos:alert',
@@ -86,4 +87,21 @@ test('switching circle notifications off silences messages, but never an SOS', a
 
   expect(titlesOn(ben)).toEqual(['Ana sent an SOS']);
   expect(server.all('inbox:ack')).toHaveLength(2);
+});
+
+test('an alert that arrives late says how old it and its position are', async () => {
+  const {clock, server, openPhone, pass} = createCircleWorld();
+  const ben = await openPhone('Ben');
+  const frame = alertFrame(randomUUID());
+  const minutesAgo = minutes => isoAt(clock.now() - minutes * MINUTE_MS);
+
+  server.broadcast({
+    ...frame,
+    raisedAt: minutesAgo(40),
+    position: {...frame.position, at: minutesAgo(180)},
+  });
+  await pass(0);
+
+  expect(titlesOn(ben)).toEqual(['Ana sent an SOS · 40 min ago']);
+  expect(ben.notifications.shown[0].body).toContain('Last seen 3 h ago at');
 });

@@ -60,7 +60,7 @@ test('an SOS raised offline survives a restart', async () => {
   expect(stageOn(ana)).toBe('stored');
 });
 
-test('reopened an hour later, it waits to be sent again under the same id', async () => {
+test('reopened an hour later, it waits to be sent again, as a new alert', async () => {
   const {server, openPhone, pass} = createCircleWorld();
   let ana = await openPhone('Ana');
   server.goDown();
@@ -72,7 +72,8 @@ test('reopened an hour later, it waits to be sent again under the same id', asyn
   expect(stageOn(ana)).toBe('givenUp');
   expect(server.all('sos:send')).toEqual([]);
 
-  expect(ana.circle.sos.raise()).toBe(id);
+  // Had the first arrived unconfirmed, its id would alert no one now.
+  expect(ana.circle.sos.raise()).not.toBe(id);
   await pass(0);
   expect(stageOn(ana)).toBe('stored');
 });
@@ -101,5 +102,31 @@ test('a full disk does not stop an SOS', async () => {
   ana.circle.sos.raise();
   await pass(0);
 
+  expect(stageOn(ana)).toBe('stored');
+});
+
+test('held again while it is being retried, it stays one alert', async () => {
+  const {server, openPhone} = createCircleWorld();
+  const ana = await openPhone('Ana');
+  server.goDown();
+
+  expect(ana.circle.sos.raise()).toBe(ana.circle.sos.raise());
+});
+
+test('a refused session is warned of at once, and the SOS leaves after signing in', async () => {
+  const {server, openPhone, pass} = createCircleWorld();
+  const ana = await openPhone('Ana');
+  server.isSilent = true;
+  ana.circle.sos.raise();
+
+  ana.session.token.set(null);
+  await pass(MINUTE_MS);
+  expect(ana.notifications.shown).toMatchObject([
+    {body: 'Sign in again to send it, or call for help.'},
+  ]);
+
+  server.isSilent = false;
+  ana.session.token.set('Ana');
+  await pass(0);
   expect(stageOn(ana)).toBe('stored');
 });
