@@ -12,17 +12,18 @@ import {useToday} from '../../hooks/useTime';
 import type {ScreenProps} from '../../navigation/routes';
 import {answersFor, emptyDraft, goalOf, type Draft} from './draft';
 import {Questionnaire} from './Questionnaire';
-import {dateQuestion, distanceQuestion, goalQuestion} from './questions/goal';
+import {distanceQuestion, goalQuestion} from './questions/goal';
 import {previewQuestion} from './questions/preview';
+import {dateQuestion} from './questions/raceDate';
 import {daysQuestion, minutesQuestion} from './questions/routine';
 
 const QUESTIONS = {
   goal: [
     goalQuestion,
     distanceQuestion,
-    dateQuestion,
     minutesQuestion,
     daysQuestion,
+    dateQuestion,
     previewQuestion,
   ],
   date: [dateQuestion, previewQuestion],

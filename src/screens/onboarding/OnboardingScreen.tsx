@@ -5,22 +5,19 @@ import {useToday} from '../../hooks/useTime';
 import {emptyDraft, goalOf, type Draft} from './draft';
 import {Questionnaire} from './Questionnaire';
 import {nameQuestion, unitsQuestion} from './questions/aboutYou';
-import {
-  dateQuestion,
-  distanceQuestion,
-  optionalGoalQuestion,
-} from './questions/goal';
+import {distanceQuestion, optionalGoalQuestion} from './questions/goal';
 import {locationQuestion} from './questions/location';
 import {previewQuestion} from './questions/preview';
+import {dateQuestion} from './questions/raceDate';
 import {daysQuestion, minutesQuestion} from './questions/routine';
 
 const QUESTIONS = [
   nameQuestion,
   optionalGoalQuestion,
   distanceQuestion,
-  dateQuestion,
   minutesQuestion,
   daysQuestion,
+  dateQuestion,
   unitsQuestion,
   previewQuestion,
   locationQuestion,

@@ -1,5 +1,6 @@
+import {useFocusEffect} from '@react-navigation/native';
 import type {Plan} from '@stridekin/core/plan/types';
-import {useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
@@ -25,15 +26,20 @@ interface QuestionnaireProps {
 
 /** Android's back button turns the page back before it leaves the screen. */
 function useSystemBack(goBack?: () => void) {
-  useEffect(() => {
-    if (goBack && Platform.OS === 'android') {
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        goBack();
-        return true;
-      });
-      return () => listener.remove();
-    }
-  }, [goBack]);
+  useFocusEffect(
+    useCallback(() => {
+      if (goBack && Platform.OS === 'android') {
+        const listener = BackHandler.addEventListener(
+          'hardwareBackPress',
+          () => {
+            goBack();
+            return true;
+          },
+        );
+        return () => listener.remove();
+      }
+    }, [goBack]),
+  );
 }
 
 /** Asks one question a page. */

@@ -4,8 +4,17 @@ import {
   type LocalDate,
   type Weekday,
 } from '@stridekin/core/calendar';
+import {alternativesTo} from '@stridekin/core/fitness/alternatives';
+import {outlookOf} from '@stridekin/core/fitness/outlook';
 import {parseDecimal} from '@stridekin/core/numbers';
-import {toGoal} from '@stridekin/core/plan/goals';
+import {
+  daysProblem,
+  FEWEST_WEEKLY_MIN,
+  isRaceType,
+  STARTER_WEEKLY_MIN,
+  toGoal,
+} from '@stridekin/core/plan/goals';
+import {buildPlan} from '@stridekin/core/plan/schedule/buildPlan';
 import type {Goal, GoalType} from '@stridekin/core/plan/types';
 import {toMetres, toUnits, type Units} from '@stridekin/core/units';
 
@@ -57,32 +66,53 @@ export function answersFor(goal: Goal, units: Units): Partial<Draft> {
   };
 }
 
-const goalTypeOf = ({type}: Draft) => (type === 'none' ? undefined : type);
-
 export function metresOf({distance, distanceUnits}: Draft): number {
   return Math.round(toMetres(parseDecimal(distance) ?? 0, distanceUnits));
 }
 
-/** Until one is chosen: a Sunday that leaves the usual time for the distance. */
-export function raceDateOf(draft: Draft, today: LocalDate): LocalDate {
-  const type = goalTypeOf(draft);
-  const weeks = (type && USUAL_WEEKS[type]) ?? 12;
-  return draft.targetDate ?? addDays(mondayOf(today), weeks * 7 + 6);
+/** Someone who does next to nothing yet begins with a starter week. */
+export function firstWeekMinutesOf({minutes}: Draft): number | null {
+  const typed = parseDecimal(minutes);
+  return typed !== null && typed < FEWEST_WEEKLY_MIN
+    ? STARTER_WEEKLY_MIN
+    : typed;
 }
 
-/** The goal gets its id when it is saved. */
+/** A Sunday the usual time away, or later if the athlete needs longer. */
+function suggestedRaceDate(goal: Goal, today: LocalDate): LocalDate {
+  const weeks = USUAL_WEEKS[goal.type] ?? 12;
+  const targetDate = addDays(mondayOf(today), weeks * 7 + 6);
+  const usual = {...goal, targetDate};
+  const isTooSoon =
+    !daysProblem(usual) &&
+    outlookOf(buildPlan(usual, today), today).status === 'not_ready';
+  const later = isTooSoon
+    ? alternativesTo(usual, today).find(({type}) => type === goal.type)
+    : undefined;
+  return later?.targetDate ?? targetDate;
+}
+
+/** The goal as answered so far. It gets its id when it is saved. */
+export function statedGoalOf(draft: Draft): Goal | undefined {
+  const {type, targetDate, days, newToRunning} = draft;
+  if (!type || type === 'none') {
+    return undefined;
+  }
+  return toGoal({
+    id: 'unsaved',
+    type,
+    raceDistanceM: metresOf(draft),
+    targetDate,
+    baselineWeeklyMin: firstWeekMinutesOf(draft) ?? 0,
+    daysAvailable: days,
+    newToRunning,
+  });
+}
+
+/** The same, with a race date suggested until the athlete chooses one. */
 export function goalOf(draft: Draft, today: LocalDate): Goal | undefined {
-  const type = goalTypeOf(draft);
-  return (
-    type &&
-    toGoal({
-      id: 'unsaved',
-      type,
-      raceDistanceM: metresOf(draft),
-      targetDate: raceDateOf(draft, today),
-      baselineWeeklyMin: parseDecimal(draft.minutes) ?? 0,
-      daysAvailable: draft.days,
-      newToRunning: draft.newToRunning,
-    })
-  );
+  const goal = statedGoalOf(draft);
+  return goal && isRaceType(goal.type) && !goal.targetDate
+    ? {...goal, targetDate: suggestedRaceDate(goal, today)}
+    : goal;
 }

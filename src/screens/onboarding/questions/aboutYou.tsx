@@ -12,7 +12,7 @@ export const UNIT_OPTIONS = UNITS.map(value => ({
 
 export const nameQuestion: Question = {
   title: () => 'What should we call you?',
-  hint: 'Your circle and your followers will see this name.',
+  hint: 'Friends and family will know you by this name.',
   hasField: true,
   problem: ({draft}) =>
     complaintOf(settingsSchema.shape.displayName, draft.displayName),

@@ -1,18 +1,10 @@
 import {raceDistanceField} from '@stridekin/core/api/plan';
-import {daysBetween} from '@stridekin/core/calendar';
-import {formatDate} from '@stridekin/core/dateText';
-import {
-  GOAL_NAMES,
-  isRaceType,
-  raceDateProblem,
-} from '@stridekin/core/plan/goals';
+import {GOAL_NAMES} from '@stridekin/core/plan/goals';
 import {GOAL_TYPES, type GoalType} from '@stridekin/core/plan/types';
-import {plural} from '@stridekin/core/text';
-import {DateField} from '../../../components/forms/DateField';
 import {TextField} from '../../../components/forms/TextField';
 import type {IconName} from '../../../components/Icon';
 import {Segments, type Option} from '../../../components/Segments';
-import {metresOf, raceDateOf, type Draft} from '../draft';
+import {metresOf, type Draft} from '../draft';
 import {OptionList} from '../OptionList';
 import {UNIT_OPTIONS} from './aboutYou';
 import {complaintOf, type Question} from './Question';
@@ -80,26 +72,4 @@ export const distanceQuestion: Question = {
       />
     </>
   ),
-};
-
-export const dateQuestion: Question = {
-  title: () => 'When is race day?',
-  hint: 'No race booked? Pick a day to run the distance by yourself.',
-  hasField: true,
-  isSkipped: ({type}) => type === 'none' || (!!type && !isRaceType(type)),
-  problem: ({draft, today}) => raceDateProblem(raceDateOf(draft, today), today),
-  Answer: ({draft, today, error, onChange}) => {
-    const date = raceDateOf(draft, today);
-    const weeks = Math.max(0, Math.floor(daysBetween(today, date) / 7));
-    return (
-      <DateField
-        label="Race date"
-        value={date}
-        earliest={today}
-        onChange={targetDate => onChange({targetDate})}
-        hint={`${formatDate(date, 'full')}: ${plural(weeks, 'week')} to train.`}
-        error={error}
-      />
-    );
-  },
 };

@@ -2,26 +2,22 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {ListRow} from '../../../components/ListRow';
 import {usePermission} from '../../../hooks/usePermission';
+import {LocationBanner} from '../../record/LocationBanner';
 import type {Question} from './Question';
 
-const REFUSALS = {
-  denied:
-    'Location is off, so only treadmill, strength and yoga can be recorded.',
-  approximate:
-    'An approximate location cannot measure a route. Turn on precise location.',
-};
-
 function LocationRequest() {
-  const {state, request, openSettings} = usePermission('location');
-  if (state === 'granted') {
+  const location = usePermission('location');
+  if (location.state === 'granted') {
     return <Banner tone="good" message="Location is on." />;
   }
-  if (state === 'denied' || state === 'approximate') {
-    const action = {label: 'Open settings', onPress: openSettings};
-    return <Banner tone="warning" message={REFUSALS[state]} action={action} />;
-  }
-  return (
-    <Button label="Allow location" icon="location-arrow" onPress={request} />
+  return location.state === 'askable' ? (
+    <Button
+      label="Allow location"
+      icon="location-arrow"
+      onPress={location.request}
+    />
+  ) : (
+    <LocationBanner {...location} />
   );
 }
 
@@ -38,7 +34,7 @@ export const locationQuestion: Question = {
       <ListRow
         icon="lock"
         title="Private unless you share it"
-        detail="Only the circle that you invite can see where you are."
+        detail="Only people whom you invite can see where you are."
       />
       <LocationRequest />
     </>

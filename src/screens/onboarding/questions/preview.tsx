@@ -20,13 +20,16 @@ import {answersFor, goalOf} from '../draft';
 import {wantsNoPlan, type AnswerProps, type Question} from './Question';
 
 function FirstDays({plan, today}: {plan: Plan; today: LocalDate}) {
-  const sessions = between(plan.sessions, today, addDays(today, 6));
+  const sessions = between(plan.sessions, today, addDays(today, 6)).filter(
+    isOpen,
+  );
   return (
     <Card title="Your next seven days">
-      {sessions.filter(isOpen).map(session => (
+      {sessions.map((session, index) => (
         <Inline key={session.id} accessible>
           <AppText variant="caption">
-            {formatRelativeDay(session.date, today)}
+            {session.date !== sessions[index - 1]?.date &&
+              formatRelativeDay(session.date, today)}
           </AppText>
           <AppText variant="label" fill style={styles.session}>
             {headlineOf(session)}

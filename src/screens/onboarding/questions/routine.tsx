@@ -8,7 +8,7 @@ import {Banner} from '../../../components/Banner';
 import {Chips} from '../../../components/Chips';
 import {TextField} from '../../../components/forms/TextField';
 import {ToggleRow} from '../../../components/forms/ToggleRow';
-import {goalOf, type Draft} from '../draft';
+import {firstWeekMinutesOf, statedGoalOf, type Draft} from '../draft';
 import {OptionList} from '../OptionList';
 import {
   complaintOf,
@@ -17,7 +17,7 @@ import {
   type Question,
 } from './Question';
 
-const USUAL_MINUTES = [0, 30, 60, 120, 180, 240].map(minutes => ({
+const USUAL_MINUTES = [0, 30, 60, 120, 180, 240, 300].map(minutes => ({
   value: String(minutes),
   label: minutes === 0 ? 'None yet' : formatMinutes(minutes),
 }));
@@ -34,7 +34,26 @@ function verbFor({type}: Draft): string {
   return type === 'health' ? 'walk or run' : 'run';
 }
 
-function WeeklyMinutes({draft, today, error, onChange, onNext}: AnswerProps) {
+function StarterWeek({
+  draft,
+  onChange,
+}: Pick<AnswerProps, 'draft' | 'onChange'>) {
+  const isTaken = firstWeekMinutesOf(draft) === STARTER_WEEKLY_MIN;
+  const take = {
+    label: `Start with ${STARTER_WEEKLY_MIN} minutes`,
+    onPress: () => onChange({minutes: String(STARTER_WEEKLY_MIN)}),
+  };
+  return (
+    <Banner
+      icon="seedling"
+      title="Everyone starts somewhere"
+      message={`${isTaken ? 'You will begin with' : 'We suggest'} ${STARTER_WEEKLY_MIN} minutes a week, in short, gentle sessions.`}
+      action={isTaken ? undefined : take}
+    />
+  );
+}
+
+function WeeklyMinutes({draft, error, onChange, onNext}: AnswerProps) {
   const minutes = parseDecimal(draft.minutes);
   return (
     <>
@@ -53,21 +72,13 @@ function WeeklyMinutes({draft, today, error, onChange, onNext}: AnswerProps) {
         onChange={chosen => onChange({minutes: chosen})}
       />
       {minutes !== null && minutes < STARTER_WEEKLY_MIN && (
-        <Banner
-          icon="seedling"
-          title="Everyone starts somewhere"
-          message={`We suggest a starter week of ${STARTER_WEEKLY_MIN} minutes, in short and gentle sessions.`}
-          action={{
-            label: `Start with ${STARTER_WEEKLY_MIN} minutes`,
-            onPress: () => onChange({minutes: String(STARTER_WEEKLY_MIN)}),
-          }}
-        />
+        <StarterWeek draft={draft} onChange={onChange} />
       )}
       {minutes !== null && draft.type !== 'habit_walk' && (
         <ToggleRow
           title="I’m new to running"
           detail="Runs begin with walk breaks."
-          value={goalOf(draft, today)?.newToRunning ?? false}
+          value={statedGoalOf(draft)?.newToRunning ?? false}
           onChange={newToRunning => onChange({newToRunning})}
         />
       )}
@@ -81,7 +92,9 @@ export const minutesQuestion: Question = {
   hasField: true,
   isSkipped: wantsNoPlan,
   problem: ({draft}) =>
-    complaintOf(weeklyMinutesField, parseDecimal(draft.minutes)),
+    draft.minutes.trim() === ''
+      ? 'Enter your minutes, or choose an amount below.'
+      : complaintOf(weeklyMinutesField, firstWeekMinutesOf(draft)),
   Answer: WeeklyMinutes,
 };
 
@@ -89,8 +102,8 @@ export const daysQuestion: Question = {
   title: () => 'Which days can you train?',
   hint: 'Tick all that could work. Your plan may not need every one.',
   isSkipped: wantsNoPlan,
-  problem({draft, today}) {
-    const goal = goalOf(draft, today);
+  problem({draft}) {
+    const goal = statedGoalOf(draft);
     return goal && daysProblem(goal);
   },
   Answer: ({draft: {days}, onChange}) => (
