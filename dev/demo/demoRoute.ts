@@ -1,43 +1,61 @@
-import type {Route, RoutePoint} from '@stridekin/core/track/types';
+import type {SessionStep, StepEffort} from '@stridekin/core/plan/types';
+import type {Route} from '@stridekin/core/track/types';
 import {parkLoop} from '../parkLoop';
 
 const POINTS = 120;
 
-export interface Outing {
+/** Speed at each effort, against the athlete's easy one. */
+const BRISKNESS: Partial<Record<StepEffort, number>> = {
+  jog: 0.92,
+  brisk: 1.2,
+  threshold: 1.2,
+  interval: 1.31,
+  stride: 1.35,
+};
+
+interface Lap {
   start: number;
-  durationS: number;
+  /** The easy speed, or a race's own. */
   speedMps: number;
+  durationS: number;
+  /** Without any, the effort is even. */
+  steps?: SessionStep[];
   /** Without one, no heart rate is recorded. */
   bpm?: number;
-  /** Alternates fast and slow stretches. */
-  surges?: boolean;
   indoors?: boolean;
 }
 
+function brisknessAt(seconds: number, steps: SessionStep[]): number {
+  let endS = 0;
+  const step = steps.find(each => seconds < (endS += each.seconds));
+  return BRISKNESS[step?.effort ?? 'easy'] ?? 1;
+}
+
 /** One lap of the park, slower uphill, with a heart rate that follows the work. */
-export function demoRoute(outing: Outing): Route {
-  const {start, durationS, speedMps, bpm, surges, indoors} = outing;
-  const placeAt = parkLoop(speedMps * durationS * 1.01);
+export function demoRoute(lap: Lap): Route {
+  const {start, durationS, speedMps, steps = [], bpm, indoors} = lap;
   const stepS = durationS / POINTS;
-  const points: RoutePoint[] = [];
   let distanceM = 0;
-  for (let index = 0; index <= POINTS; index++) {
+  const readings = Array.from({length: POINTS + 1}, (_, index) => {
+    const movingS = index * stepS;
     const turn = (2 * Math.PI * index) / POINTS;
     const uphill = Math.sin(turn) + 0.6 * Math.cos(3 * turn);
-    const surge = surges ? 0.14 * Math.tanh(4 * Math.sin(5 * turn - 1)) : 0;
-    const wobble =
-      0.02 * Math.sin(0.53 * index + start) * Math.sin(0.19 * index);
-    const warmingUp = 0.3 * Math.exp((-index * stepS) / 120);
-    const work = 1 + 0.03 * uphill + 0.6 * surge + wobble - warmingUp;
-    points.push({
-      t: start + Math.round(index * stepS * 1000),
-      ...(indoors ? {lat: null, lon: null, altM: null} : placeAt(distanceM)),
+    const surge = brisknessAt(movingS, steps) - 1;
+    const wobble = 0.02 * Math.sin(10 * turn + start) * Math.sin(4 * turn);
+    const warmingUp = 0.3 * Math.exp(-movingS / 120);
+    const work = 1 + 0.03 * uphill + 0.75 * surge + wobble - warmingUp;
+    const reading = {
+      t: start + Math.round(movingS * 1000),
       accuracyM: null,
       hr: bpm ? Math.round(bpm * work) : null,
       distanceM,
-      movingS: index * stepS,
-    });
+      movingS,
+    };
     distanceM += speedMps * stepS * (1 - 0.04 * uphill + surge + wobble);
-  }
-  return [points];
+    return reading;
+  });
+  const placeAt = indoors
+    ? () => ({lat: null, lon: null, altM: null})
+    : parkLoop(distanceM);
+  return [readings.map(each => ({...each, ...placeAt(each.distanceM)}))];
 }
