@@ -3,8 +3,8 @@ import {
   getYearTotals,
   type PersonalBest,
 } from '@stridekin/core/api/progress';
-import {fastestOf, streakWeeks} from '@stridekin/core/workout/records';
 import type {Period} from '@stridekin/core/workout/periods';
+import {fastestOf, streakWeeks} from '@stridekin/core/workout/records';
 import {
   reversed,
   tallyOf,
@@ -40,6 +40,14 @@ export function useRecords(): Loadable<Records> {
       ]),
     },
   };
+}
+
+/** The distances at which a workout holds the athlete's best time. */
+export function useRecordsSetBy(workoutId: string) {
+  const bests = useRecords().data?.bestEfforts ?? [];
+  return bests
+    .filter(best => best.workoutId === workoutId)
+    .map(best => best.effort);
 }
 
 /** A year's totals by month, corrected for each unsynced write. */

@@ -49,8 +49,17 @@ export function useWorkoutsBetween(
   to: LocalDate,
 ): Loadable<WorkoutItem[]> {
   const read = useServerQuery(listWorkoutsBetween, {query: {from, to}});
+  // Offline, dates that were never asked for may be among History's pages.
+  const history = usePagedQuery(
+    listWorkouts,
+    {query: {}},
+    {enabled: !!read.error},
+  );
+  const isCovered =
+    !history.hasMore || !!history.data?.some(({date}) => date < from);
+  const usesHistory = !read.data && !!read.error && !!history.data && isCovered;
   const data = useOverlaidList(
-    {...read, data: read.data?.items},
+    usesHistory ? history : {...read, data: read.data?.items},
     useCallback(({date}) => from <= date && date <= to, [from, to]),
   );
   return {...read, data};

@@ -20,14 +20,14 @@ async function setGoalThatStartsToday(phone) {
   await phone.tap('Next');
   await phone.choose('5K');
   await phone.tap('Next');
-  await phone.field('Race date').fill(addDays(today(), 56));
-  await phone.tap('Next');
   await phone.field('Minutes a week').fill('90');
   await phone.tap('Next');
   for (const days of [0, 2, 4]) {
     const name = WEEKDAY_NAMES[weekdayOf(addDays(today(), days))];
     await phone.page.getByRole('checkbox', {name}).click();
   }
+  await phone.tap('Next');
+  await phone.field('Race date').fill(addDays(today(), 56));
   await phone.tap('Next');
   await phone.choose('Kilometres');
   await phone.tap('Next');
@@ -57,6 +57,7 @@ test("a newcomer signs in, gets a plan, runs today's session offline and finds i
   );
   await phone.travel('run', 4020);
   await finishRecording(phone);
+  await expect(phone.text(/Week 1 of 8: \d+\sof 90\smin done/)).toBeVisible();
   await phone.tap('Done');
   await expect(phone.button(/ min.*Done$/)).toBeVisible();
   expect(await workoutsOf(athlete)).toEqual([]);

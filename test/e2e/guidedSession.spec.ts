@@ -44,6 +44,8 @@ test('a planned session leads through its steps on screen, by voice and by vibra
 
   await phone.travel('run', 1800);
   await phone.inspect('record-guided');
+  await phone.resize({width: 320, height: 548});
+  await expect(phone.text('Average /mi')).toBeInViewport({ratio: 1});
   expect(await phone.outputs('speech')).toContainEqual(
     expect.stringMatching(/^1 mile in 8 minutes/),
   );
@@ -91,7 +93,6 @@ test('without location, a planned run moves to the treadmill', async ({
 }) => {
   const phone = await openPhone(await newRunner(newAthlete));
   await phone.setPermissions({location: 'denied'});
-  await phone.openTab('Record');
   await phone.tap('Start session');
   await phone.answer('Use a treadmill');
 

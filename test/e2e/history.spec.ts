@@ -15,13 +15,14 @@ test('Home leads to History, which pages back by week and filters by type', asyn
   await expect(phone.button(/^[67] weeks Streak/)).toBeVisible();
   await phone.tap(/: 1 workout · 10\.0 km/);
   await expect(phone.text('Today: 1 workout · 10.0 km · 25 min')).toBeVisible();
+  await expect(phone.button(/^\w+ \d+ Morning/)).toBeVisible();
   await phone.tap('History');
 
   await expect(phone.heading('This week')).toBeVisible();
   await expect(phone.text('1 workout · 10.0 km · 25 min')).toBeVisible();
   await phone.inspect('history');
   await phone.choose('Cycle');
-  await expect(phone.button(/Morning/)).toHaveText([/24\.0 km\/h/]);
+  await expect(phone.button(/Morning/)).toHaveText([/24\.0\skm\/h/]);
 
   await phone.choose('All');
   await expect(async () => {
@@ -45,8 +46,11 @@ test('a workout added by hand offline counts everywhere, and once', async ({
   await expect(phone.text('Active hours each month')).toBeVisible();
   await expect(phone.text('No streak yet')).toBeVisible();
   await phone.inspect('progress-empty');
-  await phone.tap('Back');
   await phone.setOnline(false);
+  await phone.openTab('Month');
+  await phone.tap('Previous month');
+  await expect(phone.text('Active minutes each day')).toBeVisible();
+  await phone.tap('Back');
 
   await phone.tap('Add a workout');
   await phone.field('Minutes').fill('50');

@@ -8,9 +8,14 @@ async function startAs(phone, name) {
   await phone.tap('Next');
 }
 
-async function chooseRace(phone, race, weeksAway) {
+async function chooseRace(phone, race, weeklyMinutes) {
   await phone.choose(race);
   await phone.tap('Next');
+  await phone.field('Minutes a week').fill(weeklyMinutes);
+  await phone.tap('Next');
+}
+
+async function chooseDate(phone, weeksAway) {
   await phone.field('Race date').fill(addDays(today(), weeksAway * 7));
   await phone.tap('Next');
 }
@@ -33,14 +38,13 @@ test('acceptance 1: a 5K in 8 weeks from 60 minutes gets an 8-week plan', async 
   await startAs(phone, ' Ana ');
   await phone.choose('5K');
   await phone.inspect('onboarding-goal');
-  await chooseRace(phone, '5K', 8);
-  await phone.field('Minutes a week').fill('60');
-  await phone.tap('Next');
+  await chooseRace(phone, '5K', '60');
   await phone.tap('Next');
   await expect(phone.text('Choose at least one day.')).toBeVisible();
   await chooseDays(phone);
   await phone.inspect('onboarding-days');
   await phone.tap('Next');
+  await chooseDate(phone, 8);
   await phone.choose('Miles');
   await phone.tap('Next');
   await phone.inspect('onboarding-preview');
@@ -71,14 +75,24 @@ test('acceptance 2: a race 3 weeks away is refused, and no plan is made', async 
   const athlete = await newAthlete({onboarded: false});
   const phone = await openPhone(athlete);
   await startAs(phone, 'Ana');
-  await chooseRace(phone, '5K', 3);
+  await chooseRace(phone, '5K', '30');
+  await chooseDays(phone);
+  await phone.tap('Next');
+  await chooseDate(phone, 3);
   await expect(phone.text('at least 4 weeks away')).toBeVisible();
   await expect(phone.heading('When is race day?')).toBeVisible();
   await phone.inspect('onboarding-date');
   expect((await athlete.get('/plan')).status).toBe(404);
+
+  await chooseDate(phone, 4);
+  await phone.tap('Next');
+  await expect(phone.text('will not prepare you')).toBeVisible();
+  await phone.inspect('onboarding-too-short');
+  await phone.tap(/^Move it to/);
+  await expect(phone.text('will not prepare you')).toBeHidden();
 });
 
-test('a beginner is offered a starter week, and time enough for the race', async ({
+test('a beginner who takes every suggestion gets a starter week and time enough', async ({
   newAthlete,
   openPhone,
 }) => {
@@ -90,17 +104,15 @@ test('a beginner is offered a starter week, and time enough for the race', async
   await phone.field('Race distance').fill('6,5');
   await phone.inspect('onboarding-distance');
   await phone.tap('Next');
-  await phone.tap('Next');
   await phone.choose('None yet');
+  await expect(phone.text('You will begin with 30 minutes')).toBeVisible();
   await phone.inspect('onboarding-minutes');
-  await phone.tap('Start with 30 minutes');
   await phone.tap('Next');
   await chooseDays(phone);
   await phone.tap('Next');
   await phone.tap('Next');
-  await expect(phone.text('will not prepare you')).toBeVisible();
-  await phone.inspect('onboarding-too-short');
-  await phone.tap(/^Move it to/);
+  await phone.tap('Next');
+  await expect(phone.heading('Your next seven days')).toBeVisible();
   await expect(phone.text('will not prepare you')).toBeHidden();
   await phone.inspect('onboarding-long-plan');
   await phone.tap('Next');
@@ -122,6 +134,9 @@ test('someone who watches over a runner needs no goal', async ({
   await phone.tap('Next');
   await phone.tap('Next');
   await phone.tap('Finish');
+  await expect(phone.button('Record a workout')).toBeVisible();
+  await expect(phone.button(/^Here for someone/)).toBeVisible();
+  await phone.inspect('home-no-goal');
   await phone.openTab('Training');
   await expect(phone.heading('No goal yet')).toBeVisible();
   await phone.inspect('training-no-goal');

@@ -3,6 +3,7 @@ import {lowestTierWith, TIER_BENEFITS} from '@stridekin/core/tiers';
 import {ListRow} from '../../components/ListRow';
 import {Pill} from '../../components/Pill';
 import {useAthlete} from '../../contexts/AthleteContext';
+import {cardSurface} from '../../theme';
 
 const NEEDED = TIER_BENEFITS[lowestTierWith('weeklyReview')].name;
 
@@ -18,6 +19,7 @@ export function WeeklyReviewRow() {
         !isIncluded && <Pill icon="lock" label={NEEDED} color="paleAmber" />
       }
       onPress={() => navigate('WeeklyReview')}
+      style={cardSurface}
     />
   );
 }

@@ -22,8 +22,12 @@ export function RecordingScreen({navigation}: ScreenProps<'Recording'>) {
           title="No workout under way"
           message="Finished workouts are in your history."
           action={{
-            label: 'Go to Record',
-            onPress: () => navigation.popTo('Tabs', {screen: 'Record'}),
+            label: 'See your history',
+            onPress: () =>
+              navigation.popTo('Tabs', {
+                screen: 'Record',
+                params: {pane: 'history'},
+              }),
           }}
         />
       )}

@@ -33,6 +33,6 @@ export function SignalMap({signal, children, ...map}: SignalMapProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: {flexGrow: 1, minHeight: 80},
+  frame: {flexGrow: 1, minHeight: 110},
   pills: {position: 'absolute', top: space.s, left: space.s},
 });

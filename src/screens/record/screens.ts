@@ -1,9 +1,10 @@
 import type {Screens} from '../../navigation/routes';
 import {RecordingScreen} from './RecordingScreen';
+import type {RecordPane} from './RecordTab';
 
 declare module '../../navigation/routes' {
   interface TabParams {
-    Record: undefined;
+    Record: {pane: RecordPane} | undefined;
   }
   interface ScreenParams {
     Recording: undefined;

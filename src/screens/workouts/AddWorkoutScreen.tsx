@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {HOUR_MS} from '@stridekin/core/clock';
+import {HOUR_MS, MINUTE_MS} from '@stridekin/core/clock';
 import {wallTimeAt} from '@stridekin/core/timeZone';
 import {coversDistance} from '@stridekin/core/workout/activity';
 import {typedWorkoutSchema} from '@stridekin/core/workout/typed';
@@ -41,8 +41,10 @@ export function AddWorkoutScreen({
   const {units} = useAthlete();
   const today = useToday();
   const timeZone = info.timeZone();
+  // A long session that was just done began more than an hour ago.
+  const agoMs = Math.max(HOUR_MS, (route.params?.minutes ?? 0) * MINUTE_MS);
   const [defaultValues] = useState(() =>
-    firstValues(wallTimeAt(clock.now() - HOUR_MS, timeZone), route.params),
+    firstValues(wallTimeAt(clock.now() - agoMs, timeZone), route.params),
   );
   const {control, handleSubmit, resetField, formState} = useForm({
     resolver: zodResolver(typedWorkoutSchema({units, timeZone, clock})),
@@ -61,7 +63,9 @@ export function AddWorkoutScreen({
   });
 
   return (
-    <Screen title="Add a workout">
+    <Screen
+      title="Add a workout"
+      footer={<Button label="Save workout" onPress={save} />}>
       <TypeField
         value={type.value}
         onChange={chosen => {
@@ -84,7 +88,6 @@ export function AddWorkoutScreen({
         />
       )}
       <FormText control={control} name="title" label="Title (optional)" />
-      <Button label="Save workout" onPress={save} />
     </Screen>
   );
 }

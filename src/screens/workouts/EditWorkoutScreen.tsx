@@ -2,14 +2,15 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {editWorkout} from '@stridekin/core/api/workouts';
 import {formatDistance} from '@stridekin/core/units';
-import {coversDistance, type Activity} from '@stridekin/core/workout/activity';
+import {coversDistance} from '@stridekin/core/workout/activity';
 import type {RoutedWorkout} from '@stridekin/core/workout/routed';
-import {Controller, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useWorkout} from '../../api/workouts';
 import {saveWorkoutEdit} from '../../api/workoutWrites';
 import {Button} from '../../components/Button';
 import {FormText} from '../../components/forms/TextField';
-import {Loaded} from '../../components/Loaded';
+import {useFormValue} from '../../components/forms/useFormValue';
+import {NotLoaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
 import {useSession} from '../../contexts/SessionContext';
@@ -21,7 +22,14 @@ const editForm = editWorkout.body
   .pick({title: true, type: true, notes: true})
   .required();
 
-function EditForm({routed}: {routed: RoutedWorkout}) {
+const TITLE = 'Edit workout';
+
+interface EditFormProps {
+  routed: RoutedWorkout;
+  startsAtNotes?: boolean;
+}
+
+function EditForm({routed, startsAtNotes}: EditFormProps) {
   const navigation = useNavigation();
   const {outbox} = useSession();
   const {units} = useAthlete();
@@ -30,6 +38,7 @@ function EditForm({routed}: {routed: RoutedWorkout}) {
     resolver: zodResolver(editForm),
     defaultValues: {title, type, notes},
   });
+  const chosenType = useFormValue(control, 'type');
   const {isDirty, dirtyFields} = formState;
   const allowLeaving = useLeaveGuard(isDirty);
 
@@ -46,43 +55,36 @@ function EditForm({routed}: {routed: RoutedWorkout}) {
     navigation.goBack();
   });
 
-  const warningFor = (chosen: Activity) =>
-    distanceM && !coversDistance(chosen)
+  const warning =
+    distanceM && !coversDistance(chosenType.value)
       ? `This type has no distance, so the ${formatDistance(distanceM, units)} will be removed.`
       : undefined;
 
   return (
-    <>
+    <Screen title={TITLE} footer={<Button label="Save" onPress={save} />}>
       <FormText control={control} name="title" label="Title" />
-      <Controller
-        control={control}
-        name="type"
-        render={({field: {value, onChange}}) => (
-          <TypeField
-            value={value}
-            onChange={onChange}
-            hint={warningFor(value)}
-          />
-        )}
-      />
       <FormText
         control={control}
         name="notes"
         label="Notes"
         hint="Stories and share cards never show your notes."
         multiline
+        autoFocus={startsAtNotes}
       />
-      <Button label="Save" onPress={save} />
-    </>
+      <TypeField {...chosenType} hint={warning} />
+    </Screen>
   );
 }
 
-export function EditWorkoutScreen({route}: ScreenProps<'EditWorkout'>) {
-  return (
-    <Screen title="Edit workout">
-      <Loaded query={useWorkout(route.params.id)}>
-        {routed => <EditForm routed={routed} />}
-      </Loaded>
+export function EditWorkoutScreen({
+  route: {params},
+}: ScreenProps<'EditWorkout'>) {
+  const read = useWorkout(params.id);
+  return read.data ? (
+    <EditForm routed={read.data} startsAtNotes={params.startsAtNotes} />
+  ) : (
+    <Screen title={TITLE}>
+      <NotLoaded {...read} />
     </Screen>
   );
 }

@@ -52,7 +52,9 @@ export function ProgressScreen() {
           label="Period"
           options={SPAN_OPTIONS}
           value={span}
-          onChange={chosen => setPeriod(periodOf(chosen, today))}
+          onChange={chosen =>
+            setPeriod(periodOf(chosen, period.to < today ? period.to : today))
+          }
         />
       }>
       <TypeFilter value={type} onChange={setType} />
@@ -63,7 +65,7 @@ export function ProgressScreen() {
           isLast={period.to >= today}
           onStep={step => setPeriod(periodOf(span, period.from, step))}
         />
-        <PeriodTotals period={period} type={type} />
+        <PeriodTotals period={period} type={type} onOpen={setPeriod} />
       </Card>
       <Loaded query={useRecords()}>
         {({streakWeeks, bestEfforts}) => (

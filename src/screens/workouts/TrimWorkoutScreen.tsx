@@ -10,7 +10,7 @@ import {saveWorkoutEdit} from '../../api/workoutWrites';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {SliderField} from '../../components/forms/SliderField';
-import {Loaded} from '../../components/Loaded';
+import {NotLoaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useDialogs} from '../../contexts/DialogContext';
 import {useSession} from '../../contexts/SessionContext';
@@ -21,6 +21,7 @@ import {WorkoutMap} from './detail/WorkoutMap';
 
 const FINEST_STEP_S = 5;
 const MOST_STEPS = 5000;
+const HEADER = {title: 'Trim workout', subtitle: 'Choose the part to keep'};
 
 function Trimmer({routed}: {routed: RoutedWorkout}) {
   const navigation = useNavigation();
@@ -56,9 +57,11 @@ function Trimmer({routed}: {routed: RoutedWorkout}) {
 
   const scale = {max, step, describe};
   return (
-    <>
-      <WorkoutMap route={kept.route} />
-      <FiguresCard workout={kept.workout} />
+    <Screen
+      {...HEADER}
+      footer={
+        <Button label="Keep this part" disabled={cutS <= 0} onPress={save} />
+      }>
       <Card>
         <SliderField
           {...scale}
@@ -73,19 +76,23 @@ function Trimmer({routed}: {routed: RoutedWorkout}) {
           onChange={seconds => setToS(Math.max(seconds, fromS + step))}
         />
       </Card>
-      <Button label="Keep this part" disabled={cutS <= 0} onPress={save} />
-    </>
+      <FiguresCard workout={kept.workout} />
+      <WorkoutMap route={kept.route} />
+    </Screen>
   );
 }
 
 export function TrimWorkoutScreen({route}: ScreenProps<'TrimWorkout'>) {
   const read = useWorkout(route.params.id);
+  if (read.data && !read.missingRoute) {
+    return <Trimmer routed={read.data} />;
+  }
   return (
-    <Screen title="Trim workout" subtitle="Choose the part to keep">
+    <Screen {...HEADER}>
       {read.missingRoute ? (
         <WorkoutBanners {...read} />
       ) : (
-        <Loaded query={read}>{routed => <Trimmer routed={routed} />}</Loaded>
+        <NotLoaded {...read} />
       )}
     </Screen>
   );

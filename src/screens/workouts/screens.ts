@@ -13,7 +13,7 @@ declare module '../../navigation/routes' {
   interface ScreenParams {
     /** `listed` lets the screen name a workout that it may not read. */
     Workout: {id: string; justFinished?: boolean; listed?: ListedWorkout};
-    EditWorkout: {id: string};
+    EditWorkout: {id: string; startsAtNotes?: boolean};
     TrimWorkout: {id: string};
     /** The form's first values, such as those of a planned session. */
     AddWorkout:

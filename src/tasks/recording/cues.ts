@@ -2,6 +2,7 @@ import {sum} from '@stridekin/core/numbers';
 import {plural} from '@stridekin/core/text';
 import {UNIT_NAMES, type Units} from '@stridekin/core/units';
 import {usesGps} from '@stridekin/core/workout/activity';
+import {isPaceCheckDue, paceVerdict} from './pacing';
 import {spokenSpeed, spokenTime} from './spoken';
 import type {LiveRecording} from './types';
 
@@ -66,6 +67,18 @@ function stepCue({before, after}: Change): Cue | null {
   return isSameStep ? null : currentStepCue(after);
 }
 
+const PACE_ADVICE = {
+  fast: 'You are ahead of your pace. Ease off a little.',
+  slow: 'You are behind your pace. Speed up if you can.',
+};
+
+function paceCue({before, after}: Change): Cue | null {
+  const verdict = isPaceCheckDue(before, after) && paceVerdict(after);
+  return verdict && verdict !== 'right'
+    ? {sentence: PACE_ADVICE[verdict], buzzes: 0}
+    : null;
+}
+
 /** Tells an athlete on an out-and-back route when to turn round. */
 function halfwayCue({before, after}: Change): Cue | null {
   const isPastHalf = ({guide}: LiveRecording) => (guide?.share ?? 0) >= 0.5;
@@ -114,7 +127,7 @@ export function cuesBetween(
     const started = {sentence: 'Workout started.', buzzes: 1};
     return [after.guide ? currentStepCue(after) : started];
   }
-  return [pauseCue, signalCue, stepCue, halfwayCue, splitCue].flatMap(
+  return [pauseCue, signalCue, stepCue, paceCue, halfwayCue, splitCue].flatMap(
     cueFor => cueFor({before, after, units}) ?? [],
   );
 }

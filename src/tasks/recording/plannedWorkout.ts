@@ -1,4 +1,5 @@
 import type {Paces} from '@stridekin/core/fitness/paces';
+import {cueOfExercise} from '@stridekin/core/plan/exerciseCues';
 import {mainEffortOf, stepsOf} from '@stridekin/core/plan/steps';
 import type {PlannedSession} from '@stridekin/core/plan/types';
 import {speedsFor, targetOf, titleOf} from '@stridekin/core/plan/wording';
@@ -22,13 +23,16 @@ export function plannedWorkout(
   const steps = stepsOf(session).map((step): GuidedStep => {
     const speeds = speedsFor(step.effort, paces);
     const target = targetOf(step, paces, units);
+    const aim = speeds
+      ? `Aim for ${spokenPaceRange(speeds, units)}.`
+      : `${spokenEffort(target)}.`;
+    const howTo = cueOfExercise(step.label);
     return {
       label: step.label,
       seconds: step.seconds,
-      target,
-      cue: speeds
-        ? `Aim for ${spokenPaceRange(speeds, units)}.`
-        : `${spokenEffort(target)}.`,
+      target: howTo ? `${howTo} ${target}.` : target,
+      cue: howTo ? `${howTo} ${aim}` : aim,
+      speeds: speeds ?? undefined,
       exercise: coversDistance(activity) ? undefined : step.label,
       isWork: step.effort === workEffort,
     };

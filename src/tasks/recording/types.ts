@@ -1,4 +1,5 @@
 import type {Exercise} from '@stridekin/core/api/workouts';
+import type {SpeedRange} from '@stridekin/core/fitness/paces';
 import type {StepReport} from '@stridekin/core/steps/Pedometer';
 import type {StepLengths, StepsByGait} from '@stridekin/core/steps/stepLengths';
 import type {GpsStatus} from '@stridekin/core/track/GpsEngine';
@@ -23,6 +24,8 @@ export interface GuidedStep {
   target?: string;
   /** Spoken after the label and the length. */
   cue?: string;
+  /** The pace to hold, where the athlete has one for this effort. */
+  speeds?: SpeedRange;
   drawing?: Drawing;
   /** The checklist's entry that is ticked once this step has been played. */
   exercise?: string;

@@ -1,7 +1,8 @@
 import type {Exercise} from '@stridekin/core/api/workouts';
+import {cueOfExercise} from '@stridekin/core/plan/exerciseCues';
 import {cleanText} from '@stridekin/core/text';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {TextBox} from '../../../components/forms/TextField';
@@ -17,17 +18,23 @@ import {colors, radius, space, TOUCH_SIZE} from '../../../theme';
 
 function ExerciseRow({name, done}: Exercise) {
   const {markExercise, removeExercise} = useRecorder();
+  const cue = cueOfExercise(name);
   return (
     <Inline>
       <Tappable
         role="checkbox"
+        aria-label={name}
+        accessibilityHint={cue}
         aria-checked={done}
         onPress={() => markExercise(name, !done)}
         style={styles.exercise}>
         <Inline style={[styles.box, done && styles.ticked]}>
           {done && <Icon name="check" size={13} color="white" />}
         </Inline>
-        <AppText fill>{name}</AppText>
+        <View style={styles.fill}>
+          <AppText>{name}</AppText>
+          {!!cue && <AppText variant="small">{cue}</AppText>}
+        </View>
       </Tappable>
       <IconButton
         icon="times"
@@ -60,7 +67,7 @@ function NewExercise({exercises}: {exercises: Exercise[]}) {
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => add()}
-        style={styles.input}
+        style={styles.fill}
       />
       <IconButton
         icon="plus"
@@ -94,6 +101,7 @@ const styles = StyleSheet.create({
   exercise: {
     flex: 1,
     minHeight: TOUCH_SIZE,
+    paddingVertical: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
@@ -108,5 +116,5 @@ const styles = StyleSheet.create({
   },
   ticked: {borderColor: colors.green, backgroundColor: colors.green},
   adder: {marginTop: space.xs},
-  input: {flex: 1},
+  fill: {flex: 1},
 });

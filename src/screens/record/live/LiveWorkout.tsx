@@ -1,4 +1,5 @@
 import {coversDistance, usesGps} from '@stridekin/core/workout/activity';
+import {Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Inline} from '../../../components/Inline';
@@ -9,7 +10,7 @@ import type {LiveRecording} from '../../../tasks/recording/types';
 import {BackByChip} from '../../circle/backBy/BackByLinks';
 import {LivePill} from '../../circle/live/LivePill';
 import {SosStrip} from '../../circle/sos/SosStrip';
-import {nameOf} from '../readings';
+import {nameOf, pauseWords, SIGNAL_WORDS} from '../readings';
 import {Checklist} from './Checklist';
 import {useConsoleEntry} from './ConsoleField';
 import {Controls} from './Controls';
@@ -47,14 +48,22 @@ export function LiveWorkout({recording}: {recording: LiveRecording}) {
       <MuteButton />
     </>
   );
+  const isCompact = height > 0 && height < ROOMY_HEIGHT;
   const step = guide && (
-    <StepCard guide={guide} showsNext={height >= ROOMY_HEIGHT} />
+    <StepCard recording={recording} guide={guide} showsNext={!isCompact} />
   );
+  const map = <LiveMap key="map" recording={recording} />;
+  const readings = (
+    <Fragment key="readings">
+      {step}
+      <OutdoorFigures recording={recording} isCompact={isCompact} />
+    </Fragment>
+  );
+  // Nobody scrolls while running, so where not all fits the map goes last.
+  const isMapLast = isCompact && !!guide && usesGps(activity);
   const outdoors = (
     <>
-      <LiveMap recording={recording} />
-      {step}
-      <OutdoorFigures recording={recording} />
+      {isMapLast ? [readings, map] : [map, readings]}
       <Inline style={styles.centred}>
         <BackByChip />
       </Inline>
@@ -80,6 +89,11 @@ export function LiveWorkout({recording}: {recording: LiveRecording}) {
       <Screen
         alignLeft
         title={nameOf(recording)}
+        subtitle={
+          isMapLast
+            ? (pauseWords(recording) ?? SIGNAL_WORDS[recording.signal])
+            : undefined
+        }
         actions={actions}
         footer={<Controls recording={recording} consoleEntry={consoleEntry} />}>
         <SosStrip />

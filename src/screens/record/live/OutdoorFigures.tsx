@@ -6,20 +6,27 @@ import {Card} from '../../../components/Card';
 import {Figures} from '../../../components/Figures';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import type {LiveRecording} from '../../../tasks/recording/types';
-import {colors} from '../../../theme';
+import {colors, space} from '../../../theme';
 import {pauseWords, shownSeconds} from '../readings';
 
-export function OutdoorFigures({recording}: {recording: LiveRecording}) {
+interface OutdoorFiguresProps {
+  recording: LiveRecording;
+  /** Sets the unit beside the distance, to save a line. */
+  isCompact: boolean;
+}
+
+export function OutdoorFigures({recording, isCompact}: OutdoorFiguresProps) {
   const {units} = useAthlete();
   const {name, unit, figure} = tempoOf(recording.activity, units);
+  const pause = pauseWords(recording);
   return (
-    <Card style={!!pauseWords(recording) && styles.paused}>
-      <View accessible>
+    <Card style={[isCompact && styles.tight, !!pause && styles.paused]}>
+      <View accessible style={isCompact && styles.oneLine}>
         <AppText variant="hero" center>
           {distanceFigure(recording.distanceM, units)}
         </AppText>
         <AppText variant="caption" center>
-          Distance ({units})
+          {isCompact ? units : `Distance (${units})`}
         </AppText>
       </View>
       <Figures
@@ -34,5 +41,12 @@ export function OutdoorFigures({recording}: {recording: LiveRecording}) {
 }
 
 const styles = StyleSheet.create({
+  tight: {paddingTop: 0, paddingBottom: space.s, gap: 0},
+  oneLine: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    gap: space.s,
+  },
   paused: {backgroundColor: colors.paleAmber},
 });

@@ -26,6 +26,7 @@ export function TimerRing({recording, size}: TimerRingProps) {
           {drawing && <LineDrawing drawing={drawing} size={size * 0.55} />}
           <AppText
             variant="hero"
+            allowFontScaling={false}
             style={{fontSize: size / (drawing ? 11 : 5.5)}}>
             {formatStopwatch(seconds)}
           </AppText>

@@ -11,7 +11,7 @@ const HINTS: Record<Activity, string> = {
   cycle: 'Your route, speed and climbing, measured by GPS.',
   trek: 'Your route and ascent, however slow the going. No network needed.',
   treadmill:
-    'Carry your phone and your steps give an estimate, or enter the console’s distance.',
+    'Carry your phone and your steps give an estimate, or type in the distance that the treadmill shows.',
   strength:
     'A timer and a checklist of exercises, which you can make your own.',
   yoga: 'A timer and a checklist for yoga, stretching and mobility work.',

@@ -1,6 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatForecast, type Outlook} from '@stridekin/core/fitness/outlook';
-import {describeEvidence, fitnessOf} from '@stridekin/core/fitness/paces';
+import {
+  describeEvidence,
+  fitnessOf,
+  RACE_EFFORT,
+} from '@stridekin/core/fitness/paces';
 import type {Plan} from '@stridekin/core/plan/types';
 import {paceFigure} from '@stridekin/core/units';
 import {AppText} from '../../../components/AppText';
@@ -23,15 +27,16 @@ export function ForecastCard({
   const {units} = useAthlete();
   const fitness = fitnessOf(plan, useToday());
   const {raceDistanceM} = plan.goal;
-  if (raceDistanceM === null) {
+  // For a first race, finishing is the goal.
+  if (raceDistanceM === null || (!fitness && plan.goal.newToRunning)) {
     return null;
   }
   if (!fitness) {
     return (
       <Card title="Forecast">
         <AppText color="muted">
-          Easy runs cannot tell how you would race. A recent race or a hard run
-          can.
+          Add a recent race, or rate a hard run {RACE_EFFORT} or higher, to see
+          your likely finish time. Easy runs cannot tell.
         </AppText>
         <Button
           label="Add a recent race"

@@ -33,7 +33,7 @@ function standingOf(plan: Plan, today: LocalDate, units: Units) {
   }
   const {status, forecast} = outlookOf(plan, today);
   const days = goal.targetDate ? daysBetween(today, goal.targetDate) : 0;
-  const countdown = days > 0 ? `${name} · ${plural(days, 'day')} to go` : name;
+  const countdown = days > 0 ? `${name} in ${plural(days, 'day')}` : name;
   return {
     ...OUTLOOK_ICONS[status],
     verdict: OUTLOOK_NAMES[status],
@@ -50,13 +50,19 @@ export function useGoalLine(): string | undefined {
 }
 
 /** One of Home's pair of tiles. */
-export function GoalTile() {
+export function GoalTile({plan}: {plan: Plan | null}) {
   const {navigate} = useNavigation();
-  const plan = usePlan().data;
   const {units} = useAthlete();
   const today = useToday();
   if (!plan) {
-    return null;
+    return (
+      <StatTile
+        icon="bullseye"
+        value="Set a goal"
+        label="Walk, run or race"
+        onPress={() => navigate('ChangeGoal')}
+      />
+    );
   }
   const {verdict, detail, ...icon} = standingOf(plan, today, units);
   return (

@@ -13,14 +13,15 @@ export function PacesRow({plan}: {plan: Plan}) {
   if (plan.goal.type === 'habit_walk') {
     return null;
   }
+  const withoutPaces = plan.goal.newToRunning
+    ? 'Go by feel for now.'
+    : 'Add a recent race to get your own.';
   return (
     <ListRow
       icon="tachometer-alt"
       title="Your paces"
       detail={
-        paces
-          ? `Easy ${formatPaceRange(paces.easy, units)}`
-          : 'Add a recent race to get your own.'
+        paces ? `Easy ${formatPaceRange(paces.easy, units)}` : withoutPaces
       }
       onPress={() => navigate('Paces')}
       style={cardSurface}

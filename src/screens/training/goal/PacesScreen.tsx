@@ -72,7 +72,7 @@ function PaceZones({plan}: {plan: Plan}) {
         </Card>
       ))}
       <Banner
-        message={`Worked out from ${describeEvidence(fitness, units)}. They quicken by themselves when a run beats that. On hills and in heat, go by feel.`}
+        message={`Worked out from ${describeEvidence(fitness, units)}. They update when you run faster than that. On hills and in heat, go by feel.`}
         action={addRace}
       />
     </>

@@ -1,6 +1,7 @@
 import {formatDateRange} from '@stridekin/core/dateText';
 import type {Plan} from '@stridekin/core/plan/types';
 import {PHASE_NAMES, weekName} from '@stridekin/core/plan/wording';
+import {formatMinutes} from '@stridekin/core/units';
 import {useState} from 'react';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
@@ -39,8 +40,8 @@ export function PlanOverview({plan}: {plan: Plan}) {
       )}
       <Figures
         figures={[
-          {value: `${Math.max(...minutes)} min`, label: 'Biggest week'},
-          {value: `${longestMin} min`, label: `Longest ${outing}`},
+          {value: formatMinutes(Math.max(...minutes)), label: 'Biggest week'},
+          {value: formatMinutes(longestMin), label: `Longest ${outing}`},
         ]}
       />
     </Card>

@@ -13,7 +13,9 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
+import {Inline} from '../../../components/Inline';
 import {ListRow, type ListRowProps} from '../../../components/ListRow';
+import {unbroken} from '../../../components/unbroken';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useDialogs} from '../../../contexts/DialogContext';
 import {useToday} from '../../../hooks/useTime';
@@ -33,6 +35,16 @@ function DateMark({date}: {date: LocalDate}) {
         {formatDate(date, 'day')}
       </AppText>
     </View>
+  );
+}
+
+/** Slimmer than a session, so that the week's work stands out and fits. */
+function RestRow({date}: {date: LocalDate}) {
+  return (
+    <Inline accessible gap="m" style={styles.rest}>
+      <DateMark date={date} />
+      <AppText color="muted">Rest</AppText>
+    </Inline>
   );
 }
 
@@ -74,11 +86,15 @@ export function DayRow({plan, date, sessions}: DayRowProps) {
     );
   }
   if (!main) {
-    return <ListRow leading={row.leading} title="Rest" />;
+    return <RestRow date={date} />;
   }
 
   const was = main.status === 'adapted' && explainChange(main)?.was;
-  const lines = [was ? `Was: ${was}` : lineOf(main), ...extras.map(extraLine)];
+  const line = was ? `Was: ${was}` : lineOf(main);
+  const lines = [
+    ...(main.status === 'skipped' ? [] : [line]),
+    ...extras.map(extraLine),
+  ];
   const menu = (
     <IconButton
       icon="ellipsis-h"
@@ -91,8 +107,8 @@ export function DayRow({plan, date, sessions}: DayRowProps) {
   return (
     <ListRow
       {...row}
-      title={headlineOf(main)}
-      detail={lines.join('\n')}
+      title={unbroken(headlineOf(main))}
+      detail={unbroken(lines.join('\n'))}
       {...(main.status === 'planned'
         ? {controls: menu}
         : {trailing: <SessionPill session={main} />})}
@@ -109,5 +125,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
   },
   today: {backgroundColor: colors.navy},
+  rest: {paddingHorizontal: space.m, marginVertical: -space.xs},
   race: {backgroundColor: colors.paleAmber},
 });

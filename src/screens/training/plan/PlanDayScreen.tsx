@@ -14,6 +14,7 @@ import {
   purposeOf,
   titleOf,
 } from '@stridekin/core/plan/wording';
+import {StyleSheet} from 'react-native';
 import {usePaces, useSessionsBetween} from '../../../api/plan';
 import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
@@ -25,11 +26,13 @@ import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {useToday} from '../../../hooks/useTime';
 import type {ScreenProps} from '../../../navigation/routes';
+import {colors, space} from '../../../theme';
 import {useStartWorkout} from '../../record/useStartWorkout';
 import {WithPlan} from '../WithPlan';
 import {SessionPill} from './SessionPill';
 import {StepList} from './StepList';
 import {useSessionActions} from './useSessionActions';
+import {useSessionLine} from './useSessionLine';
 
 function SessionCard({plan, session}: {plan: Plan; session: PlannedSession}) {
   const navigation = useNavigation();
@@ -37,11 +40,13 @@ function SessionCard({plan, session}: {plan: Plan; session: PlannedSession}) {
   const startWorkout = useStartWorkout();
   const actions = useSessionActions(plan)(session);
   const canStart = session.date === useToday() && isOpen(session);
+  const lineOf = useSessionLine(plan);
   const change = explainChange(session);
   const {workoutId, movedFrom} = session;
   return (
     <Card title={headlineOf(session)} aside={<SessionPill session={session} />}>
-      <AppText color="muted">{purposeOf(session)}</AppText>
+      {session.kind !== 'rest' && <AppText>{lineOf(session)}</AppText>}
+      <AppText variant="caption">{purposeOf(session)}</AppText>
       {change && <Banner title={`Was: ${change.was}`} message={change.why} />}
       {!!movedFrom && (
         <Banner
@@ -71,14 +76,15 @@ function SessionCard({plan, session}: {plan: Plan; session: PlannedSession}) {
         />
       )}
       {actions.length > 0 && (
-        <Inline wrap>
+        <Inline wrap gap="xs" style={styles.actions}>
           {actions.map(action => (
             <Button
               key={action.label}
               {...action}
               spokenLabel={`${action.label}: ${titleOf(session)}`}
-              kind="outline"
+              kind="quiet"
               fill
+              style={styles.action}
             />
           ))}
         </Inline>
@@ -111,3 +117,12 @@ export function PlanDayScreen({route}: ScreenProps<'PlanDay'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {paddingTop: space.xs, borderTopWidth: 1, borderColor: colors.track},
+  action: {
+    minWidth: '45%',
+    paddingHorizontal: space.xs,
+    justifyContent: 'flex-start',
+  },
+});

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Plan} from '@stridekin/core/plan/types';
 import {hasReachedRace} from '@stridekin/core/plan/weeks';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Inline} from '../../../components/Inline';
 import {ScrollBody} from '../../../components/Screen';
@@ -14,7 +15,7 @@ import {InjuryNotice} from '../readiness/InjuryNotice';
 import {ReadinessCard} from '../readiness/ReadinessCard';
 import {SorenessOffer} from '../readiness/SorenessOffer';
 import {WithPlan} from '../WithPlan';
-import {PlanWeek} from './PlanWeek';
+import {WeekOfPlan} from './WeekOfPlan';
 
 function PlanSections({plan}: {plan: Plan}) {
   const {navigate} = useNavigation();
@@ -27,22 +28,24 @@ function PlanSections({plan}: {plan: Plan}) {
       <SorenessOffer plan={plan} />
       <Inline wrap>
         <Button label="Check in" fill onPress={() => navigate('CheckIn')} />
-        <Button
-          label="Calendar"
-          icon="calendar-alt"
-          kind="outline"
-          fill
-          onPress={() => navigate('PlanCalendar')}
-        />
-        <Button
-          label="PDF"
-          icon="file-pdf"
-          kind="outline"
-          fill
-          onPress={() => navigate('PdfExport')}
-        />
+        <Inline style={styles.pair}>
+          <Button
+            label="Calendar"
+            icon="calendar-alt"
+            kind="outline"
+            fill
+            onPress={() => navigate('PlanCalendar')}
+          />
+          <Button
+            label="PDF"
+            icon="file-pdf"
+            kind="outline"
+            fill
+            onPress={() => navigate('PdfExport')}
+          />
+        </Inline>
       </Inline>
-      <PlanWeek key={plan.id} plan={plan} />
+      <WeekOfPlan key={plan.id} plan={plan} />
       <GoalRow plan={plan} />
       <PacesRow plan={plan} />
     </>
@@ -58,3 +61,7 @@ export function PlanPane() {
     </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: {flexGrow: 1},
+});

@@ -1,4 +1,5 @@
 import type {Paces} from '@stridekin/core/fitness/paces';
+import {cueOfExercise} from '@stridekin/core/plan/exerciseCues';
 import {stepsInBrief, stepsOf} from '@stridekin/core/plan/steps';
 import type {PlannedSession, StepEffort} from '@stridekin/core/plan/types';
 import {formatStepTime, targetOf} from '@stridekin/core/plan/wording';
@@ -60,7 +61,7 @@ export function StepList({session, paces}: StepListProps) {
             <View style={styles.text}>
               <AppText variant="label">{step.label}</AppText>
               <AppText variant="caption">
-                {targetOf(step, paces, units)}
+                {cueOfExercise(step.label) ?? targetOf(step, paces, units)}
               </AppText>
             </View>
             <AppText variant="label">

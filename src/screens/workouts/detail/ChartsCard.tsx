@@ -27,8 +27,8 @@ function Chart({kind, along, points}: ChartSeries & {kind: ChartKind}) {
   function caption() {
     const point = points[selected];
     if (!point) {
-      const axis = isByDistance ? UNIT_NAMES[units].one : 'minute';
-      return `${kind.name} (${kind.unit}) by ${axis}. Tap for a reading.`;
+      const axis = isByDistance ? UNIT_NAMES[units].many : 'minutes';
+      return `${kind.name} (${kind.unit}) over the ${axis}. Tap for a reading.`;
     }
     const place = isByDistance
       ? formatDistance(point.distanceM, units)

@@ -31,7 +31,9 @@ export function EffortCard({routed}: {routed: RoutedWorkout}) {
         }
       />
       <Tappable
-        onPress={() => navigation.navigate('EditWorkout', {id})}
+        onPress={() =>
+          navigation.navigate('EditWorkout', {id, startsAtNotes: true})
+        }
         style={styles.notes}>
         <AppText color={notes ? 'text' : 'muted'} fill>
           {notes || 'Add a note…'}

@@ -15,8 +15,10 @@ import {Figures, type Figure} from '../../../components/Figures';
 import {Inline} from '../../../components/Inline';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useSize} from '../../../hooks/useSize';
+import {space} from '../../../theme';
 
 const FOUR_FIGURES_WIDTH = 340;
+const SHORTEST_PAUSE_S = 5;
 
 function mainFigures(workout: Workout, units: Units): Figure[] {
   const {type, distanceM, distanceEstimated, movingS} = workout;
@@ -28,7 +30,10 @@ function mainFigures(workout: Workout, units: Units): Figure[] {
       label: distanceEstimated ? `${units}, estimated` : units,
     },
     {value: formatStopwatch(movingS), label: hasDistance ? 'Moving' : 'Time'},
-    hasDistance && {value: tempo.figure(speedOf(workout)), label: tempo.unit},
+    hasDistance && {
+      value: tempo.figure(speedOf(workout)),
+      label: tempo.isSpeed ? tempo.unit : `Pace ${tempo.unit}`,
+    },
   ];
   return figures.filter(figure => figure !== false);
 }
@@ -38,7 +43,8 @@ function lesserFigures(workout: Workout, units: Units): string[] {
   const stepCount = steps ? steps.walk + steps.run : 0;
   const figures = [
     maxHr !== null && `Max ${maxHr} bpm`,
-    durationS > movingS && `${formatStopwatch(durationS)} with pauses`,
+    durationS - movingS >= SHORTEST_PAUSE_S &&
+      `${formatStopwatch(durationS)} with pauses`,
     usesGps(type) &&
       elevGainM !== null &&
       `${formatHeight(elevGainM, units)} ascent`,
@@ -75,5 +81,5 @@ export function FiguresCard({workout}: {workout: Workout}) {
 }
 
 const styles = StyleSheet.create({
-  lesser: {justifyContent: 'space-evenly'},
+  lesser: {justifyContent: 'space-evenly', rowGap: space.xs},
 });

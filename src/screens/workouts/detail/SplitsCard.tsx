@@ -1,5 +1,10 @@
 import type {Split} from '@stridekin/core/track/splits';
-import {distanceFigure, toUnits} from '@stridekin/core/units';
+import {
+  distanceFigure,
+  METRES_PER_UNIT,
+  toUnits,
+  type Units,
+} from '@stridekin/core/units';
 import type {Activity} from '@stridekin/core/workout/activity';
 import {speedOf, tempoOf} from '@stridekin/core/workout/figures';
 import {useState} from 'react';
@@ -17,11 +22,15 @@ const SHOWN_AT_FIRST = 14;
 const speedOfSplit = ({distanceM, durationS}: Split) =>
   speedOf({distanceM, movingS: durationS}) ?? 0;
 
-/** None stands out when all are equal. */
-function fastestOf(splits: Split[]): Split | undefined {
-  const speeds = splits.map(speedOfSplit);
-  const top = Math.max(...speeds);
-  return top > Math.min(...speeds) ? splits[speeds.indexOf(top)] : undefined;
+/** None stands out when all are within a second of each other. */
+function fastestOf(splits: Split[], units: Units): Split | undefined {
+  const paces = splits.map(
+    split => METRES_PER_UNIT[units] / speedOfSplit(split),
+  );
+  const best = Math.min(...paces);
+  return Math.max(...paces) - best >= 1
+    ? splits[paces.indexOf(best)]
+    : undefined;
 }
 
 export function SplitsCard({type, splits}: {type: Activity; splits: Split[]}) {
@@ -30,7 +39,7 @@ export function SplitsCard({type, splits}: {type: Activity; splits: Split[]}) {
   const tempo = tempoOf(type, units);
   const topSpeed = Math.max(...splits.map(speedOfSplit));
   const isWhole = (split: Split) => toUnits(split.distanceM, units) >= 0.995;
-  const fastest = fastestOf(splits.filter(isWhole));
+  const fastest = fastestOf(splits.filter(isWhole), units);
   const hasHeartRate = splits.some(split => split.avgHr !== null);
   const shown = showsAll ? splits : splits.slice(0, SHOWN_AT_FIRST);
 

@@ -5,6 +5,7 @@ import {memo} from 'react';
 import {AppText} from '../../../components/AppText';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {ShareButtons} from '../../studio/ShareButtons';
+import {Achievements} from './Achievements';
 import {BestEffortsCard} from './BestEffortsCard';
 import {ChartsCard} from './ChartsCard';
 import {ChecklistCard} from './ChecklistCard';
@@ -34,10 +35,12 @@ function Cards({routed, justFinished}: WorkoutCardsProps) {
   const effort = <EffortCard routed={routed} />;
   return (
     <>
+      {justFinished && <Achievements workout={workout} />}
       <WorkoutMap route={route} splits={splits} />
       <FiguresCard workout={workout} />
       {workout.type === 'treadmill' && <ConsoleDistanceCard routed={routed} />}
       {justFinished && effort}
+
       <ShareButtons workoutId={workout.id} />
       {splits.length > 0 && <SplitsCard type={workout.type} splits={splits} />}
       <ChartsCard routed={routed} />

@@ -41,7 +41,7 @@ export function ZonesCard({routed}: {routed: RoutedWorkout}) {
           <AppText variant="caption" color="text" fill>
             {name}
           </AppText>
-          <AppText variant="caption">from {fromBpm}</AppText>
+          <AppText variant="caption">{fromBpm}+ bpm</AppText>
           <AppText variant="label" style={styles.time}>
             {formatStopwatch(durationS)}
           </AppText>

@@ -10,6 +10,7 @@ import {AppText} from '../../../components/AppText';
 import {ACTIVITY_ICONS, Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {Pill} from '../../../components/Pill';
+import {unbroken} from '../../../components/unbroken';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useToday} from '../../../hooks/useTime';
 
@@ -48,7 +49,7 @@ export function WorkoutRow({workout}: {workout: WorkoutItem}) {
   return (
     <ListRow
       title={title}
-      detail={detailOf(workout, units, today)}
+      detail={unbroken(detailOf(workout, units, today))}
       leading={<TypeAndDay workout={workout} />}
       trailing={locked ? <Pill icon="lock" label="Locked" /> : SYNC_PILLS[sync]}
       onPress={() => navigation.navigate('Workout', {id, listed: workout})}

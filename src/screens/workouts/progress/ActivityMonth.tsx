@@ -5,6 +5,7 @@ import {describeTotals} from '@stridekin/core/workout/figures';
 import {nameOfPeriod, periodOf} from '@stridekin/core/workout/periods';
 import {addUp, tallyOf} from '@stridekin/core/workout/totals';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useWorkoutsBetween} from '../../../api/workouts';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
@@ -12,6 +13,8 @@ import {Card} from '../../../components/Card';
 import {MonthGrid} from '../../../components/MonthGrid';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useToday} from '../../../hooks/useTime';
+import {space} from '../../../theme';
+import {WorkoutRow} from '../history/WorkoutRow';
 
 /** This month's active minutes, day by day, leading to History. */
 export function ActivityMonth() {
@@ -35,18 +38,23 @@ export function ActivityMonth() {
     if (!data) {
       return error?.message ?? 'Loading your workouts…';
     }
-    return selected
-      ? `${formatRelativeDay(selected, today)}: ${dayOf(selected).description}`
-      : `This month: ${describeTotals(addUp(tallies), units)}`;
+    if (selected) {
+      return `${formatRelativeDay(selected, today)}: ${dayOf(selected).description}`;
+    }
+    return data.length > 0
+      ? describeTotals(addUp(tallies), units)
+      : 'Each day that you are active turns blue.';
   }
 
   return (
     <Card
+      style={styles.card}
       title={nameOfPeriod(month, today)}
       aside={
         <Button
           kind="quiet"
           label="History"
+          style={styles.link}
           onPress={() => navigation.navigate('History')}
         />
       }>
@@ -60,6 +68,16 @@ export function ActivityMonth() {
       <AppText variant="caption" center>
         {caption()}
       </AppText>
+      {data
+        ?.filter(({date}) => date === selected)
+        .map(workout => (
+          <WorkoutRow key={workout.id} workout={workout} />
+        ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  link: {marginRight: -space.s},
+  card: {paddingTop: 0, gap: space.xs},
+});

@@ -1,10 +1,11 @@
+import type {LocalDate} from '@stridekin/core/calendar';
 import {formatDate} from '@stridekin/core/dateText';
 import {capitalise} from '@stridekin/core/text';
 import {toUnits, UNIT_NAMES, type Units} from '@stridekin/core/units';
 import {describeTotals} from '@stridekin/core/workout/figures';
-import {barsOf, type Period} from '@stridekin/core/workout/periods';
-import type {Tally, Totals} from '@stridekin/core/workout/totals';
-import {useState} from 'react';
+import type {Bar, Span} from '@stridekin/core/workout/periods';
+import type {Totals} from '@stridekin/core/workout/totals';
+import {useState, type ReactNode} from 'react';
 import {AppText} from '../../../components/AppText';
 import {ColumnChart} from '../../../components/charts/ColumnChart';
 import {useAthlete} from '../../../contexts/AthleteContext';
@@ -17,7 +18,7 @@ const BARS = {
   year: {each: 'month', label: 'monthShort', name: 'month'},
 } as const;
 
-function scaleOf(measure: Measure, {span}: Period, units: Units) {
+function scaleOf(measure: Measure, span: Span, units: Units) {
   if (measure === 'distance') {
     const read = ({distanceM}: Totals) => toUnits(distanceM, units);
     return {unit: UNIT_NAMES[units].many, read};
@@ -27,23 +28,31 @@ function scaleOf(measure: Measure, {span}: Period, units: Units) {
     : {unit: 'active minutes', read: ({movingS}: Totals) => movingS / 60};
 }
 
-interface PeriodChartProps {
-  period: Period;
-  tallies: Tally[];
+export interface PeriodChartProps {
+  span: Span;
+  bars: Bar[];
   measure: Measure;
+  /** Shown under the chart for the day or month that was tapped. */
+  renderChosen?(date: LocalDate): ReactNode;
 }
 
 /** A bar for each day or month, which tells its totals when tapped. */
-export function PeriodChart({period, tallies, measure}: PeriodChartProps) {
+export function PeriodChart({
+  span,
+  bars,
+  measure,
+  renderChosen,
+}: PeriodChartProps) {
   const {units} = useAthlete();
   const [selected, setSelected] = useState<number>();
-  const bars = barsOf(period, tallies);
-  const words = BARS[period.span];
-  const scale = scaleOf(measure, period, units);
+
+  const words = BARS[span];
+  const scale = scaleOf(measure, span, units);
   const title = `${capitalise(scale.unit)} each ${words.each}`;
   const readings = bars.map(
     bar => `${formatDate(bar.date, words.name)}: ${describeTotals(bar, units)}`,
   );
+  const chosen = bars[selected ?? -1];
   const activeReadings = readings.filter((_, at) => bars[at]?.count);
   return (
     <>
@@ -58,6 +67,7 @@ export function PeriodChart({period, tallies, measure}: PeriodChartProps) {
       <AppText variant="caption" center>
         {selected === undefined ? title : readings[selected]}
       </AppText>
+      {!!chosen?.count && renderChosen?.(chosen.date)}
     </>
   );
 }

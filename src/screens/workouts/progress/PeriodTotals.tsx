@@ -1,63 +1,53 @@
+import type {LocalDate} from '@stridekin/core/calendar';
+import {formatDate} from '@stridekin/core/dateText';
+import {between} from '@stridekin/core/plan/sessions';
 import {plural} from '@stridekin/core/text';
-import {distanceFigure} from '@stridekin/core/units';
 import {coversDistance, type Activity} from '@stridekin/core/workout/activity';
-import type {Period} from '@stridekin/core/workout/periods';
-import {addUp, tallyOf, type Tally} from '@stridekin/core/workout/totals';
+import {barsOf, periodOf, type Period} from '@stridekin/core/workout/periods';
+import {tallyOf} from '@stridekin/core/workout/totals';
 import {useYearTallies} from '../../../api/progress';
 import {useWorkoutsBetween} from '../../../api/workouts';
 import {Banner} from '../../../components/Banner';
-import {Figures} from '../../../components/Figures';
-import {Loaded} from '../../../components/Loaded';
-import {useAthlete} from '../../../contexts/AthleteContext';
-import {PeriodChart} from './PeriodChart';
+import {Button} from '../../../components/Button';
+import {Loaded, NotLoaded} from '../../../components/Loaded';
+import {WorkoutRow} from '../history/WorkoutRow';
+import {TotalsChart} from './TotalsChart';
 
 interface PeriodTotalsProps {
   period: Period;
   /** Without one, all types count. */
   type?: Activity;
+  onOpen(period: Period): void;
 }
 
-const timeFigure = (minutes: number) =>
-  minutes < 120
-    ? {value: minutes.toFixed(0), label: 'Minutes'}
-    : {value: (minutes / 60).toFixed(1), label: 'Hours'};
+/** Only time compares a ride with a run, or with yoga. */
+const measureOf = (type?: Activity) =>
+  type && coversDistance(type) ? 'distance' : 'time';
 
-function Totals({
-  period,
-  type,
-  tallies,
-}: PeriodTotalsProps & {tallies: Tally[]}) {
-  const {units} = useAthlete();
-  const counted = tallies.filter(tally => !type || tally.type === type);
-  const {count, distanceM, movingS} = addUp(counted);
+const ofType = <Item extends {type: Activity}>(
+  items: Item[],
+  type?: Activity,
+) => items.filter(item => !type || item.type === type);
+
+function TotalsByDay({period, type}: PeriodTotalsProps) {
+  const read = useWorkoutsBetween(period.from, period.to);
+  if (!read.data) {
+    return <NotLoaded {...read} />;
+  }
+  const workouts = ofType(read.data, type);
+  const lockedCount = workouts.filter(workout => workout.locked).length;
   return (
     <>
-      <Figures
-        figures={[
-          {value: String(count), label: count === 1 ? 'Workout' : 'Workouts'},
-          {value: distanceFigure(distanceM, units, 1), label: units},
-          timeFigure(movingS / 60),
-        ]}
+      <TotalsChart
+        span={period.span}
+        bars={barsOf(period, workouts.map(tallyOf))}
+        measure={measureOf(type)}
+        renderChosen={date =>
+          between(workouts, date).map(workout => (
+            <WorkoutRow key={workout.id} workout={workout} />
+          ))
+        }
       />
-      <PeriodChart
-        key={`${period.from} ${period.to}`}
-        period={period}
-        tallies={counted}
-        // Only time compares a ride with a run, or with yoga.
-        measure={type && coversDistance(type) ? 'distance' : 'time'}
-      />
-    </>
-  );
-}
-
-function TotalsByDay(props: PeriodTotalsProps) {
-  const read = useWorkoutsBetween(props.period.from, props.period.to);
-  const lockedCount = read.data?.filter(workout => workout.locked).length ?? 0;
-  return (
-    <>
-      <Loaded query={read}>
-        {workouts => <Totals {...props} tallies={workouts.map(tallyOf)} />}
-      </Loaded>
       {lockedCount > 0 && (
         <Banner
           icon="lock"
@@ -68,14 +58,29 @@ function TotalsByDay(props: PeriodTotalsProps) {
   );
 }
 
-function TotalsByMonth(props: PeriodTotalsProps) {
+function TotalsByMonth({period, type, onOpen}: PeriodTotalsProps) {
+  const linkTo = (month: LocalDate) => (
+    <Button
+      kind="outline"
+      label={`Open ${formatDate(month, 'month')}`}
+      onPress={() => onOpen(periodOf('month', month))}
+    />
+  );
   return (
-    <Loaded query={useYearTallies(props.period)}>
-      {tallies => <Totals {...props} tallies={tallies} />}
+    <Loaded query={useYearTallies(period)}>
+      {tallies => (
+        <TotalsChart
+          span="year"
+          bars={barsOf(period, ofType(tallies, type))}
+          measure={measureOf(type)}
+          renderChosen={linkTo}
+        />
+      )}
     </Loaded>
   );
 }
 
+/** A year leads to its months and a day to its workouts, however long ago. */
 export function PeriodTotals(props: PeriodTotalsProps) {
   return props.period.span === 'year' ? (
     <TotalsByMonth {...props} />

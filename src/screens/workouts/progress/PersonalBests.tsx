@@ -21,20 +21,24 @@ function BestRow({effort, distanceM, elapsedS, date, workoutId}: PersonalBest) {
   );
 }
 
-/** A row for each distance, so that those still to be run show too. */
+/** The best times, and the next distance that is still to be run. */
 export function PersonalBests({bests}: {bests: PersonalBest[]}) {
-  return EFFORTS.map(effort => {
-    const best = bests.find(each => each.effort === effort);
-    return best ? (
-      <BestRow key={effort} {...best} />
-    ) : (
-      <ListRow
-        key={effort}
-        icon="medal"
-        iconColor="outline"
-        title={EFFORT_DETAILS[effort].name}
-        detail="Not run yet"
-      />
-    );
-  });
+  const bestAt = (effort: PersonalBest['effort']) =>
+    bests.find(best => best.effort === effort);
+  const next = EFFORTS.find(effort => !bestAt(effort));
+  return (
+    <>
+      {EFFORTS.map(bestAt).map(
+        best => best && <BestRow key={best.effort} {...best} />,
+      )}
+      {next && (
+        <ListRow
+          icon="medal"
+          iconColor="outline"
+          title={EFFORT_DETAILS[next].name}
+          detail="Run this far to set a time."
+        />
+      )}
+    </>
+  );
 }

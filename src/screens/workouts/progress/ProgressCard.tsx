@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {describeTotals} from '@stridekin/core/workout/figures';
-import {periodOf} from '@stridekin/core/workout/periods';
+import {barsOf, periodOf} from '@stridekin/core/workout/periods';
 import {addUp, tallyOf} from '@stridekin/core/workout/totals';
 import {useWorkoutsBetween} from '../../../api/workouts';
 import {AppText} from '../../../components/AppText';
@@ -31,7 +31,11 @@ export function ProgressCard() {
         {tallies => (
           <>
             <AppText>{describeTotals(addUp(tallies), units)}</AppText>
-            <PeriodChart period={week} tallies={tallies} measure="time" />
+            <PeriodChart
+              span="week"
+              bars={barsOf(week, tallies)}
+              measure="time"
+            />
           </>
         )}
       </Loaded>

@@ -145,7 +145,7 @@ test('a circuit ticks the exercises that were played, not those skipped', async 
     false,
   ]);
   expect(app.said[0]).toBe(
-    'Squats, for 1 minute. 40 seconds of work, then rest.',
+    'Squats, for 1 minute. Sit back as if onto a chair, heels down, and stand up. 40 seconds of work, then rest.',
   );
 });
 

@@ -1,37 +1,30 @@
 import {datesFrom, daysBetween, type LocalDate} from '@stridekin/core/calendar';
-import {formatDateRange} from '@stridekin/core/dateText';
-import {minutesDone} from '@stridekin/core/plan/progress';
-import {between, cardioMinutes} from '@stridekin/core/plan/sessions';
-import type {Plan, PlanWeek as Week} from '@stridekin/core/plan/types';
+import {describeExpectedDistance} from '@stridekin/core/fitness/sessionDistance';
+import {between} from '@stridekin/core/plan/sessions';
+import type {Plan, PlanWeek} from '@stridekin/core/plan/types';
 import {PHASE_NAMES, weekName} from '@stridekin/core/plan/wording';
+import {capitalise} from '@stridekin/core/text';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {usePaces} from '../../../api/plan';
+import {AppText} from '../../../components/AppText';
 import {Pager} from '../../../components/Pager';
+import {useAthlete} from '../../../contexts/AthleteContext';
 import {useToday} from '../../../hooks/useTime';
 import {space} from '../../../theme';
 import {DayRow} from './DayRow';
-
-function describeWeek(
-  plan: Plan,
-  {startDate, endDate}: Week,
-  today: LocalDate,
-) {
-  const plannedMin = cardioMinutes(between(plan.sessions, startDate, endDate));
-  const minutes =
-    startDate > today
-      ? `${plannedMin} min`
-      : `${minutesDone(plan, startDate, endDate)} of ${plannedMin} min done`;
-  return `${formatDateRange(startDate, endDate)} · ${minutes}`;
-}
+import {describeWeek, PHASE_PURPOSES} from './weekWords';
 
 /** Race week runs on into race day. */
-function datesOf({startDate, endDate, phase}: Week): LocalDate[] {
+function datesOf({startDate, endDate, phase}: PlanWeek): LocalDate[] {
   const days = daysBetween(startDate, endDate) + (phase === 'race' ? 2 : 1);
   return datesFrom(startDate, days);
 }
 
-export function PlanWeek({plan}: {plan: Plan}) {
+export function WeekOfPlan({plan}: {plan: Plan}) {
   const today = useToday();
+  const {units} = useAthlete();
+  const paces = usePaces();
   const [chosenNumber, setChosenNumber] = useState<number>();
   const {outline} = plan;
   const lastWeek = outline[outline.length - 1];
@@ -43,6 +36,11 @@ export function PlanWeek({plan}: {plan: Plan}) {
     return null;
   }
   const phase = week.phase === 'lead_in' ? '' : ` · ${PHASE_NAMES[week.phase]}`;
+  const distance = describeExpectedDistance(
+    between(plan.sessions, week.startDate, week.endDate),
+    paces,
+    units,
+  );
   return (
     <View style={styles.week}>
       <Pager
@@ -53,6 +51,10 @@ export function PlanWeek({plan}: {plan: Plan}) {
         isLast={week === lastWeek}
         onStep={direction => setChosenNumber(week.number + direction)}
       />
+      <AppText variant="caption" center>
+        {PHASE_PURPOSES[week.phase]}
+        {!!distance && ` ${capitalise(distance)} in all.`}
+      </AppText>
       {datesOf(week).map(date => (
         <DayRow
           key={date}
