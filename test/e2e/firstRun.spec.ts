@@ -59,7 +59,7 @@ test("a newcomer signs in, gets a plan, runs today's session offline and finds i
   await finishRecording(phone);
   await expect(phone.text(/Week 1 of 8: \d+\sof 90\smin done/)).toBeVisible();
   await phone.tap('Done');
-  await expect(phone.button(/ min.*Done$/)).toBeVisible();
+  await expect(phone.button(/ min Done 4\.0\d km/)).toBeVisible();
   expect(await workoutsOf(athlete)).toEqual([]);
 
   await phone.setOnline(true);

@@ -58,19 +58,21 @@ test('Home starts today’s session, and ticks it before the run has synced', as
   const phone = await openPhone(athlete);
   await expect(phone.text(/^5K on .* · week 1 of 8$/)).toBeVisible();
   await phone.inspect('home-before-check-in');
-  await phone.tap(/^Readiness Check in/);
+  await phone.tap(/^Check in/);
   await phone.tap('Save check-in');
   await expect(phone.button('Readiness 90 Good day to push')).toBeVisible();
 
   await phone.setOnline(false);
   await phone.setPermissions(LOCATION_ALLOWED);
   await phone.tap('Start session');
+  await phone.tap('Back');
+  await phone.tap('Back to your workout');
   await expect(phone.button('Pause')).toBeVisible();
   await phone.travel('run', 1000);
   await finishRecording(phone);
   await phone.tap('Done');
   await phone.openTab('Home');
-  await expect(phone.button(/ km · .*Done/)).toBeVisible();
+  await expect(phone.button(/Done .* km · /)).toBeVisible();
   await phone.inspect('home-session-done');
 });
 

@@ -76,7 +76,7 @@ test('a recent race turns words into paces and gives a forecast', async ({
   await expect(phone.text('5.0 km in 24:08')).toBeVisible();
   await phone.inspect('paces');
   await phone.tap('Back');
-  await expect(phone.text(/6 × 1 min at 4:\d\d–4:\d\d \/km/)).toBeVisible();
+  await expect(phone.button(/6 × 1 min at 4:\d\d–4:\d\d \/km/)).toBeVisible();
   await expect(
     phone.button(/Your goal: on track 5K in 23:40–24:50/),
   ).toBeVisible();

@@ -2,6 +2,8 @@ import type {CoachMessage} from '@stridekin/core/api/coach';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useCoachMessages} from '../../../api/coach';
+import type {Paged} from '../../../api/usePagedQuery';
+import {Banner} from '../../../components/Banner';
 import {Bubble} from '../../../components/chat/Bubble';
 import {Spinner} from '../../../components/Loaded';
 import {useSize} from '../../../hooks/useSize';
@@ -26,6 +28,23 @@ function MessageRow({row}: {row: Row}) {
   );
 }
 
+/** Above the oldest message: more that is loading or unread, or the welcome. */
+function Beginning({data, error, hasMore, loadMore, refresh}: Paged<unknown>) {
+  if (data && !hasMore) {
+    return <Bubble text={WELCOME} />;
+  }
+  if (!error) {
+    return <Spinner />;
+  }
+  const action = {label: 'Try again', onPress: data ? loadMore : refresh};
+  return (
+    <Banner
+      message="Your earlier messages could not be loaded."
+      action={action}
+    />
+  );
+}
+
 /** The chat, growing upwards. A `notice` follows the newest message. */
 export function Messages({notice}: {notice: ReactElement | null}) {
   const {messages, open} = useCoachMessages();
@@ -41,7 +60,6 @@ export function Messages({notice}: {notice: ReactElement | null}) {
     list.current?.scrollToOffset({offset, animated: false});
   }, [newestId, offset]);
 
-  const isLoading = !messages.error && (messages.hasMore || !messages.data);
   return (
     <FlatList
       ref={list}
@@ -54,7 +72,7 @@ export function Messages({notice}: {notice: ReactElement | null}) {
       )}
       onLayout={frame.onLayout}
       ListHeaderComponent={notice}
-      ListFooterComponent={isLoading ? <Spinner /> : <Bubble text={WELCOME} />}
+      ListFooterComponent={<Beginning {...messages} />}
       onEndReached={messages.hasMore ? messages.loadMore : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.rows}

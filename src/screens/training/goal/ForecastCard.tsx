@@ -59,7 +59,7 @@ export function ForecastCard({
   const pace = paceFigure(raceDistanceM / forecast.likelyS, units);
   const caveat =
     status === 'not_ready'
-      ? 'Without the long runs, expect to be slower.'
+      ? 'You are not ready for the race, so expect to be slower.'
       : 'It assumes a flat course and a cool day.';
   return (
     <Card title="Forecast">

@@ -6,9 +6,11 @@ import {describeTotals} from '@stridekin/core/workout/figures';
 import type {Bar, Span} from '@stridekin/core/workout/periods';
 import type {Totals} from '@stridekin/core/workout/totals';
 import {useState, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {ColumnChart} from '../../../components/charts/ColumnChart';
 import {useAthlete} from '../../../contexts/AthleteContext';
+import {space} from '../../../theme';
 
 export type Measure = 'distance' | 'time';
 
@@ -54,6 +56,13 @@ export function PeriodChart({
   );
   const chosen = bars[selected ?? -1];
   const activeReadings = readings.filter((_, at) => bars[at]?.count);
+  if (activeReadings.length === 0) {
+    return (
+      <AppText color="muted" center style={styles.empty}>
+        No workouts in this {span}.
+      </AppText>
+    );
+  }
   return (
     <>
       <ColumnChart
@@ -71,3 +80,7 @@ export function PeriodChart({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: {paddingVertical: space.l},
+});

@@ -30,7 +30,9 @@ export function ProgressCard() {
       <Loaded query={{...read, data: read.data?.map(tallyOf)}}>
         {tallies => (
           <>
-            <AppText>{describeTotals(addUp(tallies), units)}</AppText>
+            {tallies.length > 0 && (
+              <AppText>{describeTotals(addUp(tallies), units)}</AppText>
+            )}
             <PeriodChart
               span="week"
               bars={barsOf(week, tallies)}
