@@ -7,6 +7,7 @@ import {Button} from '../../components/Button';
 import {NotLoaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
+import {useIsTyping} from '../../hooks/useIsTyping';
 import {useToday} from '../../hooks/useTime';
 import type {ScreenProps} from '../../navigation/routes';
 import {LockedNotice, LockedWorkout} from './detail/LockedWorkout';
@@ -38,6 +39,9 @@ function OpenWorkout({route, navigation}: ScreenProps<'Workout'>) {
   const isLocked = useIsLocked();
   const today = useToday();
 
+  // Right above a keypad, Done would pass for the way to save what is typed.
+  const isTyping = useIsTyping();
+
   if (!read.data) {
     return (
       <Screen title={listed?.title ?? 'Workout'}>
@@ -62,7 +66,8 @@ function OpenWorkout({route, navigation}: ScreenProps<'Workout'>) {
         <WorkoutMenu workout={workout} isSynced={read.sync === 'delivered'} />
       }
       footer={
-        justFinished && <Button label="Done" onPress={navigation.goBack} />
+        justFinished &&
+        !isTyping && <Button label="Done" onPress={navigation.goBack} />
       }
       onRefresh={read.refresh}>
       <WorkoutBanners {...read} justFinished={justFinished} />

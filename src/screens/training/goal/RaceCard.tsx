@@ -53,7 +53,7 @@ export function RaceCard({plan}: {plan: Plan}) {
         <Button
           label="Start the race"
           icon="play"
-          onPress={() => startWorkout({activity: 'run'})}
+          onPress={() => startWorkout({activity: 'run', title: name})}
         />
         <Button {...enterResult} kind="outline" />
       </Card>

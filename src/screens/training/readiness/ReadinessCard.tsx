@@ -8,7 +8,7 @@ import {ReadinessSummary} from './ReadinessSummary';
 export function ReadinessCard({plan}: {plan: Plan}) {
   const news = usePlanNews(plan);
   return (
-    <Card>
+    <Card accessible>
       <ReadinessSummary plan={plan} />
       {news !== null && (
         <AppText variant="caption" color="text">

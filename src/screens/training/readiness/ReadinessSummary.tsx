@@ -18,7 +18,7 @@ export function ReadinessSummary({plan, isBrief}: ReadinessSummaryProps) {
   const readiness = readinessOn(plan, useToday());
   const detail = isBrief ? 'Today’s readiness' : readiness?.detail;
   return (
-    <Inline gap="m" accessible>
+    <Inline gap="m">
       <ReadinessRing readiness={readiness} size={76}>
         {readiness ? (
           <AppText variant="figure">{readiness.score}</AppText>
