@@ -24,6 +24,10 @@ const variables = {
     .describe(
       'the address at which phones reach this server, such as https://api.example.com',
     ),
+  CONTACT_EMAIL: z
+    .email()
+    .optional()
+    .describe('the address that users may write to, such as help@example.com'),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSetting(4000),
   TRUSTED_PROXIES: z.string().default('loopback'),
@@ -39,6 +43,8 @@ export function readSettings(environment: Environment) {
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
+    contactEmail:
+      values.CONTACT_EMAIL ?? values.MAIL_FROM.replace(/^.*<|>$/g, ''),
     publicUrl: values.PUBLIC_URL.replace(/\/+$/, ''),
     host: values.HOST,
     port: values.PORT,

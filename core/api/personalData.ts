@@ -29,3 +29,20 @@ export const openPolicyPage = defineEndpoint({
   params: z.object({name: z.enum(POLICY_NAMES)}),
   produces: 'text/html',
 });
+
+export const checkDeletion = defineEndpoint({
+  method: 'POST',
+  path: '/account/deleted',
+  summary: 'Whether a refused session token belonged to a deleted account',
+  access: 'public',
+  body: z.object({sessionToken: z.string().max(200)}),
+  response: z.object({deleted: z.boolean()}),
+});
+
+export const getContact = defineEndpoint({
+  method: 'GET',
+  path: '/contact',
+  summary: 'Where to write to those who run this server',
+  access: 'public',
+  response: z.object({email: z.string()}),
+});

@@ -1,6 +1,7 @@
 import type {User} from '@stridekin/core/api/account';
 import {requestLink, signOut, verifyLink} from '@stridekin/core/api/auth';
 import type {RequestOf} from '@stridekin/core/api/endpoint';
+import {checkDeletion} from '@stridekin/core/api/personalData';
 import {SECOND_MS} from '@stridekin/core/clock';
 import {ApiClient} from '../api/ApiClient';
 import {Observable} from './Observable';
@@ -23,7 +24,10 @@ export class Account {
   private readonly publicApi: ApiClient;
 
   constructor(device: SessionDevice) {
-    this.keeper = new SessionKeeper(device, user => this.email.set(user.email));
+    this.keeper = new SessionKeeper(device, (user, token) => {
+      this.email.set(user.email);
+      Promise.allSettled([this.wipeIfDeleted(user, token)]);
+    });
     this.signedIn = this.keeper.current;
     this.shelf = new Shelf(device.storage);
     this.publicApi = new ApiClient(device);
@@ -47,7 +51,7 @@ export class Account {
     });
     const earlier = this.signedIn.get()?.user;
     if (earlier?.email === user.email && earlier.id !== user.id) {
-      // That account was deleted elsewhere.
+      // That account was deleted, and this phone missed the news.
       await this.wipe();
     }
     await this.keeper.admit(user, sessionToken);
@@ -73,6 +77,17 @@ export class Account {
       const {outbox, shelf} = session;
       await Promise.all(outbox.writes.get().map(each => outbox.discard(each)));
       await shelf.clear();
+      await session.device.notifications?.cancelAll();
+    }
+  }
+
+  /** The account may have been deleted on the web or on another phone. */
+  private async wipeIfDeleted(user: User, sessionToken: string) {
+    const {deleted} = await this.publicApi.call(checkDeletion, {
+      body: {sessionToken},
+    });
+    if (deleted && this.signedIn.get()?.user.id === user.id) {
+      await this.wipe();
     }
   }
 

@@ -10,7 +10,8 @@ import {SharedBackground} from './SharedBackground';
 import {SharedLocation} from './SharedLocation';
 import {Shelf} from './storage/Shelf';
 
-export type SessionDevice = RecordingDevice & Partial<Pick<Device, 'files'>>;
+export type SessionDevice = RecordingDevice &
+  Partial<Pick<Device, 'files' | 'notifications'>>;
 
 export interface Task {
   /** Lets go of its timers, sensors and background hold. */

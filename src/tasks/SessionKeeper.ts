@@ -20,7 +20,7 @@ export class SessionKeeper<Person extends {id: string}> {
 
   constructor(
     private readonly device: SessionDevice,
-    private readonly onTokenRefused?: (user: Person) => void,
+    private readonly onTokenRefused?: (user: Person, token: string) => void,
   ) {
     this.shelf = new Shelf(device.storage);
   }
@@ -71,11 +71,13 @@ export class SessionKeeper<Person extends {id: string}> {
     const session = new Session(this.device, user.id);
     await session.outbox.load();
     session.token.set(token);
+    let previous = token;
     this.stopFollowingToken = session.token.subscribe(current => {
-      if (current === null) {
-        this.onTokenRefused?.(user);
+      if (previous !== null && current === null) {
+        this.onTokenRefused?.(user, previous);
         Promise.allSettled([this.device.tokenVault.clear()]);
       }
+      previous = current;
     });
     this.current.set({session, user});
   }

@@ -139,6 +139,24 @@ test('deleting the account warns about billing, and leaves nothing on the phone'
   );
 });
 
+test('a phone wipes itself once it hears that the account was deleted elsewhere', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const athlete = await newAthlete();
+  const phone = await openPhone(athlete);
+  await phone.openTab('Profile');
+  await phone.tap(/Contact us/);
+  expect(await phone.outputs('link')).toEqual(['mailto:hello@stridekin.test']);
+  await phone.setOnline(false);
+
+  await athlete.delete('/account');
+  await phone.setOnline(true);
+
+  await expect.poll(() => storedOn(phone)).not.toContain(athlete.id);
+  await expect(phone.field('Email')).toHaveValue('');
+});
+
 test('the mailed link deletes an account in a web browser', async ({
   newAthlete,
   api,

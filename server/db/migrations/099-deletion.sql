@@ -6,3 +6,8 @@ create table deletion_links (
 );
 
 create index deletion_links_user on deletion_links (user_id);
+
+-- They name nobody, and let a phone learn that it should wipe its copy.
+create table deleted_tokens (
+  token_hash bytea primary key
+);

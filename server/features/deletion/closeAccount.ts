@@ -5,6 +5,7 @@ import {circleContactIds} from '../circle/contacts';
 import {forgetInvitesTo} from '../circle/links';
 import {leaveAllEvents} from '../events/participation';
 import {signalChange} from '../socket/signals';
+import {rememberTokensOf} from './deletedTokens';
 import {ERASE_ACCOUNTS} from './eraseAccounts';
 
 async function leaveAllCircles(db: Database, userId: string) {
@@ -35,6 +36,7 @@ export function closeAccount(db: Database, userId: string, now: number) {
     if (!closed) {
       return;
     }
+    await rememberTokensOf(transaction, userId);
     for (const table of ['accessTokens', 'deletionLinks'] as const) {
       await transaction
         .deleteFrom(table)

@@ -82,8 +82,8 @@ export function deletedPage(): string {
   return page(
     'Your account is deleted',
     html`<p>
-        You are signed out everywhere. Remove the app from your phone and watch
-        to clear what it keeps there.
+        You are signed out everywhere. Your phone clears its copy when the app
+        is next online. On a watch, remove the app.
       </p>
       ${BILLING_WARNING}`,
   );

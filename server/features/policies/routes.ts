@@ -1,10 +1,14 @@
-import {openPolicyPage} from '@stridekin/core/api/personalData';
+import {getContact, openPolicyPage} from '@stridekin/core/api/personalData';
 import {POLICIES} from '@stridekin/core/policies/policies';
 import type {FastifyInstance} from 'fastify';
 import {html, page} from '../../http/html';
 import {route} from '../../http/route';
 
 export default async function policyRoutes(app: FastifyInstance) {
+  const email = app.settings.contactEmail;
+
+  route(app, getContact, async () => ({email}));
+
   route(app, openPolicyPage, async ({params}) => {
     const {title, summary, sections} = POLICIES[params.name];
     const parts = sections.map(
@@ -15,7 +19,8 @@ export default async function policyRoutes(app: FastifyInstance) {
     return page(
       title,
       html`<p>${summary}</p>
-        ${parts}`,
+        ${parts}
+        <p>Questions? Write to ${email}.</p>`,
     );
   });
 }

@@ -17,6 +17,7 @@ import {useGoalLine} from '../training/goal/GoalSummary';
 import {ProgressCard} from '../workouts/progress/ProgressCard';
 import {ExportRow} from './account/ExportRow';
 import {SignOutRow} from './account/SignOutRow';
+import {ContactRow} from './ContactRow';
 import {Identity} from './Identity';
 
 const POLICY_ICONS: Record<PolicyName, IconName> = {
@@ -126,6 +127,7 @@ export function ProfileTab() {
       <ProgressCard />
       <TrainingRows />
       <PolicyRows />
+      <ContactRow />
       <AccountRows />
       <AppText variant="small" center>
         Stridekin {session.device.info.appVersion}

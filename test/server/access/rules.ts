@@ -7,6 +7,8 @@ const ANYONE = `
   POST /auth/link
   POST /auth/verify
   GET /policies/{name}
+  GET /contact
+  POST /account/deleted
   GET /account/delete
   POST /account/delete
   GET /account/confirm-deletion

@@ -102,6 +102,7 @@ export async function fullAccount(server) {
   const [ana, ben, blocked, blocker, inviter] = await Promise.all(
     ['Ana', 'Ben', 'Blocked', 'Blocker', 'Inviter'].map(signIn),
   );
+  await (await signIn('Gone')).delete('/account');
   await train(server, ana);
   await connectDevices(server, ana);
   await subscribe(server, ana);

@@ -30,5 +30,6 @@ export const WITHOUT_RECORD_FILE: {[Table in keyof Tables]?: string} = {
   pairingCodes: ONE_TIME_SECRET,
   deletionLinks: ONE_TIME_SECRET,
   rateLimits: 'Counters under hashed keys, which last a day at most.',
+  deletedTokens: 'Hashes from deleted accounts, which name nobody.',
   ads: "The operator's, and the same for everyone.",
 };

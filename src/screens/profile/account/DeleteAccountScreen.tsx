@@ -10,7 +10,6 @@ import {Card} from '../../../components/Card';
 import {Screen} from '../../../components/Screen';
 import {useAccount} from '../../../contexts/AccountContext';
 import {useAthlete} from '../../../contexts/AthleteContext';
-import {useDevice} from '../../../contexts/DeviceContext';
 import {useDialogs} from '../../../contexts/DialogContext';
 import {useNotice} from '../../../contexts/NoticeContext';
 import {useSession} from '../../../contexts/SessionContext';
@@ -24,7 +23,6 @@ export function DeleteAccountScreen({
 }: ScreenProps<'DeleteAccount'>) {
   const account = useAccount();
   const {api} = useSession();
-  const {notifications} = useDevice();
   const {email, tier} = useAthlete();
   const {confirm} = useDialogs();
   const showNotice = useNotice();
@@ -45,7 +43,6 @@ export function DeleteAccountScreen({
     }
     await api.call(deleteAccount, {});
     await account.wipe();
-    await notifications.cancelAll();
     showNotice('Your account is deleted.');
   }
 

@@ -34,7 +34,7 @@ export function NotificationSettings() {
       <PermissionBanner
         permission={permission}
         allowLabel="Allow notifications"
-        message="Notifications are off on this phone, so it shows no reminder, message or SOS alert."
+        message="Notifications are off on this phone, so you could miss a reminder, a message or an SOS."
       />
       <ToggleRow
         icon="users"

@@ -30,7 +30,7 @@ const WORKOUT_SWITCHES = [
   {
     setting: 'shareDuringWorkouts',
     icon: 'map-marker-alt',
-    title: 'Share my location',
+    title: 'Share during workouts',
     detail: 'Your circle sees you during each outdoor workout.',
   },
 ] as const;
