@@ -10,7 +10,7 @@ import type {LocalDate} from '@stridekin/core/calendar';
 import type {FastifyInstance, InjectOptions} from 'fastify';
 import {findOrCreateUser} from '../../server/features/account/users';
 import {issueToken} from '../../server/features/auth/accessTokens';
-import {DEMO_PEOPLE, type DemoName} from './people';
+import type {DemoName} from './people';
 
 export interface DemoAccount {
   user: User;
@@ -32,10 +32,10 @@ export interface DemoWorld extends Record<DemoName, DemoAccount> {
 
 export async function createDemoAccount(
   app: FastifyInstance,
-  name: DemoName,
+  person: Pick<User, 'email' | 'displayName' | 'units' | 'birthYear'>,
   timeZone: string,
 ): Promise<DemoAccount> {
-  const {email, displayName, units, birthYear} = DEMO_PEOPLE[name];
+  const {email, displayName, units, birthYear} = person;
   const now = app.services.clock.now();
   const {id} = await findOrCreateUser(app.db, email, now);
   const {token} = await issueToken(app.db, {userId: id, kind: 'app'}, now);
@@ -53,7 +53,7 @@ export async function createDemoAccount(
       payload: form ?? body,
     } as InjectOptions);
     if (reply.statusCode >= 400) {
-      throw new Error(`${method} ${path} for ${name} failed: ${reply.body}`);
+      throw new Error(`${method} ${path} for ${email} failed: ${reply.body}`);
     }
     return reply.body ? reply.json() : undefined;
   }

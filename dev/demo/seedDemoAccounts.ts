@@ -25,10 +25,10 @@ export async function seedDemoAccounts(app: FastifyInstance): Promise<void> {
     now,
     timeZone,
     today: localDateAt(now, timeZone),
-    ana: await createDemoAccount(app, 'ana', timeZone),
-    ben: await createDemoAccount(app, 'ben', timeZone),
-    cleo: await createDemoAccount(app, 'cleo', timeZone),
-    rosa: await createDemoAccount(app, 'rosa', timeZone),
+    ana: await createDemoAccount(app, DEMO_PEOPLE.ana, timeZone),
+    ben: await createDemoAccount(app, DEMO_PEOPLE.ben, timeZone),
+    cleo: await createDemoAccount(app, DEMO_PEOPLE.cleo, timeZone),
+    rosa: await createDemoAccount(app, DEMO_PEOPLE.rosa, timeZone),
   };
   for (const file of readdirSync(SEEDS).sort()) {
     await require(path.join(SEEDS, file)).default(world);

@@ -1,24 +1,14 @@
 import {Image, StyleSheet} from 'react-native';
-import type {ServerImageProps} from '../device/views';
 
-type ContainedImageProps = Pick<ServerImageProps, 'url' | 'label'> &
-  Partial<ServerImageProps>;
-
-/** A picture that fills its parent, uncropped. */
-export function ContainedImage({
-  url,
-  headers,
-  label,
-  onError,
-}: ContainedImageProps) {
+/** A picture on this device that fills its parent, uncropped. */
+export function ContainedImage({url, label}: {url: string; label: string}) {
   return (
     <Image
       accessible
       role="img"
       aria-label={label}
-      source={{uri: url, headers}}
+      source={{uri: url}}
       resizeMode="contain"
-      onError={onError}
       style={StyleSheet.absoluteFill}
     />
   );
