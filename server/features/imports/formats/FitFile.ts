@@ -16,7 +16,8 @@ export const isFit = (bytes: Buffer) =>
 /**
  * The messages in one file's records. fit-file-parser decodes every field,
  * which takes ten times as long, and lets a watch app's field that is also
- * named `distance` or `heart_rate` overwrite the watch's own.
+ * named `distance` or `heart_rate` overwrite the watch's own. Its raw reader
+ * refuses the unclosed file of a watch whose battery died.
  */
 export class FitFile {
   private readonly messages: FitMessage[][] = [];
