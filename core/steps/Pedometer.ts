@@ -103,13 +103,23 @@ export class Pedometer {
       this.sinceListening = 0;
     }
     if (this.rhythm) {
-      this.partStep +=
-        (this.rhythm.cadence / 60) * (this.uncountedFrames / FRAMES_PER_S);
+      const frames = this.established
+        ? this.uncountedFrames
+        : this.framesSinceSettingOff();
+      this.partStep += (this.rhythm.cadence / 60) * (frames / FRAMES_PER_S);
       this.uncountedFrames = 0;
       this.established = this.rhythm;
     } else if (this.uncountedFrames === LONGEST_STUMBLE) {
       this.established = null;
     }
+  }
+
+  /** Handling the phone before the first step is too gentle to count with it. */
+  private framesSinceSettingOff(): number {
+    const frames = this.frames.slice(-this.uncountedFrames);
+    const stepShake = shakeOf(frames.slice(-2 * ONE_STEP));
+    const firstPeak = frames.findIndex(({size}) => Math.abs(size) >= stepShake);
+    return frames.length - Math.max(0, firstPeak - ONE_STEP / 2);
   }
 
   private comeToRest() {

@@ -1,18 +1,15 @@
 import {clamp, median} from '../numbers';
-import {JitterMeter} from './JitterMeter';
+import {FadingMean} from './FadingMean';
 import {secondsBetween} from './points';
+import {roughnessM, type Reading} from './roughness';
 
 /** A median over this long removes spikes and flicker, and leaves drift. */
 const BLOCK_MS = 10_000;
 
 const FIRST_DRIFT_GUESS_M = 1;
+const DRIFT_MEMORY = {guessWorth: 3, remembered: 60};
 const SMOOTHING_S = {perDriftSquared: 20, most: 45};
-const LEAST_CLIMB_M = {least: 5, perDrift: 6, most: 14};
-
-interface Height {
-  t: number;
-  altM: number;
-}
+const LEAST_CLIMB_M = {least: 3, perDrift: 6, most: 14};
 
 /**
  * Adds up climbs, one altitude at a time. A climb counts in full, from valley
@@ -20,12 +17,10 @@ interface Height {
  * readings are followed closely; drifting GPS heights are smoothed first.
  */
 export class AscentMeter {
-  private readonly drift = new JitterMeter<Height>(
-    FIRST_DRIFT_GUESS_M,
-    heights => heights.map(height => height.altM),
-  );
-  private readonly block: Height[] = [];
-  private smoothed: Height | null = null;
+  private readonly drift = new FadingMean(FIRST_DRIFT_GUESS_M, DRIFT_MEMORY);
+  private readonly medians: Reading[] = [];
+  private readonly block: Reading[] = [];
+  private smoothed: Reading | null = null;
   private isClimbing = false;
   /** The top of this climb so far, or else the bottom of this descent. */
   private extremeM = 0;
@@ -39,7 +34,7 @@ export class AscentMeter {
     if (t - (this.block[0]?.t ?? t) >= BLOCK_MS) {
       this.endBlock();
     }
-    this.block.push({t, altM});
+    this.block.push({t, metres: altM});
   }
 
   /** Height gained before the next altitude does not count. */
@@ -53,32 +48,40 @@ export class AscentMeter {
     if (heights.length > 0) {
       this.smooth({
         t: median(heights.map(height => height.t)),
-        altM: median(heights.map(height => height.altM)),
+        metres: median(heights.map(height => height.metres)),
       });
     }
   }
 
-  private smooth(height: Height) {
+  private smooth(height: Reading) {
     const previous = this.smoothed;
     if (!previous) {
       this.smoothed = height;
-      this.extremeM = height.altM;
+      this.extremeM = height.metres;
       this.isClimbing = false;
       return;
     }
-    this.drift.add(height);
-    const driftM = this.drift.jitterM;
+    const driftM = this.measureDrift(height);
     const seconds = secondsBetween(previous, height);
     const smoothingS = Math.min(
       SMOOTHING_S.perDriftSquared * driftM ** 2,
       SMOOTHING_S.most,
     );
     const weight = seconds / (seconds + smoothingS);
-    const altM = previous.altM + (height.altM - previous.altM) * weight;
-    this.smoothed = {t: height.t, altM};
+    const altM = previous.metres + (height.metres - previous.metres) * weight;
+    this.smoothed = {t: height.t, metres: altM};
 
     const {least, perDrift, most} = LEAST_CLIMB_M;
     this.follow(altM, clamp(perDrift * driftM, least, most));
+  }
+
+  private measureDrift(height: Reading): number {
+    this.medians.push(height);
+    if (this.medians.length === 4) {
+      this.drift.add(roughnessM(this.medians, this.drift.value));
+      this.medians.shift();
+    }
+    return this.drift.value;
   }
 
   private follow(altM: number, leastClimbM: number) {

@@ -3,8 +3,8 @@ import type {Engine, EngineOptions, EngineStatus} from './Engine';
 import {metresBetween} from './geo';
 import type {Advance} from './gps/advances';
 import {Leg, type Ending} from './gps/Leg';
+import {NoiseMeter} from './gps/NoiseMeter';
 import {OutlierGate, type Believed} from './gps/OutlierGate';
-import {sidewaysJitterMeter} from './gps/sidewaysJitter';
 import {RouteWriter, type Progress} from './RouteWriter';
 import {
   isUsableFix,
@@ -34,7 +34,7 @@ const known = (value: number | null) => (Number.isFinite(value) ? value : null);
 
 /** Records a workout from fixes, with constant work and memory for each. */
 export class GpsEngine implements Engine {
-  private readonly jitter = sidewaysJitterMeter();
+  private readonly noiseMeter = new NoiseMeter();
   private readonly writer: RouteWriter;
   private gate: OutlierGate;
   private leg: Leg | null = null;
@@ -54,7 +54,7 @@ export class GpsEngine implements Engine {
       isUsableFix(fix) &&
       fix.t >= this.writer.writtenT
     ) {
-      this.follow(this.gate.add(fix, this.jitter.jitterM));
+      this.follow(this.gate.add(fix, this.noiseMeter.noise.jitterM));
     }
   }
 
@@ -118,8 +118,8 @@ export class GpsEngine implements Engine {
         this.writeUnseen(fix.t, this.isSignalLostBy(fix.t));
         this.leg = new Leg();
       }
-      this.jitter.add(fix);
-      this.writeAdvances(this.leg.add(fix, this.jitter.jitterM));
+      this.noiseMeter.add(fix);
+      this.writeAdvances(this.leg.add(fix, this.noiseMeter.noise));
     }
   }
 

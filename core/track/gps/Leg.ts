@@ -1,10 +1,12 @@
 import {sum} from '../../numbers';
 import type {Progress} from '../RouteWriter';
 import type {Fix} from '../types';
-import type {Advance} from './advances';
+import {distanceOf, type Advance} from './advances';
+import type {Noise} from './NoiseMeter';
 import {Odometer} from './Odometer';
 import {PaceMeter} from './PaceMeter';
 import {PathSmoother} from './PathSmoother';
+import {NO_SWAY, swayOf} from './sway';
 
 /** How a leg would end if no more fixes came. */
 export interface Ending extends Progress {
@@ -22,6 +24,7 @@ export class Leg {
   private readonly held: Advance[] = [];
   private isUnderWay = false;
   private jitterM = 0;
+  private sway = NO_SWAY;
 
   /** Until then its start is held back: a receiver may repeat a stale one. */
   get hasSetOff(): boolean {
@@ -29,11 +32,13 @@ export class Leg {
   }
 
   /** Returns the advances that this fix has made final. */
-  add(fix: Fix, jitterM: number): Advance[] {
-    this.jitterM = jitterM;
-    const advances = this.smoother
-      .add(fix, jitterM)
-      .flatMap(settled => this.odometer.add(settled, jitterM));
+  add(fix: Fix, noise: Noise): Advance[] {
+    const settled = this.smoother.add(fix, noise.errorM);
+    this.jitterM = noise.jitterM;
+    this.sway = swayOf(noise, this.smoother.smoothingS);
+    const advances = settled.flatMap(next =>
+      this.odometer.add(next, this.sway),
+    );
     advances.forEach(advance => this.pace.add(advance));
     this.held.push(...advances);
     this.isUnderWay ||= this.held.length > 1;
@@ -43,12 +48,12 @@ export class Leg {
   ending(): Ending {
     const odometer = this.odometer.copy();
     const ahead = this.smoother.unsettled.flatMap(fix =>
-      odometer.add(fix, this.jitterM),
+      odometer.add(fix, this.sway),
     );
     const {advances: rest, isStopped} = odometer.finish();
     const advances = [...this.held, ...ahead, ...rest];
     const progress = {
-      distanceM: sum(advances.map(advance => advance.distanceM)),
+      distanceM: distanceOf(advances),
       movingS: sum(advances.map(advance => advance.movingS)),
     };
     return {

@@ -1,22 +1,20 @@
-import {metresBetween} from '../geo';
+import {metresBetween, placeBetween} from '../geo';
 import {secondsBetween, speedBetween} from '../points';
-import type {Fix} from '../types';
-import {inHops, straighten, type Advance} from './advances';
+import type {Fix, LatLon} from '../types';
+import {distanceOf, retrace, straighten, type Advance} from './advances';
+import {NO_SWAY, type Sway} from './sway';
 
 const AUTO_PAUSE_BELOW_MPS = 0.5;
 const AUTO_PAUSE_AFTER_S = 10;
 
-/** What each metre of jitter leaves in a smoothed path. */
-const PER_JITTER = {
-  /** The usual speed of its sway, on each axis. */
-  swayMps: 0.27,
-  /** A speed that it seldom reaches. */
-  feignedMps: 0.75,
-  /** The size of the bends that it makes up. */
-  bendM: 4,
-  /** How far it can carry someone who stands still. */
-  strayM: 17,
-};
+/** Sway seldom reaches this many times its usual speed. */
+const FEIGNED_PER_SWAY = 2.5;
+
+/** The centre of a wait is surer than any one fix, so less distance from it will do. */
+const CENTRE_STRAY_SHARE = 0.6;
+
+/** Progress that needs longer than this to outdo the straying is mostly noise. */
+const STRAYING_S = 42;
 
 /** Phones smooth their own fixes, which then drift without any jitter. */
 const STRAY_ACCURACIES = 3;
@@ -42,26 +40,28 @@ export class Odometer {
   /** The last place that the athlete is known to have reached. */
   private anchor: Fix | null = null;
   private waiting: Fix[] = [];
+  /** The mean of the anchor and the waiting positions. */
+  private centre: LatLon | null = null;
   private usualMps: number | null = null;
-  private jitterM = 0;
+  private sway = NO_SWAY;
 
   /** An odometer that can run ahead without changing this one. */
   copy(): Odometer {
     return Object.assign(new Odometer(), this, {waiting: [...this.waiting]});
   }
 
-  add(fix: Fix, jitterM: number): Advance[] {
+  add(fix: Fix, sway: Sway): Advance[] {
     const {anchor, waiting} = this;
-    this.jitterM = jitterM;
+    this.sway = sway;
     if (!anchor) {
       this.anchor = fix;
       return [{fix, distanceM: 0, movingS: 0}];
     }
     const speedMps = speedBetween(waiting[waiting.length - 1] ?? anchor, fix);
-    const feignedMps = PER_JITTER.feignedMps * jitterM;
+    const feignedMps = FEIGNED_PER_SWAY * sway.speedMps;
     const isFast = speedMps >= Math.max(AUTO_PAUSE_BELOW_MPS, feignedMps);
     if (isFast && waiting.length === 0 && this.usualMps !== null) {
-      return [this.stride(anchor, fix)];
+      return this.stride(anchor, fix);
     }
 
     const earlier = waiting[waiting.length - SETTING_OFF.fixes];
@@ -70,6 +70,8 @@ export class Odometer {
       earlier !== undefined &&
       speedBetween(earlier, fix) >= SETTING_OFF.speedMps + 2 * feignedMps;
     waiting.push(fix);
+    const share = 1 / (waiting.length + 1);
+    this.centre = placeBetween(this.centre ?? anchor, fix, share);
     if (isSettingOff || this.hasLeft(anchor, fix)) {
       return this.endWait(anchor, fix, Math.max(speedMps, feignedMps));
     }
@@ -94,22 +96,28 @@ export class Odometer {
     return {advances, isStopped};
   }
 
-  private hasLeft(from: Fix, to: Fix): boolean {
-    const strayM = Math.max(
+  private strayM(from: Fix, to: Fix): number {
+    return Math.max(
       LEAST_STRAY_M,
       STRAY_ACCURACIES * Math.max(from.accuracyM ?? 0, to.accuracyM ?? 0),
-      PER_JITTER.strayM * this.jitterM,
+      this.sway.strayM,
     );
-    return metresBetween(from, to) > strayM;
   }
 
-  /** Sway lengthens every stride, so its share is taken out again. */
-  private stride(from: Fix, to: Fix): Advance {
+  private hasLeft(from: Fix, to: Fix): boolean {
+    const strayM = this.strayM(from, to);
+    return (
+      metresBetween(from, to) > strayM &&
+      (speedBetween(from, to) >= AUTO_PAUSE_BELOW_MPS ||
+        metresBetween(this.centre ?? to, to) >= CENTRE_STRAY_SHARE * strayM)
+    );
+  }
+
+  private stride(from: Fix, to: Fix): Advance[] {
+    const advances = retrace(from, [to], this.sway.speedMps);
     const movingS = secondsBetween(from, to);
-    const swayM = PER_JITTER.swayMps * this.jitterM * Math.min(1, movingS);
-    const distanceM = Math.sqrt(metresBetween(from, to) ** 2 - swayM ** 2);
-    this.reach(to, distanceM / movingS, movingS);
-    return {fix: to, distanceM, movingS};
+    this.reach(to, distanceOf(advances) / movingS, movingS);
+    return advances;
   }
 
   /** The part of a wait that the speeds before and after it cannot explain. */
@@ -134,11 +142,14 @@ export class Odometer {
     this.reach(to, speedMps, movingS);
 
     const fixes = this.waiting.splice(0);
-    const isMostlyNoise =
-      movingS < waitS || speedMps < PER_JITTER.swayMps * this.jitterM;
-    return isMostlyNoise
-      ? straighten(from, fixes, movingS)
-      : inHops(from, fixes, distanceM / (PER_JITTER.bendM * this.jitterM));
+    const path = retrace(from, fixes, this.sway.speedMps);
+    const progressMps = (distanceM + distanceOf(path)) / 2 / waitS;
+    const noiseMps = Math.max(
+      this.sway.speedMps,
+      Math.min(AUTO_PAUSE_BELOW_MPS, this.strayM(from, to) / STRAYING_S),
+    );
+    const isMostlyNoise = movingS < waitS || progressMps < noiseMps;
+    return isMostlyNoise ? straighten(from, fixes, movingS) : path;
   }
 
   private reach(fix: Fix, speedMps: number, movingS: number) {
@@ -146,5 +157,6 @@ export class Odometer {
     const weight = Math.min(1, movingS / SPEED_MEMORY_S);
     this.usualMps = usualMps + (speedMps - usualMps) * weight;
     this.anchor = fix;
+    this.centre = null;
   }
 }

@@ -96,8 +96,10 @@ export class OutlierGate {
       return NONE;
     }
     const hops = later.map((to, at) => ({from: later[at - 1] ?? first, to}));
+    // The two sides of a spike are equally fast, but lead nowhere.
     const speedMps = Math.min(
       ...hops.map(({from, to}) => speedBetween(from, to)),
+      ...later.map(fix => speedBetween(first, fix)),
     );
     if (!hops.every(({from, to}) => this.canReach(from, to, speedMps))) {
       this.doubted = later;

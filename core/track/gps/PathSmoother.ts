@@ -3,16 +3,13 @@ import {secondsBetween} from '../points';
 import type {Fix} from '../types';
 
 /** In a second, velocity changes by about this share of the speed… */
-const AGILITY = 0.06;
+const AGILITY = 0.11;
 /** …and someone slower can still set off at any moment. */
 const SLOWEST_ASSUMED_MPS = 3.5;
 
 /** Later fixes barely move a position that is this many smoothing times old. */
 const SETTLING_TIMES = 3;
 const MAX_UNSETTLED = 20;
-
-/** This much jitter is the athlete's own weaving, which is left alone. */
-const BODY_SWAY_M = 0.2;
 
 const LEAST_NOISE = 0.01 ** 2;
 const UNKNOWN_SPEED_VARIANCE = 30 ** 2;
@@ -45,9 +42,12 @@ function corrected({fix, correction}: Unsettled): Fix {
 /**
  * A constant-velocity Kalman filter with fixed-lag smoothing: each fix also
  * corrects the few before it, so corners are neither cut nor overshot. It
- * smooths as much as the jitter calls for, and leaves a clean track alone.
+ * smooths as much as the noise calls for, and leaves a clean track alone.
  */
 export class PathSmoother {
+  /** About how many seconds each position is averaged over. */
+  smoothingS = 0;
+
   private readonly recent: Unsettled[] = [];
   private velocity = NO_OFFSET;
   private velocityVariance = UNKNOWN_SPEED_VARIANCE;
@@ -58,8 +58,8 @@ export class PathSmoother {
   }
 
   /** Returns the positions that this fix has settled. */
-  add(fix: Fix, jitterM: number): Fix[] {
-    const noise = Math.max(jitterM ** 2 - BODY_SWAY_M ** 2, LEAST_NOISE);
+  add(fix: Fix, errorM: number): Fix[] {
+    const noise = Math.max(errorM ** 2, LEAST_NOISE);
     const newest = this.recent[this.recent.length - 1];
     if (!newest) {
       const covariance = {position: noise, velocity: 0};
@@ -71,7 +71,9 @@ export class PathSmoother {
       (AGILITY * Math.hypot(east, north, SLOWEST_ASSUMED_MPS)) ** 2;
     this.correct(this.predict(newest, fix, manoeuvre), noise);
 
-    const settlingS = SETTLING_TIMES * (noise / manoeuvre) ** 0.25;
+    const spacingS = secondsBetween(newest.fix, fix);
+    this.smoothingS = ((noise * spacingS) / manoeuvre) ** 0.25;
+    const settlingS = SETTLING_TIMES * this.smoothingS;
     const settled = Math.max(
       this.recent.findIndex(old => secondsBetween(old.fix, fix) < settlingS),
       this.recent.length - MAX_UNSETTLED,

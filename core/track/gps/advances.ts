@@ -1,12 +1,20 @@
-import {clamp} from '../../numbers';
+import {clamp, sum} from '../../numbers';
 import {metresBetween, placeBetween} from '../geo';
 import {secondsBetween} from '../points';
 import type {Progress} from '../RouteWriter';
 import type {Fix} from '../types';
+import {withoutSway} from './sway';
+
+/** A longer silence between two fixes adds no more sway. */
+const SWAY_LASTS_S = 5;
 
 /** A place on the route, and the progress since the one before. */
 export interface Advance extends Progress {
   fix: Fix;
+}
+
+export function distanceOf(advances: Advance[]): number {
+  return sum(advances.map(advance => advance.distanceM));
 }
 
 /**
@@ -33,15 +41,15 @@ export function straighten(
   });
 }
 
-/** Lays fixes on about so many straight lines, moving all the time. */
-export function inHops(start: Fix, fixes: Fix[], hops: number): Advance[] {
-  const advances: Advance[] = [];
-  const size = Math.ceil(fixes.length / Math.max(1, Math.round(hops)));
-  for (let at = 0; at < fixes.length; at += size) {
+/** Follows the fixes, moving all the time, less the length that sway added. */
+export function retrace(start: Fix, fixes: Fix[], swayMps: number): Advance[] {
+  const hops = fixes.map((fix, at) => {
     const from = fixes[at - 1] ?? start;
-    const hop = fixes.slice(at, at + size);
-    const to = hop[hop.length - 1] ?? from;
-    advances.push(...straighten(from, hop, secondsBetween(from, to)));
-  }
-  return advances;
+    const movingS = secondsBetween(from, fix);
+    return {fix, distanceM: metresBetween(from, fix), movingS};
+  });
+  const seenM = distanceOf(hops);
+  const swayingS = sum(hops.map(hop => Math.min(hop.movingS, SWAY_LASTS_S)));
+  const share = seenM && withoutSway(seenM, swayMps * swayingS) / seenM;
+  return hops.map(hop => ({...hop, distanceM: hop.distanceM * share}));
 }

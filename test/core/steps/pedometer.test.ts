@@ -75,6 +75,15 @@ test('run and walk intervals with rests are within 5%', () => {
   expectNear(count(sense([...round, ...round])), 256, 12);
 });
 
+test('handling the phone before setting off adds no steps', () => {
+  const handling = s => [Math.sin(s * s * 9), Math.sin(s * s * 7)];
+  const samples = sense([
+    [5, handling],
+    [10, inHand(168, 8)],
+  ]);
+  expectNear(count(samples), 28, 1);
+});
+
 test('wiping the brow loses no steps', () => {
   const wiping = s => [inHand(110, 1)(s)[0] + 5 * wave(15, s), 8 * wave(15, s)];
   expectNear(

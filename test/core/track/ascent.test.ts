@@ -27,9 +27,9 @@ test.each([150, 700])(
 
 test("a barometer's small hills count", () => {
   expectNear(
-    gainOver(s => 4 - 4 * Math.cos((2 * Math.PI * s) / 300)),
-    40,
-    2,
+    gainOver(s => 2 - 2 * Math.cos((2 * Math.PI * s) / 300)),
+    20,
+    1,
   );
 });
 

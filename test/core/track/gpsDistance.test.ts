@@ -94,6 +94,7 @@ describe('bad fixes', () => {
       1,
     ],
     ['a bad first fix', [0, 1], fix => shifted(fix, 40), 5],
+    ['a bad second fix', [1, 2], fix => shifted(fix, 42), 9],
     ['a bad last fix', [1250, 1251], fix => shifted(fix, 900), 5],
     ['a stale position at the start', [0, 6], () => shifted(BERLIN, 5000), 25],
   ])('%s is left out of a 5 km run', (_, seconds, change, tolerance) => {
@@ -151,6 +152,23 @@ describe('in noise', () => {
     const [noisy] = addNoise([laps(1500, 10 / 3, 150)], 7, level);
     expectNear(record(noisy).distanceM, 5000, 50 * percent);
   });
+
+  test.each([
+    ['drift alone', {driftM: 4, whiteM: 0}],
+    ['white noise', {driftM: 1, whiteM: 3}],
+  ])('%s leaves a jog within 2.5 per cent', (_, error) => {
+    const [noisy] = addNoise([laps(2500, 2, 30)], 9, 1, error);
+    expectNear(record(noisy).distanceM, 5000, 125);
+  });
+
+  test.each([2, 5])(
+    'a walk with fixes %i s apart is within 4 per cent',
+    spacing => {
+      const [noisy] = addNoise([journey([[3000, 1.4]])], 10);
+      const sparse = noisy.filter((_, s) => s % spacing === 0);
+      expectNear(record(sparse).distanceM, 4200, 168);
+    },
+  );
 
   test('the filter follows a signal that worsens and recovers', () => {
     const clean = fiveK();

@@ -66,6 +66,14 @@ describe('auto-pause', () => {
     expect(record(noisy, {autoPause: false}).distanceM).toBe(0);
   });
 
+  test('of 100 noisy standstills without a stated accuracy, 98 add nothing', () => {
+    const gains = Array.from({length: 100}, (_, seed) => {
+      const [noisy] = addNoise([journey([[120, 0]])], 100 + seed);
+      return record(noisy.map(fix => ({...fix, accuracyM: null}))).distanceM;
+    });
+    expect(gains.filter(gainM => gainM > 0).length).toBeLessThanOrEqual(2);
+  });
+
   test('a stop in a noisy run is found', () => {
     const [noisy] = addNoise([withStop(120)], 4);
     expectNear(record(noisy).movingS, 400, 15);
