@@ -36,9 +36,10 @@ export class Leg {
     const settled = this.smoother.add(fix, noise.errorM);
     this.jitterM = noise.jitterM;
     this.sway = swayOf(noise, this.smoother.smoothingS);
-    const advances = settled.flatMap(next =>
-      this.odometer.add(next, this.sway),
-    );
+    const advances: Advance[] = [];
+    for (const next of settled) {
+      advances.push(...this.odometer.add(next, this.sway));
+    }
     advances.forEach(advance => this.pace.add(advance));
     this.held.push(...advances);
     this.isUnderWay ||= this.held.length > 1;

@@ -36,7 +36,8 @@ function plus(offset: Offset, other: Offset, times: number): Offset {
 }
 
 function corrected({fix, correction}: Unsettled): Fix {
-  return {...fix, ...moveBy(fix, correction)};
+  const {lat, lon} = moveBy(fix, correction);
+  return {...fix, lat, lon};
 }
 
 /**
@@ -68,7 +69,7 @@ export class PathSmoother {
     }
     const {east, north} = this.velocity;
     const manoeuvre =
-      (AGILITY * Math.hypot(east, north, SLOWEST_ASSUMED_MPS)) ** 2;
+      AGILITY ** 2 * (east ** 2 + north ** 2 + SLOWEST_ASSUMED_MPS ** 2);
     this.correct(this.predict(newest, fix, manoeuvre), noise);
 
     const spacingS = secondsBetween(newest.fix, fix);

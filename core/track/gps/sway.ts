@@ -20,11 +20,9 @@ export const NO_SWAY: Sway = {speedMps: 0, strayM: 0};
 
 export function swayOf({errorM, driftM}: Noise, smoothingS: number): Sway {
   const seconds = Math.max(1, smoothingS);
-  const passedM = Math.hypot(
-    PASSED.drift * driftM,
-    (PASSED.white * errorM) / seconds,
-  );
-  const speedMps = (SHARE_REMOVED * passedM) / Math.sqrt(seconds);
+  const passed =
+    (PASSED.drift * driftM) ** 2 + ((PASSED.white * errorM) / seconds) ** 2;
+  const speedMps = SHARE_REMOVED * Math.sqrt(passed / seconds);
   const strayM = STRAY_M.perSway * speedMps + STRAY_M.perError * errorM;
   return {speedMps, strayM};
 }
