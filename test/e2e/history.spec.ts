@@ -1,6 +1,12 @@
 import {expect, test} from './support/fixtures';
 import {recordWorkout} from './support/workouts';
 
+async function tapOnlyBar(phone) {
+  const bar = phone.page.getByTestId(/^bar-chart-bar/).filter({visible: true});
+  // The chart takes taps on a layer above its bars.
+  await bar.click({force: true});
+}
+
 test('Home leads to History, which pages back by week and filters by type', async ({
   newAthlete,
   openPhone,
@@ -81,6 +87,12 @@ test('a workout added by hand offline counts everywhere, and once', async ({
   expect((await athlete.get('/workouts')).body.items).toMatchObject([
     {distanceM: 10_500, movingS: 3000},
   ]);
+
+  await tapOnlyBar(phone);
+  await phone.tap(/^Open \w+ \d{4}$/);
+  await expect(phone.text('Active minutes each day')).toBeVisible();
+  await tapOnlyBar(phone);
+  await expect(phone.button(/10\.50 km · 50:00/)).toBeVisible();
 });
 
 test('acceptance 10: a 120-day-old workout is locked on Free and opens on Lite', async ({

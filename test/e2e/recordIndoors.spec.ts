@@ -87,8 +87,10 @@ test('a strength checklist is saved with the workout', async ({
   await tick('Pull-ups');
   await phone.skipTime(620_000);
   await phone.inspect('record-strength');
+  await phone.field('Another exercise').fill('Rows');
   await finishRecording(phone);
 
-  await expect(phone.text('2 of 6 done')).toBeVisible();
+  await expect(phone.text('2 of 7 done')).toBeVisible();
+  await expect(phone.text('Rows')).toBeVisible();
   await expect(phone.text('Pull-ups')).toBeVisible();
 });

@@ -49,8 +49,8 @@ function ExerciseRow({name, done}: Exercise) {
 function NewExercise({exercises}: {exercises: Exercise[]}) {
   const {markExercise} = useRecorder();
   const [text, setText] = useState('');
+  const name = cleanText(text);
   const {run: add} = useAction(() => {
-    const name = cleanText(text);
     const refusal = refusalOfExercise(name, exercises);
     if (refusal) {
       throw new Failure(refusal);
@@ -66,7 +66,10 @@ function NewExercise({exercises}: {exercises: Exercise[]}) {
         enterKeyHint="done"
         value={text}
         onChangeText={setText}
+        submitBehavior="submit"
         onSubmitEditing={() => add()}
+        // What was typed must not be lost when the athlete goes on to finish.
+        onBlur={() => !refusalOfExercise(name, exercises) && add()}
         style={styles.fill}
       />
       <IconButton
@@ -74,6 +77,7 @@ function NewExercise({exercises}: {exercises: Exercise[]}) {
         label="Add exercise"
         disc="navy"
         color="white"
+        disabled={!name}
         onPress={add}
       />
     </Inline>

@@ -33,7 +33,7 @@ function standingOf(plan: Plan, today: LocalDate, units: Units) {
   }
   const {status, forecast} = outlookOf(plan, today);
   const days = goal.targetDate ? daysBetween(today, goal.targetDate) : 0;
-  const countdown = days > 0 ? `${name} in ${plural(days, 'day')}` : name;
+  const countdown = days > 0 ? `${plural(days, 'day')} to go` : name;
   return {
     ...OUTLOOK_ICONS[status],
     verdict: OUTLOOK_NAMES[status],

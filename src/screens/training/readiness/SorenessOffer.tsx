@@ -1,6 +1,6 @@
 import {sessionsToSpare} from '@stridekin/core/plan/adapt/checkIn';
 import type {Plan} from '@stridekin/core/plan/types';
-import {nameWithDay} from '@stridekin/core/plan/wording';
+import {nameWithDay, titleOf} from '@stridekin/core/plan/wording';
 import {listInWords} from '@stridekin/core/text';
 import {usePlanWrites} from '../../../api/planWrites';
 import {Banner} from '../../../components/Banner';
@@ -8,10 +8,17 @@ import {useToday} from '../../../hooks/useTime';
 
 export function SorenessOffer({plan}: {plan: Plan}) {
   const {edit} = usePlanWrites();
-  const sessions = sessionsToSpare(plan, useToday());
+  const today = useToday();
+  const sessions = sessionsToSpare(plan, today);
   if (sessions.length === 0) {
     return null;
   }
+
+  const names = sessions.map(session =>
+    session.date === today
+      ? `today’s ${titleOf(session).toLowerCase()}`
+      : nameWithDay(session),
+  );
 
   async function easeAll() {
     for (const {id} of sessions) {
@@ -24,7 +31,7 @@ export function SorenessOffer({plan}: {plan: Plan}) {
       tone="warning"
       icon="feather-alt"
       title="You are very sore"
-      message={`Would you like to ease ${listInWords(sessions.map(nameWithDay))}?`}
+      message={`Would you like to ease ${listInWords(names)}?`}
       action={{label: 'Ease my plan', onPress: easeAll}}
     />
   );

@@ -74,7 +74,7 @@ export function PeriodChart({
         onSelect={setSelected}
       />
       <AppText variant="caption" center>
-        {selected === undefined ? title : readings[selected]}
+        {selected === undefined ? `${title}. Tap a bar.` : readings[selected]}
       </AppText>
       {!!chosen?.count && renderChosen?.(chosen.date)}
     </>
