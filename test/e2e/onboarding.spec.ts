@@ -129,10 +129,12 @@ test('someone who watches over a runner needs no goal', async ({
   newAthlete,
   openPhone,
 }) => {
-  const phone = await openPhone(await newAthlete({onboarded: false}));
+  const parent = await newAthlete({onboarded: false});
+  await (await newAthlete()).post('/circle/invites', {email: parent.email});
+  const phone = await openPhone(parent);
   await startAs(phone, 'Rosa');
+  await expect(phone.page.getByRole('radio').first()).toContainText('No goal');
   await phone.choose('No goal, I’m here for someone');
-  await phone.tap('Next');
   await phone.tap('Next');
   await phone.tap('Finish');
   await expect(phone.button('Record a workout')).toBeVisible();

@@ -1,13 +1,14 @@
 import {raceDistanceField} from '@stridekin/core/api/plan';
 import {GOAL_NAMES} from '@stridekin/core/plan/goals';
 import {GOAL_TYPES, type GoalType} from '@stridekin/core/plan/types';
+import {useCircle} from '../../../api/circle';
 import {TextField} from '../../../components/forms/TextField';
 import type {IconName} from '../../../components/Icon';
 import {Segments, type Option} from '../../../components/Segments';
 import {metresOf, type Draft} from '../draft';
 import {OptionList} from '../OptionList';
 import {UNIT_OPTIONS} from './aboutYou';
-import {complaintOf, type Question} from './Question';
+import {complaintOf, type AnswerProps, type Question} from './Question';
 
 const GOAL_ICONS: Record<GoalType, IconName> = {
   habit_walk: 'walking',
@@ -25,11 +26,18 @@ const GOAL_OPTIONS = GOAL_TYPES.map(value => ({
   icon: GOAL_ICONS[value],
 }));
 
-const questionAmong = (options: Option<Draft['type']>[]): Question => ({
-  title: () => 'What are you training for?',
-  hint: 'You can change this at any time.',
-  problem: ({draft}) => (draft.type ? undefined : 'Choose one to go on.'),
-  Answer: ({draft, onChange}) => (
+const NO_GOAL = {
+  value: 'none',
+  label: 'No goal, I’m here for someone',
+  icon: 'user-friends',
+} as const;
+
+function GoalOptions({
+  draft,
+  onChange,
+  options = GOAL_OPTIONS,
+}: AnswerProps & {options?: Option<Draft['type']>[]}) {
+  return (
     <OptionList
       label="Goal"
       role="radio"
@@ -37,15 +45,29 @@ const questionAmong = (options: Option<Draft['type']>[]): Question => ({
       isChosen={type => type === draft.type}
       onPress={type => onChange({type})}
     />
-  ),
-});
+  );
+}
 
-export const goalQuestion = questionAmong(GOAL_OPTIONS);
+/** Someone whom a runner has invited most likely came for them. */
+function GoalOrNone(props: AnswerProps) {
+  const isInvited = !!useCircle().data?.receivedInvites.length;
+  const options = isInvited
+    ? [NO_GOAL, ...GOAL_OPTIONS]
+    : [...GOAL_OPTIONS, NO_GOAL];
+  return <GoalOptions {...props} options={options} />;
+}
 
-export const optionalGoalQuestion = questionAmong([
-  ...GOAL_OPTIONS,
-  {value: 'none', label: 'No goal, I’m here for someone', icon: 'user-friends'},
-]);
+export const goalQuestion: Question = {
+  title: () => 'What are you training for?',
+  hint: 'You can change this at any time.',
+  problem: ({draft}) => (draft.type ? undefined : 'Choose one to go on.'),
+  Answer: GoalOptions,
+};
+
+export const optionalGoalQuestion: Question = {
+  ...goalQuestion,
+  Answer: GoalOrNone,
+};
 
 export const distanceQuestion: Question = {
   title: () => 'How far is your race?',

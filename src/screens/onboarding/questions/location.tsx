@@ -3,7 +3,7 @@ import {Button} from '../../../components/Button';
 import {ListRow} from '../../../components/ListRow';
 import {usePermission} from '../../../hooks/usePermission';
 import {LocationBanner} from '../../record/LocationBanner';
-import type {Question} from './Question';
+import {wantsNoPlan, type Question} from './Question';
 
 function LocationRequest() {
   const location = usePermission('location');
@@ -24,6 +24,7 @@ function LocationRequest() {
 export const locationQuestion: Question = {
   title: () => 'May we use your location?',
   hint: 'You can also decide when you first record.',
+  isSkipped: wantsNoPlan,
   Answer: () => (
     <>
       <ListRow
