@@ -6,8 +6,8 @@ import {Slicer} from './slices';
 import {toSplit, type Split} from './splits';
 import type {LatLon, RoutePoint} from './types';
 
-export const MAX_TRACE_POINTS = 500;
-const POINTS_AFTER_SIMPLIFYING = 400;
+export const MAX_TRACE_POINTS = 400;
+const POINTS_AFTER_SIMPLIFYING = 250;
 
 /** Each line keeps its two ends, so the oldest go when there are more. */
 const MAX_LINES = 150;
