@@ -13,6 +13,7 @@ import type {
 } from 'fastify';
 import {z} from 'zod';
 import {findCaller, type Caller} from '../features/auth/accessTokens';
+import {Derived} from './Derived';
 import {forbidden, HttpError} from './errors';
 
 type Call<E extends Endpoint> = ParsedRequestOf<E> &
@@ -24,7 +25,7 @@ type Call<E extends Endpoint> = ParsedRequestOf<E> &
 
 type Answer<E extends Endpoint> = E extends {produces: string}
   ? string | Buffer | Readable
-  : ResponseOf<E>;
+  : ResponseOf<E> | Derived<ResponseOf<E>>;
 
 const errorSchema = z.object({code: z.string(), message: z.string()});
 
@@ -96,6 +97,12 @@ export function route<E extends Endpoint>(
         ...call,
         ...callers.get(request),
       } as unknown as Call<E>);
+      if (answer instanceof Derived) {
+        reply.header('etag', answer.etag);
+        return request.headers['if-none-match'] === answer.etag
+          ? reply.status(304).send()
+          : reply.send(await answer.workOut());
+      }
       if (endpoint.produces) {
         reply.type(endpoint.produces);
       } else if (!endpoint.response) {

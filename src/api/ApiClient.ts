@@ -24,6 +24,12 @@ export interface CallOptions {
   timeoutMs?: number;
 }
 
+/** An answer, with the server's name for it if it gave one. */
+export interface Tagged<Value> {
+  value?: Value;
+  etag?: string;
+}
+
 type Route = Pick<Endpoint, 'method' | 'path'>;
 
 function defaultTimeout({method}: Route, form?: FormData): number {
@@ -60,6 +66,18 @@ export class ApiClient {
     return this.send(endpoint, request, options) as Promise<ResponseOf<E>>;
   }
 
+  /** A GET that keeps the earlier answer when the server says that it still stands. */
+  async read<E extends Endpoint>(
+    endpoint: E,
+    request: RequestOf<E>,
+    {value, etag}: Tagged<ResponseOf<E>> = {},
+  ): Promise<Tagged<ResponseOf<E>>> {
+    const response = await this.exchange(endpoint, request, {etag});
+    return response.status === 304
+      ? {value, etag}
+      : {value: response.data, etag: response.headers.etag ?? ''};
+  }
+
   /** The address and headers of a GET, for an `<Image>` or a download. */
   locate<E extends Endpoint>(endpoint: E, request: RequestOf<E>) {
     const {headers, ...config} = this.configFor(endpoint, request);
@@ -70,8 +88,17 @@ export class ApiClient {
   async send(
     route: Route,
     request: RequestParts,
-    {form, onProgress, timeoutMs}: CallOptions = {},
+    options: CallOptions = {},
   ): Promise<unknown> {
+    const response = await this.exchange(route, request, options);
+    return response.data;
+  }
+
+  private async exchange(
+    route: Route,
+    request: RequestParts,
+    {form, onProgress, timeoutMs, etag}: CallOptions & {etag?: string},
+  ): Promise<AxiosResponse> {
     const sentToken = this.token?.get();
     const config = this.configFor(route, request);
     const bodyType = request.body !== undefined && 'application/json';
@@ -80,6 +107,7 @@ export class ApiClient {
         ...config,
         headers: {
           ...config.headers,
+          ...(etag && {'If-None-Match': etag}),
           'Content-Type': form ? 'multipart/form-data' : bodyType,
         },
         data: form ?? request.body,
@@ -88,8 +116,8 @@ export class ApiClient {
           onProgress && (event => onProgress(event.progress ?? 0)),
       })
       .catch(() => Promise.reject(ApiError.unreachable()));
-    if (isOurSuccess(response)) {
-      return response.data;
+    if (isOurSuccess(response) || (etag && response.status === 304)) {
+      return response;
     }
     const {code, message}: Partial<ErrorBody> = response.data ?? {};
     // A late answer to an old token must not end the session that followed it.

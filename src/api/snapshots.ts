@@ -10,6 +10,7 @@ import {useIsOnScreen} from '../hooks/useIsOnScreen';
 import {useObservable} from '../hooks/useObservable';
 import type {Write} from '../tasks/outbox/writes';
 import type {Session} from '../tasks/Session';
+import type {Tagged} from './ApiClient';
 import {ApiError} from './ApiError';
 
 /** Something that is being read. `data` stays while a later read fails. */
@@ -33,13 +34,12 @@ export interface ReadOptions {
 }
 
 /** The server's answer at one moment. */
-export interface Snapshot<Value> {
+export interface Snapshot<Value> extends Tagged<Value> {
   /**
    * The last delivery before the request. Unlike the request's own time, it
    * leaves an unchanged answer equal to the one before, so nothing is redrawn.
    */
   reflectsUpTo: number;
-  value?: Value;
   /** "Gone" and "not for you" are answers too, and replace what was cached. */
   refusal?: ErrorBody & {status: number};
 }
@@ -48,11 +48,12 @@ export async function takeSnapshot<E extends Endpoint>(
   {api, outbox}: Session,
   endpoint: E,
   request: RequestOf<E>,
+  earlier?: Snapshot<ResponseOf<E>>,
 ): Promise<Snapshot<ResponseOf<E>>> {
   const deliveries = outbox.writes.get().map(write => write.deliveredAt ?? 0);
   const reflectsUpTo = Math.max(0, ...deliveries);
   try {
-    return {reflectsUpTo, value: await api.call(endpoint, request)};
+    return {reflectsUpTo, ...(await api.read(endpoint, request, earlier))};
   } catch (error) {
     if (error instanceof ApiError && [403, 404].includes(error.status)) {
       const {status, code, message} = error;

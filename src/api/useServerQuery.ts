@@ -23,7 +23,8 @@ export function useServerQuery<E extends Endpoint>(
   const query = useQuery({
     ...useQueryOptions(options),
     queryKey: [endpoint.path, request],
-    queryFn: () => takeSnapshot(session, endpoint, request),
+    queryFn: ({client, queryKey}) =>
+      takeSnapshot(session, endpoint, request, client.getQueryData(queryKey)),
   });
   return {data: query.data?.value, ...useSnapshotState(query.data, query)};
 }
