@@ -1,4 +1,5 @@
 import type {InboxItem, InboxKind} from '../api/inbox';
+import {listInWords, plural} from '../text';
 
 export const NO_EMERGENCY_SERVICES = 'Emergency services are not contacted.';
 
@@ -24,10 +25,23 @@ const DETAILS: Record<InboxKind, string> = {
   overdue: NO_EMERGENCY_SERVICES,
   cancelled: 'They no longer ask for help.',
   responding: 'They have seen your alert.',
-  timerFired: 'An alert went out to your circle. Cancel it if you are safe.',
+  timerFired: 'Your timer has raised an alert. Cancel it if you are safe.',
   invite: 'Accept to see their live location and get their alerts.',
   joined: 'They now get your alerts.',
   message: '',
 };
 
 export const detailOf = (item: InboxItem) => item.text ?? DETAILS[item.kind];
+
+const LONGEST_AUDIENCE = 24;
+
+/** First names, or a count where a small screen would cut some of them off. */
+export function audienceInWords(names: string[] | undefined): string {
+  if (!names?.length) {
+    return names ? 'no one yet' : 'your circle';
+  }
+  const list = listInWords(names.map(name => name.replace(/\s.*/, '')));
+  return list.length > LONGEST_AUDIENCE
+    ? plural(names.length, 'person', 'people')
+    : list;
+}

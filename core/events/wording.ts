@@ -13,7 +13,9 @@ export function scaleOf(metric: EventTerms['metric'], units: Units) {
   const unit = isDistance ? units : 'min';
   const figure = (value: number) =>
     isDistance ? distanceFigure(value, units, 1) : String(Math.round(value));
-  return {unit, figure, format: (value: number) => `${figure(value)} ${unit}`};
+  const format = (value: number) => `${figure(value)} ${unit}`;
+  const inAll = (value: number) => `${format(value)} in\u00a0all`;
+  return {unit, figure, format, inAll};
 }
 
 export type Scale = ReturnType<typeof scaleOf>;
@@ -32,11 +34,19 @@ function countdown(event: EventSummary, today: LocalDate): string | undefined {
 /** "Run · 1–28 Feb · 10 days left". */
 export function describeEvent(event: EventSummary, today: LocalDate): string {
   const parts = [
-    EVENT_ACTIVITY_NAMES[event.activity],
+    event.activity === 'any' ? undefined : ACTIVITY_NAMES[event.activity],
     formatDateRange(event.startDate, event.endDate),
     countdown(event, today),
   ];
-  return parts.filter(Boolean).join(' · ');
+  // A line may break between the parts, but not inside a date.
+  return parts.flatMap(part => part?.replace(/ /g, '\u00a0') ?? []).join(' · ');
+}
+
+export function whatCounts({activity}: Pick<EventTerms, 'activity'>): string {
+  const kind = activity === 'any' ? 'All' : ACTIVITY_NAMES[activity];
+  const exception =
+    activity === 'run' || activity === 'walk' ? ' Treadmill ones do not.' : '';
+  return `${kind} workouts on these days count, recorded or imported.${exception}`;
 }
 
 /** "K7MQ-2XPA", which is easier to read out. */

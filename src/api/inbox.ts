@@ -7,6 +7,7 @@ import {
   sendCircleMessage,
   type InboxItem,
 } from '@stridekin/core/api/inbox';
+import {ALERT_OPEN_MS} from '@stridekin/core/circle/limits';
 import {useEffect} from 'react';
 import {useSession} from '../contexts/SessionContext';
 import {useIsOnScreen} from '../hooks/useIsOnScreen';
@@ -20,16 +21,20 @@ export const useInbox = () => usePagedQuery(listInbox, {query: {}});
 export const useUnreadCount = () =>
   useServerQuery(countUnread, {}).data?.count ?? 0;
 
-// An alert is read by answering it, not by scrolling past it.
-const isReadBySight = ({kind}: InboxItem) =>
-  kind !== 'sos' && kind !== 'overdue';
+// An open alert is read by answering it, not by scrolling past it.
+const isReadBySight = ({kind, createdAt}: InboxItem, now: number) =>
+  (kind !== 'sos' && kind !== 'overdue') ||
+  now - Date.parse(createdAt) > ALERT_OPEN_MS;
 
 /** Items that miss this stay unread, and are marked when they are next shown. */
 export function useMarkRead(items: InboxItem[] | undefined): void {
   const session = useSession();
   const isOnScreen = useIsOnScreen();
   useEffect(() => {
-    const unread = items?.filter(item => !item.read && isReadBySight(item));
+    const now = session.device.clock.now();
+    const unread = items?.filter(
+      item => !item.read && isReadBySight(item, now),
+    );
     if (isOnScreen && unread?.length) {
       const body = {ids: unread.map(item => item.id)};
       const marked = session.api.call(markRead, {body});

@@ -111,8 +111,8 @@ test('a share shows in Live View, and can be stopped offline after a kill', asyn
   await sharingSwitch(ana).check();
   await expect(ana.button('Sharing location with Ben and Cleo')).toBeVisible();
   await ana.inspect('circle-sharing');
-  await ben.openTab('Watching');
-  await expect(ben.text('Live', {exact: true})).toBeVisible();
+  // With no circle of his own, Ben's tab opens on those whom he watches.
+  await expect(ben.text('Live · tap for the map')).toBeVisible();
   await ben.inspect('watching');
   await openLiveView(ben);
   await expect(ben.text('Last seen just now')).toBeVisible();
@@ -200,6 +200,7 @@ test('a run shares by itself, offers SOS, and ends the timer when it is finished
   await expect(ana.text('Emergency services are not contacted.')).toBeVisible();
   await holdSos(ana);
   await ben.tap('Close');
+  await expect(ben.button('Keep going!')).toBeHidden();
   await ana.tap('Back');
   await expect(ana.button(/^SOS · Circle notified/)).toBeVisible();
   await ana.inspect('recording-with-sos');

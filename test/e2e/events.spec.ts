@@ -69,7 +69,8 @@ test('an organiser creates an event, invites, removes a member and ends it', asy
   await phone.choose('Minutes');
   await phone.field('Last day').fill(addDays(today(), 6));
   await phone.tap('Create event');
-  await expect(phone.text(/^Walk · .* · 6 days left$/)).toBeVisible();
+  await expect(phone.text(/^Walk · .* · 6\sdays\sleft$/)).toBeVisible();
+  await expect(phone.text('Walk workouts on these days count')).toBeVisible();
 
   await phone.tap('Invite');
   await phone.answer('Share the code');

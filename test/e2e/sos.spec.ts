@@ -77,6 +77,43 @@ test('an SOS held offline outlasts a restart, and finds a member who opens the a
   await ben.inspect('alert');
 });
 
+test('an SOS that arrived unconfirmed is reported as it stands, and covers onboarding', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const [athlete, member] = await newCircle(newAthlete, 'Ben');
+  await member.patch('/account', {onboarded: false});
+  const [ana, ben] = await Promise.all([
+    openOnCircle(openPhone, athlete),
+    openPhone(member),
+  ]);
+  await ana.setOnline(false);
+  await holdSos(ana);
+  await ana.skipTime(11 * 60_000);
+  await expect(ana.button('Send again')).toBeVisible();
+
+  // The frame gets through, on a socket whose answer the app never hears.
+  const [{link}] = await ana.read('notifications');
+  await ana.page.evaluate(id => {
+    const socket = new WebSocket('/api/socket');
+    const frames = [
+      {type: 'auth', sessionToken: window.simulator.token.get()},
+      {type: 'sos:send', id},
+    ];
+    socket.onopen = () =>
+      frames.forEach(frame => socket.send(JSON.stringify(frame)));
+  }, link.split('/').at(-1));
+  await expect(ben.heading('Ana sent an SOS')).toBeVisible();
+  await expect(ben.button('Reply')).toBeHidden();
+  await ben.tap("I'm on it");
+
+  await ana.setOnline(true);
+  await expect(ana.button('Ben On it')).toBeVisible();
+  await ana.tap('Cancel alert');
+  await ana.answer("I'm safe, cancel it");
+  await expect(ana.text('Alert cancelled')).toBeVisible();
+});
+
 test('a short press sends nothing, and a keyboard or screen reader can send', async ({
   newAthlete,
   openPhone,
@@ -139,7 +176,7 @@ test('a back-by timer says what the server has, reminds, and alerts the circle',
     timeout: 45_000,
   });
   await expect(ben.text(COORDINATES)).toBeVisible();
-  await expect(ana.text('An alert went out to your circle')).toBeVisible();
+  await expect(ana.button('See who has it')).toBeVisible();
 
   await ana.setOnline(false);
   await ana.tap("I'm back");
@@ -147,4 +184,23 @@ test('a back-by timer says what the server has, reminds, and alerts the circle',
   await ana.setOnline(true);
   await expect(ana.text('The server has your cancellation')).toBeVisible();
   await expect(ben.heading('Ana cancelled the alert')).toBeVisible();
+});
+
+test('the timer of a dead phone can be ended on another', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const athlete = await newAthlete();
+  const [phone, tablet] = await openAllOnCircle(openPhone, [athlete, athlete]);
+  await phone.tap(/^Back-by timer/);
+  await phone.tap('Start timer');
+  await expect(phone.text('The server has your timer')).toBeVisible();
+  await phone.setOnline(false);
+
+  await tablet.tap(/^Back by .* set on another device/);
+  await tablet.inspect('back-by-elsewhere');
+  await tablet.tap('End that timer');
+
+  await expect(tablet.text('The server has your cancellation')).toBeVisible();
+  expect((await athlete.get('/circle')).body.timerElsewhere).toBeNull();
 });

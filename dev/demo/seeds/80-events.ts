@@ -1,10 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {
+  changeEvent,
   createEvent,
   joinEventByCode,
   type EventTerms,
 } from '@stridekin/core/api/events';
 import {addDays} from '@stridekin/core/calendar';
+import {createClubMates} from '../clubMates';
 import type {DemoAccount, DemoWorld} from '../DemoAccount';
 
 async function organise(
@@ -17,24 +19,34 @@ async function organise(
   for (const guest of guests) {
     await guest.call(joinEventByCode, {body: {code: joinCode ?? ''}});
   }
+  return body;
 }
 
-export default async function seedEvents({
-  ana,
-  ben,
-  cleo,
-  rosa,
-  today,
-}: DemoWorld) {
-  await organise(ana, [ben, cleo, rosa], {
-    name: 'Berlin to the sea',
+export default async function seedEvents(world: DemoWorld) {
+  const {ana, ben, cleo, today} = world;
+  const mates = await createClubMates(world);
+  // No one can join an event that has ended, so it is cut short afterwards.
+  const {id, ...past} = await organise(cleo, [ana, ben], {
+    name: 'Out every day',
+    activity: 'any',
+    metric: 'minutes',
+    startDate: addDays(today, -45),
+    endDate: addDays(today, 1),
+    teamBased: true,
+  });
+  await cleo.call(changeEvent, {
+    params: {id},
+    body: {...past, endDate: addDays(today, -25)},
+  });
+  await organise(ana, [ben, cleo, ...mates], {
+    name: 'Berlin to the Alps',
     activity: 'any',
     metric: 'distance',
     startDate: addDays(today, -17),
     endDate: addDays(today, 10),
     teamBased: true,
   });
-  await organise(ben, [cleo], {
+  await organise(ben, [cleo, ...mates], {
     name: 'Longest day out',
     activity: 'any',
     metric: 'minutes',

@@ -1,6 +1,7 @@
 import type {AlertReport} from '@stridekin/core/api/alerts';
 import {alertStatus} from '@stridekin/core/circle/alertStatus';
 import {ALERT_OPEN_MS} from '@stridekin/core/circle/limits';
+import {newerPosition} from '@stridekin/core/circle/position';
 import {isoAt} from '@stridekin/core/clock';
 import {sql} from 'kysely';
 import type {Database} from '../../db/database';
@@ -17,7 +18,7 @@ export const isOpenAt = (now: number) => sql<boolean>`(
   and sos_alerts.created_at > ${isoAt(now - ALERT_OPEN_MS)}
 )`;
 
-function selectAlertsVisibleTo(db: Database, userId: string) {
+function selectAlertsVisibleTo(db: Database, userId: string, now: number) {
   const received = db
     .selectFrom('inboxItems')
     .select('alertId')
@@ -30,8 +31,14 @@ function selectAlertsVisibleTo(db: Database, userId: string) {
   return db
     .selectFrom('sosAlerts')
     .innerJoin('users', 'users.id', 'sosAlerts.userId')
+    .leftJoin('liveSessions as share', share =>
+      share
+        .onRef('share.userId', '=', 'sosAlerts.userId')
+        .on('share.active', '=', true)
+        .on(isOpenAt(now)),
+    )
     .selectAll('sosAlerts')
-    .select(contactName.as('name'))
+    .select([contactName.as('name'), 'share.position as shared'])
     .where('sosAlerts.id', 'in', received.unionAll(sent))
     .where('users.deletedAt', 'is', null);
 }
@@ -47,12 +54,14 @@ async function report(
     db,
     alerts.map(alert => alert.id),
   );
-  return alerts.map(alert => {
+  return alerts.map(({shared, ...alert}) => {
     const isOwn = alert.userId === viewerId;
     const recipients = everyone.filter(each => each.alertId === alert.id);
     return {
       ...alert,
       athlete: {id: alert.userId, name: alert.name},
+      // A share goes on after the alert has stopped following the athlete.
+      position: shared ? newerPosition(alert.position, shared) : alert.position,
       status: alertStatus({
         recipients,
         cancelled: alert.cancelledAt !== null,
@@ -65,7 +74,7 @@ async function report(
 }
 
 export function reportOpenAlerts(db: Database, userId: string, now: number) {
-  const open = selectAlertsVisibleTo(db, userId)
+  const open = selectAlertsVisibleTo(db, userId, now)
     .where(isOpenAt(now))
     .orderBy('sosAlerts.createdAt', 'desc')
     .limit(MOST_LISTED);
@@ -78,7 +87,11 @@ export async function reportAlert(
   id: string,
   now: number,
 ) {
-  const one = selectAlertsVisibleTo(db, userId).where('sosAlerts.id', '=', id);
+  const one = selectAlertsVisibleTo(db, userId, now).where(
+    'sosAlerts.id',
+    '=',
+    id,
+  );
   const [alert] = await report(db, one, userId, now);
   if (!alert) {
     throw notFound('alert');

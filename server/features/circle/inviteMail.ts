@@ -32,12 +32,14 @@ export async function sendInviteMail(
   if (!invite) {
     return;
   }
+  const {name, email} = invite;
+  const sender = name === email ? email : `${name} (${email})`;
   await sendCircleMail(mailer, {
     to: invite.inviteEmail,
-    subject: headlineOf('invite', invite.name),
+    subject: headlineOf('invite', name),
     paragraphs: [
-      `${invite.email} would like you to watch over their runs and walks. In their trusted circle you see where they are while they share it, and get their SOS alerts. ${NO_EMERGENCY_SERVICES}`,
-      `To join, sign in to the Stridekin app as ${invite.inviteEmail} and open Circle. It is free, and you need not set a goal.`,
+      `${sender} would like you to watch over their runs and walks. In their trusted circle you see where they are while they share it, and get their SOS alerts. ${NO_EMERGENCY_SERVICES}`,
+      `To join, get Stridekin from the App Store or Google Play, sign in as ${invite.inviteEmail}, and accept under Circle. It is free, and you need not run or set a goal.`,
       `The invite lasts ${INVITE_LIFETIME_DAYS} days. If you do not know the sender, you can ignore this email.`,
     ],
   });

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import type {Circle} from '@stridekin/core/api/circle';
 import {SECOND_MS} from '@stridekin/core/clock';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useCircle} from '../../api/circle';
 import {Loaded} from '../../components/Loaded';
@@ -36,12 +37,28 @@ function pendingLabel(circle: Circle | undefined): string {
   return count > 0 ? `Pending (${count})` : 'Pending';
 }
 
+/** Someone who came only to watch has no use for their own, empty circle. */
+function firstPane({members, receivedInvites, watching}: Circle): CirclePane {
+  if (members.length > 0) {
+    return 'members';
+  }
+  if (receivedInvites.length > 0) {
+    return 'pending';
+  }
+  return watching.length > 0 ? 'watching' : 'members';
+}
+
 export function CircleTab() {
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Circle'>>();
   const {params} = useRoute<RouteProp<TabRoutes, 'Circle'>>();
   const circle = useCircle({pollMs: PRESENCE_POLL_MS});
   const {height, onLayout} = useSize();
-  const pane = params?.pane && params.pane in PANES ? params.pane : 'members';
+  const [opening, setOpening] = useState<CirclePane>();
+  if (!opening && circle.data) {
+    setOpening(firstPane(circle.data));
+  }
+  const pane =
+    params?.pane && params.pane in PANES ? params.pane : (opening ?? 'members');
   const Pane = PANES[pane];
 
   return (

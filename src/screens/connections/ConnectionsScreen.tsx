@@ -18,14 +18,14 @@ export function ConnectionsScreen() {
             <CompanionCard />
             <SportsWatchCard />
             <FilesCard />
-            <Heading title="What arrived" />
+            <Heading title="Your imports" />
           </>
         }
         empty={{
           icon: 'file-import',
           title: 'No imports yet',
           message:
-            'Link your sports watch or choose a file. Each one is listed here with how it ended.',
+            'Workouts from your sports watch, and files that you choose, are listed here.',
         }}
       />
     </Screen>

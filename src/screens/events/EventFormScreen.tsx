@@ -87,7 +87,9 @@ export function EventFormScreen({navigation, route}: ScreenProps<'EventForm'>) {
       <ToggleRow
         title="Team event"
         detail={
-          teamBased.value ? 'The team total leads.' : 'The best days lead.'
+          teamBased.value
+            ? 'Everyone adds to one big total.'
+            : 'Members compete for the best day.'
         }
         {...teamBased}
       />

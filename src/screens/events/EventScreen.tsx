@@ -1,5 +1,9 @@
 import type {EventDetail} from '@stridekin/core/api/events';
-import {describeEvent, scaleOf} from '@stridekin/core/events/wording';
+import {
+  describeEvent,
+  scaleOf,
+  whatCounts,
+} from '@stridekin/core/events/wording';
 import {useEvent, useStandings} from '../../api/events';
 import {AppText} from '../../components/AppText';
 import {Heading} from '../../components/Heading';
@@ -48,6 +52,11 @@ function Scores({event, standings}: ScoresProps) {
           <TeamTotal event={event} scale={scale} />
           {!event.joined && event.status !== 'ended' && (
             <JoinCard event={event} />
+          )}
+          {!event.standing?.bestDate && event.status !== 'ended' && (
+            <AppText variant="caption" center>
+              {whatCounts(event)}
+            </AppText>
           )}
           <Heading
             title="Best days"

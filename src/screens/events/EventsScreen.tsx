@@ -55,7 +55,6 @@ export function EventsScreen({navigation}: ScreenProps<'Events'>) {
         <Inline>
           <Button
             label="New event"
-            icon="plus"
             fill
             onPress={() => navigation.navigate('EventForm', {})}
           />
@@ -75,7 +74,9 @@ export function EventsScreen({navigation}: ScreenProps<'Events'>) {
             icon={ICONS[event.activity]}
             title={event.name}
             detail={describeEvent(event, today)}
-            trailing={<EventStatusPill status={event.status} />}
+            trailing={
+              event.status === 'ended' && <EventStatusPill status="ended" />
+            }
             onPress={() => navigation.navigate('Event', {id: event.id})}
           />
         )}

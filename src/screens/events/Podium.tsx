@@ -19,21 +19,23 @@ const LEFT_TO_RIGHT = [1, 0, 2];
 function Place({standing, scale}: {standing: Standing; scale: Scale}) {
   const {rank, displayName, bestValue, bestDate, total} = standing;
   const day = bestDate && formatDate(bestDate, 'short');
-  const inAll = `${scale.format(total)} in all`;
+  const inAll = scale.inAll(total);
   return (
     <View
       accessible
       role="group"
       aria-label={`Place ${rank}: ${displayName}, ${scale.format(bestValue)} on ${day}, ${inAll}`}
       style={styles.place}>
-      {rank === 1 && <Icon name="crown" size={24} color="amber" />}
-      <View style={[styles.disc, MEDALS[rank - 1]]}>
-        <AppText variant="heading" maxFontSizeMultiplier={1.2}>
-          {scale.figure(bestValue)}
-        </AppText>
-        <AppText variant="small" color="text" maxFontSizeMultiplier={1.2}>
-          {day}
-        </AppText>
+      <View style={styles.stand}>
+        {rank === 1 && <Icon name="crown" size={24} color="amber" />}
+        <View style={[styles.disc, MEDALS[rank - 1]]}>
+          <AppText variant="heading" maxFontSizeMultiplier={1.2}>
+            {scale.figure(bestValue)}
+          </AppText>
+          <AppText variant="small" color="text" maxFontSizeMultiplier={1.2}>
+            {day}
+          </AppText>
+        </View>
       </View>
       <AppText variant="label" center numberOfLines={2}>
         {displayName}
@@ -47,7 +49,7 @@ function Place({standing, scale}: {standing: Standing; scale: Scale}) {
 
 export function Podium({leaders, scale}: {leaders: Standing[]; scale: Scale}) {
   return (
-    <Inline gap="xs" style={styles.podium}>
+    <Inline style={styles.podium}>
       {LEFT_TO_RIGHT.map(index => {
         const standing = leaders[index];
         return (
@@ -61,9 +63,11 @@ export function Podium({leaders, scale}: {leaders: Standing[]; scale: Scale}) {
 }
 
 const styles = StyleSheet.create({
-  podium: {alignItems: 'flex-end', marginBottom: space.xs},
+  podium: {alignItems: 'flex-start', marginBottom: space.xs},
   step: {flex: 1},
   place: {alignItems: 'center'},
+  // The discs stand on one line, however the names under them wrap.
+  stand: {height: 124, alignItems: 'center', justifyContent: 'flex-end'},
   disc: {
     aspectRatio: 1,
     marginBottom: space.xs,

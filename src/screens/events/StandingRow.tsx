@@ -1,6 +1,7 @@
 import type {Standing} from '@stridekin/core/api/events';
 import {formatDate} from '@stridekin/core/dateText';
 import type {Scale} from '@stridekin/core/events/wording';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Inline} from '../../components/Inline';
@@ -26,17 +27,22 @@ export function StandingRow({
         </Inline>
       }
       title={isOwn ? 'You' : displayName}
-      detail={
-        bestDate ? `${scale.format(total)} in all` : 'Nothing counted yet'
-      }
+      detail={bestDate ? scale.inAll(total) : 'Nothing counted yet'}
       trailing={
         bestDate && (
-          <Pill
-            label={`${scale.figure(bestValue)} · ${formatDate(bestDate, 'short')}`}
-            color={isOwn ? 'amber' : 'paleAmber'}
-          />
+          <View style={styles.bestDay}>
+            <Pill
+              label={scale.format(bestValue)}
+              color={isOwn ? 'amber' : 'paleAmber'}
+            />
+            <AppText variant="small">{formatDate(bestDate, 'short')}</AppText>
+          </View>
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  bestDay: {alignItems: 'center', gap: 2},
+});

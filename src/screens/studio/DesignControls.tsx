@@ -21,7 +21,7 @@ function describeEnds(hidesEnds: boolean, hasLines: boolean): string {
     return 'This card shows where you started and finished';
   }
   return hasLines
-    ? 'Leaves out at least 200 m round each'
+    ? 'Leaves out at least 200\u00a0m around each'
     : 'This route stays so close to them that all of it is hidden';
 }
 

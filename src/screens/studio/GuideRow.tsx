@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '../../components/ListRow';
 import type {Routes} from '../../navigation/routes';
+import {cardSurface} from '../../theme';
 
 export function GuideRow({card}: {card?: Routes['MergeGuide']}) {
   const navigation = useNavigation();
@@ -10,6 +11,7 @@ export function GuideRow({card}: {card?: Routes['MergeGuide']}) {
       title="Merge photos yourself"
       detail="A guide for an AI tool of your choice"
       onPress={() => navigation.navigate('MergeGuide', card)}
+      style={cardSurface}
     />
   );
 }

@@ -6,12 +6,13 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
-import {ListRow} from '../../components/ListRow';
+import {Inline} from '../../components/Inline';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useNotice} from '../../contexts/NoticeContext';
 import type {ScreenProps} from '../../navigation/routes';
+import {rowSurface, space} from '../../theme';
 import {CardPreview, type CardCamera} from './CardPreview';
 import type {Design} from './design';
 import {MERGE_PROMPTS} from './mergePrompts';
@@ -58,13 +59,15 @@ function Prompt({name, text}: {name: string; text: string}) {
   }
 
   return (
-    <ListRow
-      title={name}
-      detail={text}
-      controls={
+    <View style={styles.prompt}>
+      <Inline>
+        <AppText variant="strong" fill>
+          {name}
+        </AppText>
         <IconButton icon="copy" label={`Copy ${name}`} onPress={copy} />
-      }
-    />
+      </Inline>
+      <AppText variant="caption">{text}</AppText>
+    </View>
   );
 }
 
@@ -80,7 +83,7 @@ export function MergeGuideScreen({
       </AppText>
       <Card title="1. Save your overlay">
         <AppText variant="caption">
-          It holds your stats and route on a transparent ground.
+          It holds your stats and route on a transparent background.
         </AppText>
         {route.params ? (
           <Overlay {...route.params} />
@@ -120,4 +123,5 @@ export function MergeGuideScreen({
 
 const styles = StyleSheet.create({
   preview: {aspectRatio: 4 / 3},
+  prompt: {...rowSurface, padding: space.m, paddingTop: 0},
 });

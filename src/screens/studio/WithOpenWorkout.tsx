@@ -1,11 +1,12 @@
 import {isDateLocked} from '@stridekin/core/tiers';
 import {lockExplanation} from '@stridekin/core/workout/lock';
 import type {RoutedWorkout} from '@stridekin/core/workout/routed';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useWorkout} from '../../api/workouts';
 import {NotLoaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
+import {useIsOnline} from '../../contexts/SessionContext';
 import {useToday} from '../../hooks/useTime';
 import {LockedNotice} from '../workouts/detail/LockedWorkout';
 
@@ -20,9 +21,16 @@ export function WithOpenWorkout({id, title, children}: WithOpenWorkoutProps) {
   const read = useWorkout(id);
   const {tier} = useAthlete();
   const today = useToday();
-  const {data} = read;
+  const isOnline = useIsOnline();
+  const {data, missingRoute} = read;
+  // A card saved a moment too soon would lack its route.
+  const awaitsRoute = isOnline && missingRoute && !missingRoute.hasFailed;
+  const [hasOpened, setHasOpened] = useState(false);
+  if (data && !awaitsRoute && !hasOpened) {
+    setHasOpened(true);
+  }
 
-  if (!data) {
+  if (!data || !hasOpened) {
     return (
       <Screen title={title}>
         <NotLoaded {...read} />

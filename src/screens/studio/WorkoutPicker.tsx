@@ -22,20 +22,17 @@ export function WorkoutPicker({onPick}: {onPick(id: string): void}) {
     ) : (
       <ListRow
         icon={ACTIVITY_ICONS[workout.type]}
-        title={`${workout.title} · ${formatRelativeDay(workout.date, today)}`}
-        detail={describeWorkout(workout, units)}
+        title={workout.title}
+        detail={`${formatRelativeDay(workout.date, today)} · ${describeWorkout(workout, units)}`}
         onPress={() => onPick(workout.id)}
       />
     );
 
   return (
-    <Screen
-      fixed
-      title="Share Studio"
-      subtitle="Pick a workout"
-      footer={<GuideRow />}>
+    <Screen fixed title="Share Studio" subtitle="Pick a workout">
       <PagedList
         list={useWorkoutList()}
+        header={<GuideRow />}
         renderRow={renderRow}
         empty={{
           icon: 'palette',

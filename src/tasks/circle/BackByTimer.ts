@@ -184,6 +184,10 @@ export class BackByTimer implements CircleTask {
         timer: {...timer, hasFired: true},
         busyUntil: this.now() + SOS_GIVE_UP_MS,
       });
+      // Time was added out of range, so the athlete is not late after all.
+      if (timer.revision > revision && timer.dueAt > this.now()) {
+        this.set(timer.dueAt);
+      }
     } else if (timer.revision === revision) {
       this.state.change({timer: {...timer, confirmedDueAt: timer.dueAt}});
     }

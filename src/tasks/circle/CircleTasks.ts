@@ -63,7 +63,7 @@ export class CircleTasks implements Task {
 
   applySettings(settings: CircleSettings): void {
     this.notifier.notifyCircle = settings.notifyCircle;
-    this.sharing.shareDuringWorkouts = settings.shareDuringWorkouts;
+    this.sharing.setShareDuringWorkouts(settings.shareDuringWorkouts);
   }
 
   private async start(): Promise<void> {

@@ -40,7 +40,7 @@ export class LiveSharing implements CircleTask {
   readonly reportedFix = new Observable<Fix | null>(null);
   /** Shares known to be over, which an older read may still list as running. */
   readonly endedIds = new Observable<string[]>([]);
-  shareDuringWorkouts = false;
+  private shareDuringWorkouts = false;
   private readonly duty: Duty;
 
   constructor(
@@ -85,11 +85,16 @@ export class LiveSharing implements CircleTask {
     }
   }
 
+  setShareDuringWorkouts(isOn: boolean): void {
+    this.shareDuringWorkouts = isOn;
+    if (!isOn) {
+      this.stopWorkoutShare();
+    }
+  }
+
   changeWorkout(workout: RunningWorkout | null): void {
     this.state.change({workout});
-    if (this.state.get().share?.endsWithWorkout) {
-      this.stop();
-    }
+    this.stopWorkoutShare();
     this.report();
     if (workout && this.shareDuringWorkouts && usesGps(workout.activity)) {
       this.start({endsWithWorkout: true});
@@ -107,6 +112,12 @@ export class LiveSharing implements CircleTask {
   suspend = () => this.duty.set(null);
 
   private now = () => this.session.device.clock.now();
+
+  private stopWorkoutShare(): void {
+    if (this.state.get().share?.endsWithWorkout) {
+      this.stop();
+    }
+  }
 
   private confirmEnd({shareId}: ServerFrameOf<'live:ack'>): void {
     this.endedIds.set([...this.endedIds.get(), shareId]);

@@ -117,6 +117,8 @@ export class SosSender implements CircleTask {
       this.transmit();
     } else if (frame.type === 'sos:ack') {
       this.confirm(frame);
+    } else if (frame.type === 'changed' && frame.topic === 'alerts') {
+      this.askIfCancelled();
     }
   }
 
@@ -145,6 +147,14 @@ export class SosSender implements CircleTask {
       });
     }
     cancelling.forEach(id => this.socket.send({type: 'sos:cancel', id}));
+  }
+
+  /** Another phone may have done it. A repeat without a fix changes nothing. */
+  private askIfCancelled(): void {
+    const {sos} = this.state.get();
+    if (sos?.stage === 'stored') {
+      this.socket.send({type: 'sos:send', id: sos.id});
+    }
   }
 
   private confirm({id, cancelled}: ServerFrameOf<'sos:ack'>): void {

@@ -5,6 +5,7 @@ import {
   newerPosition,
   positionIn,
 } from '@stridekin/core/circle/position';
+import {audienceInWords} from '@stridekin/core/circle/wording';
 import {HOUR_MS, isoAt, MINUTE_MS} from '@stridekin/core/clock';
 import fc from 'fast-check';
 
@@ -86,4 +87,12 @@ test.each([
   expect(nextMomentAt(time, Date.parse(now), 'Europe/Berlin')).toBe(
     Date.parse(due),
   );
+});
+
+test.each([
+  [[], 'no one yet'],
+  [['Ben Okafor', 'Rosa Moreno'], 'Ben and Rosa'],
+  [['Bartholomew Smythe', 'Maximiliana Roth', 'Rosa'], '3 people'],
+])('sharing with %j is "with %s", and leaves no one out', (names, words) => {
+  expect(audienceInWords(names)).toBe(words);
 });

@@ -170,6 +170,20 @@ test('an alert without a fix gains the first one, in the app and by mail', async
   );
 });
 
+test('an open alert shows the live position once that is the newer one', async () => {
+  const [ana, ben] = await circleOf(server, 'Ben');
+  const phone = await connect(server.here, ana);
+  const now = server.clock.now();
+  const id = await sendSos(phone, {at: now - 15 * MINUTE_MS});
+
+  phone.send({type: 'live:position', lat: 53, lon: 14, at: now});
+  await phone.settle();
+  expect((await reportAs(ben, id)).position).toMatchObject({lat: 53, lon: 14});
+
+  await phone.ask({type: 'sos:cancel', id}, 'sos:ack');
+  expect((await reportAs(ben, id)).position).toBeNull();
+});
+
 test('ages are true when the phone’s clock is wrong', async () => {
   const [ana, ben] = await circleOf(server, 'Ben');
   const now = server.clock.now();

@@ -4,6 +4,8 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Inline} from '../../../components/Inline';
 import {useAthlete} from '../../../contexts/AthleteContext';
+import {useSession} from '../../../contexts/SessionContext';
+import {useObservable} from '../../../hooks/useObservable';
 import {Dialler} from '../sos/Dialler';
 import type {KnownAlert} from './AlertDetails';
 
@@ -37,6 +39,9 @@ interface AlertActionsProps {
 
 export function AlertActions({alert, onClose}: AlertActionsProps) {
   const navigation = useNavigation();
+  const {onboarded} = useAthlete();
+  // An alarm also covers sign-in and onboarding, which lead to no conversation.
+  const canReply = useObservable(useSession().token) !== null && onboarded;
   const isCancelled = alert.status === 'cancelled';
 
   function reply() {
@@ -53,13 +58,15 @@ export function AlertActions({alert, onClose}: AlertActionsProps) {
         </>
       )}
       <Inline>
-        <Button
-          fill
-          kind={isCancelled ? 'outline' : 'quiet'}
-          icon="comment"
-          label="Reply"
-          onPress={reply}
-        />
+        {canReply && (
+          <Button
+            fill
+            kind={isCancelled ? 'outline' : 'quiet'}
+            icon="comment"
+            label="Reply"
+            onPress={reply}
+          />
+        )}
         {onClose && (
           <Button
             fill

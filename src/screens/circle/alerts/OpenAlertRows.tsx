@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {Contact} from '@stridekin/core/api/circle';
 import {headlineOf} from '@stridekin/core/circle/wording';
 import {formatAge} from '@stridekin/core/dateText';
+import {capitalise} from '@stridekin/core/text';
 import {StyleSheet} from 'react-native';
 import {useOpenAlerts} from '../../../api/alerts';
 import {ListRow} from '../../../components/ListRow';
@@ -21,7 +22,7 @@ export function OpenAlertRows({athletes}: {athletes: Contact[]}) {
       icon="exclamation-triangle"
       iconColor="red"
       title={headlineOf(cause, athlete.name)}
-      detail={formatAge(now - Date.parse(raisedAt))}
+      detail={capitalise(formatAge(now - Date.parse(raisedAt)))}
       onPress={() => navigation.navigate('Alert', {id})}
       style={styles.row}
     />

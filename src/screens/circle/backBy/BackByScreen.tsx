@@ -3,7 +3,9 @@ import {useState} from 'react';
 import {useCircle} from '../../../api/circle';
 import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
 import {Screen} from '../../../components/Screen';
+import {useCircleTasks} from '../../../contexts/CircleContext';
 import {usePermission} from '../../../hooks/usePermission';
 import {PermissionBanner} from '../PermissionBanner';
 import {useOpenCircle} from '../useOpenCircle';
@@ -39,7 +41,26 @@ function CancellationState() {
   );
 }
 
+function TimerElsewhere() {
+  const {backBy} = useCircleTasks();
+  const {elsewhere, timeOf} = useBackBy();
+  return (
+    elsewhere && (
+      <Banner
+        icon="stopwatch"
+        title="A timer is running from another device"
+        message={`It alerts your circle at ${timeOf(Date.parse(elsewhere.dueAt))}.`}
+        action={{
+          label: 'End that timer',
+          onPress: () => backBy.finishElsewhere(elsewhere.id),
+        }}
+      />
+    )
+  );
+}
+
 export function BackByScreen() {
+  const {backBy} = useCircleTasks();
   const {timer} = useBackBy();
   const members = useCircle().data?.members;
   const openCircle = useOpenCircle();
@@ -52,7 +73,17 @@ export function BackByScreen() {
   }
 
   return (
-    <Screen title="Back-by timer">
+    <Screen
+      title="Back-by timer"
+      footer={
+        timer && (
+          <Button
+            icon="home"
+            label="I'm back"
+            onPress={() => backBy.finish()}
+          />
+        )
+      }>
       {members?.length === 0 && (
         <Banner
           tone="warning"
@@ -64,6 +95,7 @@ export function BackByScreen() {
         />
       )}
       <CancellationState />
+      <TimerElsewhere />
       {timer ? (
         <>
           <RunningTimer timer={timer} />

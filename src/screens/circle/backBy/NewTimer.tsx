@@ -4,7 +4,6 @@ import {formatMinutes} from '@stridekin/core/units';
 import {useState} from 'react';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
 import {Chips} from '../../../components/Chips';
 import {TimeField} from '../../../components/forms/DateField';
 import {Field} from '../../../components/forms/Field';
@@ -12,7 +11,7 @@ import {useCircleTasks} from '../../../contexts/CircleContext';
 import {useDevice} from '../../../contexts/DeviceContext';
 import {useBackBy} from './useBackBy';
 
-const DURATIONS = [30, 45, 60, 90, 120, 180].map(minutes => ({
+const DURATIONS = [30, 60, 90, 120, 180].map(minutes => ({
   value: minutes,
   label: formatMinutes(minutes),
 }));
@@ -39,13 +38,10 @@ export function NewTimer({askPermissions}: {askPermissions(): Promise<void>}) {
 
   return (
     <>
-      <Card title="If you are late, your circle is told">
-        <AppText variant="caption">
-          The server alerts them with your last position, even if this phone is
-          dead. You are reminded 5 minutes before, and finishing a workout ends
-          the timer.
-        </AppText>
-      </Card>
+      <AppText>
+        If you are late, your circle is alerted with your last position, even if
+        this phone is dead.
+      </AppText>
       <Field label="Back in">
         <Chips<Choice>
           label="Back in"
@@ -62,8 +58,9 @@ export function NewTimer({askPermissions}: {askPermissions(): Promise<void>}) {
       />
       <Button icon="stopwatch" label="Start timer" onPress={start} />
       <AppText variant="caption" center>
-        Your position goes to the server every 30 seconds. The timer shows it to
-        no one unless you are late.
+        You are reminded 5 minutes before, and finishing a workout ends the
+        timer. It sends your position every 30 seconds, and shows it to no one
+        unless you are late.
       </AppText>
     </>
   );

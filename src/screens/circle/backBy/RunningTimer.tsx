@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {MINUTE_MS} from '@stridekin/core/clock';
 import {formatMinutes} from '@stridekin/core/units';
 import {AppText} from '../../../components/AppText';
@@ -8,18 +9,29 @@ import {Inline} from '../../../components/Inline';
 import {useCircleTasks} from '../../../contexts/CircleContext';
 import {useDevice} from '../../../contexts/DeviceContext';
 import type {Timer} from '../../../tasks/circle/BackByTimer';
+import {useOwnAlertIds} from '../sos/useSosProgress';
 import {useBackBy} from './useBackBy';
 
 const EXTENSIONS_MIN = [15, 30, 60];
 
 function ServerState({timer}: {timer: Timer}) {
+  const {navigate} = useNavigation();
   const {timeOf} = useBackBy();
+  const [alertId] = useOwnAlertIds();
   if (timer.hasFired) {
     return (
       <Banner
         tone="problem"
-        title="An alert went out to your circle"
-        message="Adding time, or saying that you are back, cancels it."
+        title="Your timer has raised an alert"
+        message="It shows your circle where you are. Adding time, or saying that you are back, cancels it."
+        action={
+          alertId
+            ? {
+                label: 'See who has it',
+                onPress: () => navigate('Sos', {id: alertId}),
+              }
+            : undefined
+        }
       />
     );
   }
@@ -80,7 +92,6 @@ export function RunningTimer({timer}: {timer: Timer}) {
           />
         ))}
       </Inline>
-      <Button icon="home" label="I'm back" onPress={() => backBy.finish()} />
     </>
   );
 }

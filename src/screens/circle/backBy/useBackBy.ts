@@ -1,6 +1,7 @@
 import {BACK_BY_REMINDER_MS} from '@stridekin/core/circle/limits';
 import {SECOND_MS} from '@stridekin/core/clock';
 import {formatMoment} from '@stridekin/core/dateText';
+import {useCircle} from '../../../api/circle';
 import {useCircleTasks} from '../../../contexts/CircleContext';
 import {useDevice} from '../../../contexts/DeviceContext';
 import {useObservable} from '../../../hooks/useObservable';
@@ -8,6 +9,8 @@ import {useNow} from '../../../hooks/useTime';
 
 export function useBackBy() {
   const {timer, cancelling} = useObservable(useCircleTasks().backBy.state);
+  const listed = useCircle().data?.timerElsewhere;
+  const elsewhere = listed && !cancelling.includes(listed.id) ? listed : null;
   const timeZone = useDevice().info.timeZone();
   const now = useNow(5 * SECOND_MS);
   const timeOf = (timeMs: number) => formatMoment(timeMs, timeZone, 'time');
@@ -16,6 +19,13 @@ export function useBackBy() {
 
   /** One line for wherever the timer is mentioned; undefined when there is none. */
   function summarise() {
+    if (!timer && elsewhere) {
+      const time = timeOf(Date.parse(elsewhere.dueAt));
+      return {
+        label: `Back by ${time} · set on another device`,
+        needsCare: false,
+      };
+    }
     if (!timer) {
       const label = 'Timer cancellation not delivered yet';
       return isCancelling ? {label, needsCare: true} : undefined;
@@ -32,5 +42,5 @@ export function useBackBy() {
       : {label, needsCare: false};
   }
 
-  return {timer, isCancelling, leftMs, timeOf, summary: summarise()};
+  return {timer, elsewhere, isCancelling, leftMs, timeOf, summary: summarise()};
 }

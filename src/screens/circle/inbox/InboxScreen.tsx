@@ -2,15 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import type {InboxItem, InboxKind} from '@stridekin/core/api/inbox';
 import {detailOf, headlineOf} from '@stridekin/core/circle/wording';
 import {formatAge} from '@stridekin/core/dateText';
+import {capitalise} from '@stridekin/core/text';
 import {StyleSheet, View} from 'react-native';
 import {useInbox, useMarkRead} from '../../../api/inbox';
-import {AppText} from '../../../components/AppText';
 import {ListRow, type ListRowProps} from '../../../components/ListRow';
 import {PagedList} from '../../../components/PagedList';
-import {Pill} from '../../../components/Pill';
 import {Screen} from '../../../components/Screen';
 import {useServerNow} from '../../../contexts/CircleContext';
-import {space} from '../../../theme';
+import {cardSurface, colors, radius} from '../../../theme';
 import {useOpenCircle} from '../useOpenCircle';
 
 const LOOKS: Record<InboxKind, Pick<ListRowProps, 'icon' | 'iconColor'>> = {
@@ -28,6 +27,7 @@ function InboxRow({item, now}: {item: InboxItem; now: number}) {
   const navigation = useNavigation();
   const openCircle = useOpenCircle();
   const {kind, from, alertId} = item;
+  const age = formatAge(now - Date.parse(item.createdAt));
 
   function open() {
     if (alertId) {
@@ -44,15 +44,11 @@ function InboxRow({item, now}: {item: InboxItem; now: number}) {
     <ListRow
       {...LOOKS[kind]}
       title={headlineOf(kind, from.name)}
-      detail={detailOf(item)}
+      detail={`${detailOf(item)}\n${capitalise(age)}`}
       trailing={
-        <View style={styles.aside}>
-          <AppText variant="small">
-            {formatAge(now - Date.parse(item.createdAt))}
-          </AppText>
-          {!item.read && <Pill label="New" color="paleAmber" />}
-        </View>
+        !item.read && <View role="img" aria-label="New" style={styles.dot} />
       }
+      style={!item.read && cardSurface}
       onPress={open}
     />
   );
@@ -83,5 +79,10 @@ export function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
-  aside: {alignItems: 'flex-end', gap: space.xs},
+  dot: {
+    width: 10,
+    height: 10,
+    borderRadius: radius.round,
+    backgroundColor: colors.navy,
+  },
 });

@@ -1,34 +1,18 @@
 import type {LiveView} from '@stridekin/core/api/circle';
 import {ACTIVITY_NAMES} from '@stridekin/core/workout/activity';
 import {useLiveView} from '../../../api/circle';
-import {useSendMessage} from '../../../api/inbox';
 import {Banner} from '../../../components/Banner';
-import {Chip} from '../../../components/Chips';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconButton} from '../../../components/IconButton';
-import {Inline} from '../../../components/Inline';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {useIsConnected} from '../../../contexts/CircleContext';
-import {useNotice} from '../../../contexts/NoticeContext';
 import type {ScreenProps} from '../../../navigation/routes';
 import {OpenAlertRows} from '../alerts/OpenAlertRows';
 import {PositionMap} from '../PositionMap';
-
-const CHEERS = [
-  {label: 'Keep going!', icon: 'fire'},
-  {label: 'Nearly there!', icon: 'flag-checkered'},
-] as const;
+import {Cheers} from './Cheers';
 
 function Whereabouts({view: {athlete, sharing, position}}: {view: LiveView}) {
-  const sendMessage = useSendMessage();
-  const showNotice = useNotice();
-
-  async function cheer(text: string) {
-    await sendMessage(athlete, text);
-    showNotice(`Your cheer is on its way to ${athlete.name}.`);
-  }
-
   if (!sharing) {
     return (
       <EmptyState
@@ -50,16 +34,7 @@ function Whereabouts({view: {athlete, sharing, position}}: {view: LiveView}) {
   return (
     <>
       <PositionMap name={athlete.name} position={position} />
-      <Inline wrap role="group" aria-label="Send a cheer">
-        {CHEERS.map(({label, icon}) => (
-          <Chip
-            key={label}
-            label={label}
-            icon={icon}
-            onPress={() => cheer(label)}
-          />
-        ))}
-      </Inline>
+      <Cheers athlete={athlete} />
     </>
   );
 }

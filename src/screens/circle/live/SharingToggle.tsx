@@ -25,7 +25,7 @@ export function SharingToggle() {
         detail={
           isStopping
             ? 'Stop pending: your last position stays visible until this phone is online'
-            : 'Sent every 30 seconds, best effort'
+            : 'Every 30 seconds, signal permitting'
         }
         value={shareId !== undefined}
         onChange={isOn => (isOn ? start() : sharing.stop(shareId))}

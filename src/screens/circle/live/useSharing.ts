@@ -1,23 +1,10 @@
 import {STALE_AFTER_MS} from '@stridekin/core/circle/limits';
-import {listInWords, plural} from '@stridekin/core/text';
+import {audienceInWords} from '@stridekin/core/circle/wording';
 import {useCircle} from '../../../api/circle';
 import {useCircleTasks, useIsConnected} from '../../../contexts/CircleContext';
 import {useSession} from '../../../contexts/SessionContext';
 import {useObservable} from '../../../hooks/useObservable';
 import {useNow} from '../../../hooks/useTime';
-
-const NAMES_SHOWN = 3;
-
-function audienceInWords(names: string[] | undefined): string {
-  if (!names?.length) {
-    return names ? 'no one yet' : 'your circle';
-  }
-  if (names.length <= NAMES_SHOWN) {
-    return listInWords(names);
-  }
-  const named = names.slice(0, NAMES_SHOWN - 1);
-  return listInWords([...named, plural(names.length - named.length, 'other')]);
-}
 
 /** Whether the circle can see the athlete, and what stands in the way. */
 export function useSharing() {

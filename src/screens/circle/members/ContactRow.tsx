@@ -8,7 +8,7 @@ import {OptionsButton} from '../../../components/OptionsButton';
 
 interface ContactRowProps extends Pick<
   ListRowProps,
-  'detail' | 'trailing' | 'onPress'
+  'detail' | 'style' | 'onPress'
 > {
   contact: Contact & {linkId: string};
   /** The question asked before the link is ended. */

@@ -1,17 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Circle} from '@stridekin/core/api/circle';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {EmptyState} from '../../../components/EmptyState';
-import {Pill} from '../../../components/Pill';
 import {useAthlete} from '../../../contexts/AthleteContext';
+import {useIsOnline} from '../../../contexts/SessionContext';
 import {usePermission} from '../../../hooks/usePermission';
+import {colors} from '../../../theme';
 import {OpenAlertRows} from '../alerts/OpenAlertRows';
 import {PermissionBanner} from '../PermissionBanner';
 import {ContactRow} from './ContactRow';
 
+const sharingLine = (isSharing: boolean) =>
+  isSharing ? 'Live · tap for the map' : 'Not sharing now';
+
 export function WatchingPane({circle}: {circle: Circle}) {
   const navigation = useNavigation();
   const {email} = useAthlete();
+  const isOnline = useIsOnline();
   const notifications = usePermission('notifications');
 
   if (circle.watching.length === 0) {
@@ -35,8 +41,12 @@ export function WatchingPane({circle}: {circle: Circle}) {
         <ContactRow
           key={athlete.id}
           contact={athlete}
-          detail={athlete.sharing ? 'Tap for the map' : 'Not sharing now'}
-          trailing={athlete.sharing && <Pill label="Live" color="paleGreen" />}
+          detail={
+            isOnline
+              ? sharingLine(athlete.sharing)
+              : 'No news while you are offline'
+          }
+          style={isOnline && athlete.sharing && styles.live}
           onPress={() =>
             navigation.navigate('LiveView', {athleteId: athlete.id})
           }
@@ -53,3 +63,7 @@ export function WatchingPane({circle}: {circle: Circle}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  live: {backgroundColor: colors.paleGreen},
+});

@@ -14,7 +14,7 @@ export function SosCaveat() {
           {NO_EMERGENCY_SERVICES}
         </AppText>
       </View>
-      <Dialler compact />
+      <Dialler kind="disc" />
     </Inline>
   );
 }

@@ -16,7 +16,7 @@ import type {ScreenProps} from '../../../navigation/routes';
 import {cardSurface} from '../../../theme';
 import {SharingToggle} from '../live/SharingToggle';
 import {Dialler} from './Dialler';
-import {RecipientRow} from './RecipientRow';
+import {RecipientRows} from './RecipientRows';
 import {useOwnAlertIds, useSosProgress} from './useSosProgress';
 
 /** Shown offline too, since an emergency call may get through where data does not. */
@@ -79,9 +79,9 @@ export function SosScreen({route, navigation}: ScreenProps<'Sos'>) {
           <AppText variant="label" center>
             {NO_EMERGENCY_SERVICES}
           </AppText>
-          <Dialler />
+          <Dialler kind={isOpen ? 'danger' : 'outline'} />
           {isOpen ? (
-            <Button label="Cancel alert" onPress={cancel} />
+            <Button kind="outline" label="Cancel alert" onPress={cancel} />
           ) : (
             <Button label="Done" onPress={navigation.goBack} />
           )}
@@ -98,11 +98,13 @@ export function SosScreen({route, navigation}: ScreenProps<'Sos'>) {
       )}
       {isOpen && (
         <>
-          {report.data?.recipients.map(recipient => (
-            <RecipientRow key={recipient.id} recipient={recipient} />
-          ))}
+          <RecipientRows recipients={report.data?.recipients ?? []} />
           <PositionRow report={report.data} />
           <SharingToggle />
+          <AppText variant="caption" center>
+            The alert follows you for 10 minutes, and for as long as you share
+            your location.
+          </AppText>
         </>
       )}
     </Screen>

@@ -41,7 +41,7 @@ function describeReport({status, recipients}: AlertReport): SosDescription {
         tone: 'good',
         title: 'Circle notified, emergency services not called',
         message:
-          "The alert is on every member's phone. They may not have seen it yet.",
+          'It is on the phone of everyone below, who may not have seen it yet.',
       };
     case 'partial':
       return {

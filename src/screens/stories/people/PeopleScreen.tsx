@@ -35,6 +35,12 @@ const PANES = {
   },
 };
 
+const TABS = [
+  {value: 'following', label: 'Following'},
+  {value: 'followers', label: 'Followers'},
+  {value: 'requests', label: 'Requests'},
+] as const;
+
 function Pane({list}: {list: keyof typeof PANES}) {
   const {Row, ...empty} = PANES[list];
   return (
@@ -42,7 +48,7 @@ function Pane({list}: {list: keyof typeof PANES}) {
       list={usePeople(list)}
       header={
         <AppText variant="caption" center>
-          Followers see stories, never a location.
+          Followers see your stories, not your live location.
         </AppText>
       }
       renderRow={person => <Row person={person} />}
@@ -72,11 +78,6 @@ export function PeopleScreen({navigation}: ScreenProps<'People'>) {
   );
   const [typed, setTyped] = useState('');
   const name = useSettled(typed.trim(), TYPING_PAUSE_MS);
-  const panes = [
-    {value: 'following', label: 'Following'},
-    {value: 'followers', label: 'Followers'},
-    {value: 'requests', label: `Requests${requests ? ` (${requests})` : ''}`},
-  ] as const;
 
   return (
     <Screen
@@ -104,7 +105,7 @@ export function PeopleScreen({navigation}: ScreenProps<'People'>) {
           {!name && (
             <Segments
               label="People"
-              options={panes}
+              options={TABS}
               value={list}
               onChange={setList}
             />

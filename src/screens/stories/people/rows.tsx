@@ -47,9 +47,9 @@ export function PersonRow({
     <ListRow
       title={name}
       detail={words?.state}
-      leading={<Avatar name={name} />}
+      leading={<Avatar name={name} size={32} />}
       controls={
-        <>
+        <Inline gap="xs">
           {follow === 'none' && (
             <IconButton
               icon="user-plus"
@@ -58,7 +58,7 @@ export function PersonRow({
             />
           )}
           <OptionsButton title={name} items={items} />
-        </>
+        </Inline>
       }
     />
   );

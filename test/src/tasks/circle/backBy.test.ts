@@ -94,3 +94,20 @@ test('a phone that learns late that its timer has fired reports for ten minutes'
   await pass(6 * MINUTE_MS);
   expect(reopened.location.watchers.size).toBe(0);
 });
+
+test('time added out of range calls off the alert that it came too late to prevent', async () => {
+  const {ana, dueAt, server, pass} = await anaDueInAnHour();
+  const {id} = stateOn(ana).timer;
+  server.isSilent = true;
+  ana.circle.backBy.set(dueAt + HOUR_MS);
+
+  server.isSilent = false;
+  server.broadcast({type: 'timer:ack', id, revision: 0, state: 'fired'});
+  await pass(0);
+
+  expect(server.all('timer:cancel')[0]).toMatchObject({id});
+  expect(stateOn(ana).timer).toMatchObject({
+    hasFired: false,
+    confirmedDueAt: dueAt + HOUR_MS,
+  });
+});

@@ -117,6 +117,15 @@ describe('during workouts', () => {
     expect(stateOn(ana).share).toBeNull();
   });
 
+  test('switching the setting off ends the share that it started', async () => {
+    const {ana} = await anaWith(true);
+    ana.live.set(RUN);
+
+    ana.circle.applySettings({shareDuringWorkouts: false});
+
+    expect(stateOn(ana).share).toBeNull();
+  });
+
   test('a share started by hand outlasts the workout', async () => {
     const {ana} = await anaWith(true);
     ana.circle.sharing.start();

@@ -130,3 +130,18 @@ test('a refused session is warned of at once, and the SOS leaves after signing i
   await pass(0);
   expect(stageOn(ana)).toBe('stored');
 });
+
+test('an SOS that another phone cancels is over on this one too', async () => {
+  const {server, openPhone, pass} = createCircleWorld();
+  const ana = await openPhone('Ana');
+  ana.circle.sos.raise();
+  await pass(0);
+  const deliver = server.deliver.bind(server);
+  server.deliver = (peer, frame) => deliver(peer, {...frame, cancelled: true});
+
+  server.broadcast({type: 'changed', topic: 'alerts'});
+  await pass(0);
+
+  expect(stageOn(ana)).toBeUndefined();
+  expect(ana.location.watchers.size).toBe(0);
+});
