@@ -4,12 +4,13 @@ import {EFFORT_COUNTS_DAYS, RACE_EFFORT} from '@stridekin/core/fitness/paces';
 import {planOn, splitOffArchive} from '@stridekin/core/plan/adapt/advance';
 import {linkWorkouts} from '@stridekin/core/plan/progress';
 import {inPlanOrder} from '@stridekin/core/plan/sessions';
-import type {Plan, PlanWorkout} from '@stridekin/core/plan/types';
+import type {Plan} from '@stridekin/core/plan/types';
 import {localDateAt} from '@stridekin/core/timeZone';
 import {sql} from 'kysely';
 import {withLock, type Database} from '../../db/database';
+import {Derived} from '../../http/Derived';
 import {workoutsBetween} from '../workouts/queries';
-import {fromStored, toStored, type StoredPlan} from './storedPlan';
+import {fromStored, toStored} from './storedPlan';
 
 /** A read stores nothing about days this recent: their workouts may yet sync. */
 const UNSETTLED_DAYS = 14;
@@ -22,16 +23,17 @@ export function withPlanLock<Result>(
   return withLock(db, `plan:${userId}`, work);
 }
 
-/** The stored plan with the workouts that bear on it, in one round trip. */
-export async function loadPlan(
-  db: Database,
-  userId: string,
-  today: LocalDate,
-): Promise<Plan | null> {
+/** The stored plan and the workouts that bear on it, both as JSON text. */
+interface PlanSources {
+  plan: string;
+  workouts: string;
+}
+
+async function readSources(db: Database, userId: string, today: LocalDate) {
   const effortsFrom = addDays(today, -EFFORT_COUNTS_DAYS);
-  const {rows} = await sql<{plan: StoredPlan; workouts: PlanWorkout[] | null}>`
-    select plan, (
-      select json_agg(recent order by date, "startAt")
+  const {rows} = await sql<PlanSources>`
+    select plan::text, (
+      select coalesce(json_agg(recent order by date, "startAt", id), '[]')::text
       from (
         select id, type, date, effort, start_at as "startAt",
           moving_s as "movingS", distance_m as "distanceM",
@@ -44,8 +46,19 @@ export async function loadPlan(
     ) as workouts
     from plans where user_id = ${userId}
   `.execute(db);
-  const [row] = rows;
-  return row ? fromStored(row.plan, row.workouts ?? []) : null;
+  return rows[0];
+}
+
+const parseSources = ({plan, workouts}: PlanSources) =>
+  fromStored(JSON.parse(plan), JSON.parse(workouts));
+
+export async function loadPlan(
+  db: Database,
+  userId: string,
+  today: LocalDate,
+): Promise<Plan | null> {
+  const sources = await readSources(db, userId, today);
+  return sources ? parseSources(sources) : null;
 }
 
 /** Call it under the plan lock. */
@@ -83,17 +96,32 @@ function settlePlan(db: Database, userId: string, today: LocalDate) {
 }
 
 /** The user's plan as it stands now. Not for use inside a transaction. */
+export async function derivePlan(
+  db: Database,
+  user: Pick<User, 'id' | 'timeZone'>,
+  now: number,
+): Promise<Derived<Plan> | undefined> {
+  const today = localDateAt(now, user.timeZone);
+  const sources = await readSources(db, user.id, today);
+  if (!sources) {
+    return undefined;
+  }
+  return new Derived([today, sources.plan, sources.workouts], async () => {
+    const stored = parseSources(sources);
+    const isBehind = daysBetween(stored.asOf, today) >= UNSETTLED_DAYS + 7;
+    const settled = isBehind ? await settlePlan(db, user.id, today) : null;
+    return planOn(settled ?? stored, today);
+  });
+}
+
+/** As `derivePlan`, worked out at once. */
 export async function findPlan(
   db: Database,
   user: Pick<User, 'id' | 'timeZone'>,
   now: number,
 ): Promise<Plan | undefined> {
-  const today = localDateAt(now, user.timeZone);
-  let stored = await loadPlan(db, user.id, today);
-  if (stored && daysBetween(stored.asOf, today) >= UNSETTLED_DAYS + 7) {
-    stored = await settlePlan(db, user.id, today);
-  }
-  return stored ? planOn(stored, today) : undefined;
+  const derived = await derivePlan(db, user, now);
+  return derived?.workOut();
 }
 
 export async function archivedSessions(

@@ -14,7 +14,7 @@ import {route} from '../../http/route';
 import {changePlan, occasionOf} from './changes';
 import {recordCheckIn} from './checkIns';
 import {recordGoal, recordRace} from './goals';
-import {archivedSessions, findPlan} from './plans';
+import {archivedSessions, derivePlan} from './plans';
 
 /** Tomorrow passes, since a traveller's phone may be a day ahead of us. */
 function refuseFuture(date: LocalDate, timeZone: string, now: number) {
@@ -27,7 +27,7 @@ export default async function planRoutes(app: FastifyInstance) {
   const {db} = app;
 
   async function planOf(user: {id: string; timeZone: string}, now: number) {
-    const plan = await findPlan(db, user, now);
+    const plan = await derivePlan(db, user, now);
     if (!plan) {
       throw notFound('plan');
     }
@@ -43,7 +43,8 @@ export default async function planRoutes(app: FastifyInstance) {
   route(app, setGoal, async ({user, body, now}) => {
     const {madeAt, timeZone} = body;
     await recordGoal(db, user.id, body, occasionOf(madeAt, timeZone, now));
-    return planOf({id: user.id, timeZone}, now);
+    const plan = await planOf({id: user.id, timeZone}, now);
+    return plan.workOut();
   });
 
   route(app, editPlan, async ({user, body, now}) => {
