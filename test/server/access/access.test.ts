@@ -61,7 +61,11 @@ beforeAll(async () => {
 
 function requestWith(route, nextId) {
   const today = isoAt(server.clock.now()).slice(0, 10);
-  return sample(requestSchema(route), {random, today, nextId});
+  const request = sample(requestSchema(route), {random, today, nextId});
+  // Always the whole first page, so that a list hides nothing.
+  delete request.query.limit;
+  delete request.query.cursor;
+  return request;
 }
 
 /** Calls each route with each of Ana's ids, and gives what of hers came back. */
