@@ -8,7 +8,7 @@ export const SEARCH_LIMIT = 50;
 const PEOPLE_LISTS = ['following', 'followers', 'requests', 'blocked'] as const;
 export type PeopleList = (typeof PEOPLE_LISTS)[number];
 
-export const namedSchema = z.object({id: z.string(), name: z.string()});
+const namedSchema = z.object({id: z.string(), name: z.string()});
 export type Named = z.output<typeof namedSchema>;
 
 const personSchema = namedSchema.extend({

@@ -53,7 +53,7 @@ export async function raiseAlert(db: Database, alert: NewAlert, now: number) {
   await postWithMail(db, news, await listMemberIds(db, alert.userId), now);
 }
 
-/** Erases the position and tells all who were alerted. Needs the lock. */
+/** Erases the position, ends its timer and tells the members. Needs the lock. */
 export async function cancelAlert(
   db: Database,
   userId: string,
@@ -69,6 +69,11 @@ export async function cancelAlert(
   if (!cancelled) {
     return;
   }
+  await db
+    .updateTable('backByTimers')
+    .set({state: 'cancelled'})
+    .where('alertId', '=', id)
+    .execute();
   const alarms = await db
     .updateTable('inboxItems')
     .set({mailRetryAt: null, readAt: isoAt(now)})

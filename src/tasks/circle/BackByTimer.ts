@@ -85,9 +85,7 @@ export class BackByTimer implements CircleTask {
           confirmedDueAt: null,
           hasFired: false,
         };
-    this.state.change({timer, busyUntil: dueAt + SOS_GIVE_UP_MS});
-    this.transmit();
-    this.socket.hurry();
+    this.tellServer({timer, busyUntil: dueAt + SOS_GIVE_UP_MS});
     this.reminder.beforeAlert(dueAt);
   }
 
@@ -95,13 +93,11 @@ export class BackByTimer implements CircleTask {
   finish(): void {
     const {timer, cancelling} = this.state.get();
     if (timer) {
-      this.state.change({
+      this.tellServer({
         timer: null,
         cancelling: [...cancelling, timer.id],
         busyUntil: Math.max(timer.dueAt, this.now()) + SOS_GIVE_UP_MS,
       });
-      this.transmit();
-      this.socket.hurry();
       this.reminder.ofUnsentCancellation(timer.confirmedDueAt ?? timer.dueAt);
     }
   }
@@ -109,12 +105,10 @@ export class BackByTimer implements CircleTask {
   /** Ends a timer that another phone set, which may be dead by now. */
   finishElsewhere(id: string): void {
     const {cancelling, busyUntil} = this.state.get();
-    this.state.change({
+    this.tellServer({
       cancelling: [...cancelling, id],
       busyUntil: Math.max(busyUntil, this.now() + SOS_GIVE_UP_MS),
     });
-    this.transmit();
-    this.socket.hurry();
   }
 
   clearIfFired(): void {
@@ -149,6 +143,12 @@ export class BackByTimer implements CircleTask {
       return timer.hasFired ? OVERDUE : RUNNING;
     }
     return cancelling.length > 0 ? CANCELLING : null;
+  }
+
+  private tellServer(changes: Partial<BackByState>): void {
+    this.state.change(changes);
+    this.transmit();
+    this.socket.hurry();
   }
 
   private transmit(): void {

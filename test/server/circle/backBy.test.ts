@@ -116,7 +116,7 @@ test('a late athlete whose phone finds a signal again is followed by the alert',
   expect(await alerts()).toMatchObject([{position: {lat: 53, lon: 14}}]);
 
   await phone.ask({type: 'sos:cancel', id}, 'sos:ack');
-  await tell({lat: 54, lon: 15});
+  expect((await tell({lat: 54, lon: 15})).state).toBe('cancelled');
   expect((await ben.get(`/alerts/${id}`)).body.position).toBeNull();
 });
 

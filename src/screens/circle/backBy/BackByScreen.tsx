@@ -1,5 +1,4 @@
 import {NO_EMERGENCY_SERVICES} from '@stridekin/core/circle/wording';
-import {useState} from 'react';
 import {useCircle} from '../../../api/circle';
 import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
@@ -11,53 +10,8 @@ import {PermissionBanner} from '../PermissionBanner';
 import {useOpenCircle} from '../useOpenCircle';
 import {NewTimer} from './NewTimer';
 import {RunningTimer} from './RunningTimer';
+import {CancellationState, TimerElsewhere} from './timerBanners';
 import {useBackBy} from './useBackBy';
-
-function CancellationState() {
-  const {timer, isCancelling} = useBackBy();
-  const [hasSeenTimer, setHasSeenTimer] = useState(false);
-  if (!hasSeenTimer && (timer || isCancelling)) {
-    setHasSeenTimer(true);
-  }
-
-  if (isCancelling) {
-    return (
-      <Banner
-        tone="warning"
-        title="The server does not have your cancellation yet"
-        message="Until this phone gets a connection, your circle may still be alerted."
-      />
-    );
-  }
-  return (
-    hasSeenTimer &&
-    !timer && (
-      <Banner
-        tone="good"
-        title="The server has your cancellation"
-        message="The timer has ended."
-      />
-    )
-  );
-}
-
-function TimerElsewhere() {
-  const {backBy} = useCircleTasks();
-  const {elsewhere, timeOf} = useBackBy();
-  return (
-    elsewhere && (
-      <Banner
-        icon="stopwatch"
-        title="A timer is running from another device"
-        message={`It alerts your circle at ${timeOf(Date.parse(elsewhere.dueAt))}.`}
-        action={{
-          label: 'End that timer',
-          onPress: () => backBy.finishElsewhere(elsewhere.id),
-        }}
-      />
-    )
-  );
-}
 
 export function BackByScreen() {
   const {backBy} = useCircleTasks();
