@@ -29,7 +29,7 @@ test('settings change offline, outlast a restart and reach the server later', as
     'Voice',
     'Vibration',
     'Auto-pause',
-    'Share my',
+    'Share during',
     'Circle',
   ]) {
     await toggle(phone, name);

@@ -95,15 +95,3 @@ export function cancelTimer(
     });
   });
 }
-
-/** The next timer to run out among those of the user's other phones. */
-export function findTimerElsewhere(db: Database, {userId, tokenId}: Sender) {
-  return db
-    .selectFrom('backByTimers')
-    .select(['id', 'dueAt'])
-    .where('userId', '=', userId)
-    .where('tokenId', '!=', tokenId)
-    .where('state', '=', 'running')
-    .orderBy('dueAt')
-    .executeTakeFirst();
-}

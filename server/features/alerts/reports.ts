@@ -50,6 +50,9 @@ async function report(
   now: number,
 ): Promise<AlertReport[]> {
   const alerts = await query.execute();
+  if (alerts.length === 0) {
+    return [];
+  }
   const everyone = await listRecipients(
     db,
     alerts.map(alert => alert.id),

@@ -1,10 +1,9 @@
 import type {User} from '@stridekin/core/api/account';
 import type {Circle} from '@stridekin/core/api/circle';
 import type {Database} from '../../db/database';
-import {findTimerElsewhere} from '../alerts/backByTimers';
 import type {Caller} from '../auth/accessTokens';
 import {selectWatched} from '../live/liveViews';
-import {findRunningShare} from '../live/shares';
+import type {Sender} from '../socket/Connection';
 import {presenceOfUser} from '../socket/presence';
 import {contactName} from './contacts';
 import {selectInvitesTo, toSentInvite} from './invites';
@@ -48,17 +47,36 @@ async function listInvites(db: Database, user: User, now: number) {
   };
 }
 
+/** The running share, and a timer that another of the athlete's phones set. */
+async function findUnderWay(db: Database, {userId, tokenId}: Sender) {
+  const {shareId, id, dueAt} = await db
+    .selectFrom('users')
+    .leftJoin('liveSessions as share', share =>
+      share.on('share.userId', '=', userId).on('share.active', '=', true),
+    )
+    .leftJoin('backByTimers as timer', timer =>
+      timer
+        .on('timer.userId', '=', userId)
+        .on('timer.tokenId', '!=', tokenId)
+        .on('timer.state', '=', 'running'),
+    )
+    .select(['share.id as shareId', 'timer.id', 'timer.dueAt'])
+    .where('users.id', '=', userId)
+    .orderBy('timer.dueAt')
+    .executeTakeFirstOrThrow();
+  return {shareId, timerElsewhere: id && dueAt ? {id, dueAt} : null};
+}
+
 export async function readCircle(
   db: Database,
   {user, tokenId}: Pick<Caller, 'user' | 'tokenId'>,
   now: number,
 ): Promise<Circle> {
   const invites = await listInvites(db, user, now);
-  const [members, watched, share, timer] = await Promise.all([
+  const [members, watched, underWay] = await Promise.all([
     listMembers(db, user.id, now),
     selectWatched(db, user.id).orderBy('name').execute(),
-    findRunningShare(db, user.id),
-    findTimerElsewhere(db, {userId: user.id, tokenId}),
+    findUnderWay(db, {userId: user.id, tokenId}),
   ]);
   return {
     members,
@@ -69,7 +87,6 @@ export async function readCircle(
       sharing: shareId !== null,
     })),
     ...invites,
-    shareId: share?.id ?? null,
-    timerElsewhere: timer ?? null,
+    ...underWay,
   };
 }

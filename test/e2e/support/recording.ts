@@ -10,7 +10,8 @@ export async function startRecording(phone, type) {
   await phone.setPermissions(LOCATION_ALLOWED);
   await phone.openTab('Record');
   await phone.choose(type);
-  await phone.tap(`Start ${type.toLowerCase()}`);
+  // The second is its name when today's session is of this type.
+  await phone.tap(new RegExp(`^(Start ${type.toLowerCase()}|Just record)$`));
   await expect(phone.button('Pause')).toBeVisible();
 }
 
