@@ -7,6 +7,8 @@ import {pageOf, pageQuery} from './paging';
 
 export const EVENT_ACTIVITIES = [...ACTIVITIES, 'any'] as const;
 export const EVENT_METRICS = ['distance', 'minutes'] as const;
+const EVENT_SCOPES = ['joined', 'discover', 'past'] as const;
+export type EventScope = (typeof EVENT_SCOPES)[number];
 export const JOIN_CODE_LENGTH = 8;
 const LONGEST_EVENT_DAYS = 366;
 const WITHOUT_DISTANCE = ['strength', 'yoga'];
@@ -89,10 +91,11 @@ const oneEvent = {access: ['app'], params: idParams} as const;
 export const listEvents = defineEndpoint({
   method: 'GET',
   path: '/events',
-  summary: 'Your events, or the open ones of people you know; newest first',
+  summary:
+    'Your events, the open ones of people you know, or those of yours that ended over a week ago',
   access: ['app'],
   query: pageQuery.extend({
-    scope: z.enum(['joined', 'discover']).default('joined'),
+    scope: z.enum(EVENT_SCOPES).default('joined'),
   }),
   response: pageOf(eventSchema),
 });

@@ -4,9 +4,7 @@ import {useSession} from '../contexts/SessionContext';
 import {usePagedQuery} from './usePagedQuery';
 import {useServerQuery} from './useServerQuery';
 
-export type EventScope = 'joined' | 'discover';
-
-export const useEvents = (scope: EventScope) =>
+export const useEvents = (scope: events.EventScope) =>
   usePagedQuery(events.listEvents, {query: {scope}});
 
 export const useEvent = (id: string) =>

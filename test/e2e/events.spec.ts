@@ -55,7 +55,7 @@ test('an organiser creates an event, invites, removes a member and ends it', asy
 }) => {
   const phone = await openPhone(await newAthlete());
   await phone.tap('Events');
-  await expect(phone.heading('No events yet')).toBeVisible();
+  await expect(phone.heading('No events just now')).toBeVisible();
   await phone.inspect('events-empty');
   await phone.tap('New event');
   await phone.field('Last day').fill(addDays(today(), -1));
@@ -120,5 +120,5 @@ test('a guest joins by code and leaves again', async ({
 
   await phone.tap('Leave event');
   await phone.answer('Leave');
-  await expect(phone.heading('No events yet')).toBeVisible();
+  await expect(phone.heading('No events just now')).toBeVisible();
 });

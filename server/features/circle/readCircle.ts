@@ -8,28 +8,39 @@ import {presenceOfUser} from '../socket/presence';
 import {contactName} from './contacts';
 import {selectInvitesTo, toSentInvite} from './invites';
 
-function listMembers(db: Database, ownerId: string, now: number) {
+/** The user's members and open invites, in one query since every launch asks. */
+function listLinks(db: Database, user: User, now: number) {
   return db
     .selectFrom('circleLinks')
-    .innerJoin('users', 'users.id', 'circleLinks.memberId')
+    .leftJoin('users', 'users.id', 'circleLinks.memberId')
     .crossJoinLateral(presenceOfUser(now).as('presence'))
-    .select(['users.id', contactName.as('name'), 'circleLinks.id as linkId'])
-    .selectAll('presence')
-    .where('ownerId', '=', ownerId)
-    .where('status', '=', 'active')
+    .selectAll(['circleLinks', 'presence'])
+    .select(contactName.as('name'))
+    .where(link => link.or({ownerId: user.id, inviteEmail: user.email}))
+    .where('status', '!=', 'removed')
     .where('users.deletedAt', 'is', null)
     .orderBy('name')
+    .orderBy('inviteEmail')
     .execute();
 }
 
-async function listInvites(db: Database, user: User, now: number) {
-  const pending = await db
-    .selectFrom('circleLinks')
-    .selectAll()
-    .where(link => link.or({ownerId: user.id, inviteEmail: user.email}))
-    .where('status', '=', 'pending')
-    .orderBy('inviteEmail')
-    .execute();
+type Links = Awaited<ReturnType<typeof listLinks>>;
+
+function membersAmong(links: Links, user: User): Circle['members'] {
+  return links.flatMap(
+    ({id, memberId, ownerId, name, reachable, lastOnlineAt}) =>
+      memberId && ownerId === user.id
+        ? {id: memberId, linkId: id, name, reachable, lastOnlineAt}
+        : [],
+  );
+}
+
+async function invitesAmong(
+  db: Database,
+  pending: Links,
+  user: User,
+  now: number,
+) {
   const sent = pending.filter(link => link.ownerId === user.id);
   // Every launch reads the circle, and hardly any finds an invite to look into.
   const received =
@@ -72,21 +83,22 @@ export async function readCircle(
   {user, tokenId}: Pick<Caller, 'user' | 'tokenId'>,
   now: number,
 ): Promise<Circle> {
-  const invites = await listInvites(db, user, now);
-  const [members, watched, underWay] = await Promise.all([
-    listMembers(db, user.id, now),
+  const [links, watched, underWay] = await Promise.all([
+    listLinks(db, user, now),
     selectWatched(db, user.id).orderBy('name').execute(),
     findUnderWay(db, {userId: user.id, tokenId}),
   ]);
+  const active = links.filter(link => link.status === 'active');
+  const pending = links.filter(link => link.status === 'pending');
   return {
-    members,
+    members: membersAmong(active, user),
     watching: watched.map(({id, name, linkId, shareId}) => ({
       id,
       name,
       linkId,
       sharing: shareId !== null,
     })),
-    ...invites,
+    ...(await invitesAmong(db, pending, user, now)),
     ...underWay,
   };
 }

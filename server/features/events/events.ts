@@ -1,12 +1,20 @@
-import type {EventDetail, EventSummary} from '@stridekin/core/api/events';
+import type {
+  EventDetail,
+  EventScope,
+  EventSummary,
+} from '@stridekin/core/api/events';
 import type {Page, PageQuery} from '@stridekin/core/api/paging';
-import type {LocalDate} from '@stridekin/core/calendar';
+import {addDays, type LocalDate} from '@stridekin/core/calendar';
 import {eventStatusOn} from '@stridekin/core/events/status';
+import {sql} from 'kysely';
 import type {Database} from '../../db/database';
 import {newestFirst} from '../../db/paging';
 import {notFound} from '../../http/errors';
 import {blockedIds, knownIds} from '../people/known';
 import {scoresFor} from './standings';
+
+/** How long an event that has ended stays among the current ones. */
+const RESULT_SHOWN_DAYS = 7;
 
 export interface Viewer {
   id: string;
@@ -57,22 +65,29 @@ function eventsOpenTo(db: Database, viewer: Viewer) {
     ]);
 }
 
+function eventsIn(db: Database, viewer: Viewer, scope: EventScope) {
+  const open = eventsOpenTo(db, viewer);
+  if (scope === 'discover') {
+    return open
+      .where('own.userId', 'is', null)
+      .where('events.id', 'in', eventIdsOfAcquaintances(db, viewer.id))
+      .where('endedAt', 'is', null)
+      .where('endDate', '>=', viewer.today);
+  }
+  const lastDay = sql<LocalDate>`least(end_date, ended_at::date)`;
+  const shownFrom = addDays(viewer.today, -RESULT_SHOWN_DAYS);
+  return open
+    .where('own.userId', '=', viewer.id)
+    .where(lastDay, scope === 'past' ? '<' : '>=', shownFrom);
+}
+
 export async function pageOfEvents(
   db: Database,
   viewer: Viewer,
-  query: PageQuery & {scope: 'joined' | 'discover'},
+  query: PageQuery & {scope: EventScope},
 ): Promise<Page<EventSummary>> {
-  const open = eventsOpenTo(db, viewer);
-  const events =
-    query.scope === 'joined'
-      ? open.where('own.userId', '=', viewer.id)
-      : open
-          .where('own.userId', 'is', null)
-          .where('events.id', 'in', eventIdsOfAcquaintances(db, viewer.id))
-          .where('endedAt', 'is', null)
-          .where('endDate', '>=', viewer.today);
   const {items, nextCursor} = await newestFirst(
-    events,
+    eventsIn(db, viewer, query.scope),
     {time: 'events.createdAt', id: 'events.id', timeOf: row => row.createdAt},
     query,
   );

@@ -1,6 +1,7 @@
+import type {EventScope} from '@stridekin/core/api/events';
 import {describeEvent} from '@stridekin/core/events/wording';
 import {useState} from 'react';
-import {useEvents, type EventScope} from '../../api/events';
+import {useEvents} from '../../api/events';
 import {Button} from '../../components/Button';
 import type {EmptyStateProps} from '../../components/EmptyState';
 import {ACTIVITY_ICONS} from '../../components/Icon';
@@ -16,6 +17,7 @@ import {EventStatusPill} from './EventStatusPill';
 const SCOPES: Option<EventScope>[] = [
   {value: 'joined', label: 'Yours'},
   {value: 'discover', label: 'Discover'},
+  {value: 'past', label: 'Past'},
 ];
 
 const ICONS = {...ACTIVITY_ICONS, any: 'trophy'} as const;
@@ -23,7 +25,7 @@ const ICONS = {...ACTIVITY_ICONS, any: 'trophy'} as const;
 const EMPTY: Record<EventScope, EmptyStateProps> = {
   joined: {
     icon: 'trophy',
-    title: 'No events yet',
+    title: 'No events just now',
     message:
       'Add up your distance or minutes with friends. Start an event, or join one with its code.',
   },
@@ -32,6 +34,11 @@ const EMPTY: Record<EventScope, EmptyStateProps> = {
     title: 'Nothing to join just now',
     message:
       'Events show here when your circle or people you follow take part.',
+  },
+  past: {
+    icon: 'history',
+    title: 'No past events',
+    message: 'Your events move here a week after they end.',
   },
 };
 

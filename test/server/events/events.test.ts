@@ -131,6 +131,22 @@ describe('taking part', () => {
     ]);
   });
 
+  test.each([
+    ['2027-02-22', 1, 0],
+    ['2027-02-21', 0, 1],
+  ])(
+    'on 1 March, one that ended on %s is %i current and %i past',
+    async (endDate, current, past) => {
+      const ana = await server.signIn();
+      await ana.post('/events', {...TERMS, endDate, id: randomUUID()});
+
+      expect((await ana.get('/events')).body.items).toHaveLength(current);
+      expect((await ana.get('/events?scope=past')).body.items).toHaveLength(
+        past,
+      );
+    },
+  );
+
   test('a code works however it is typed', async () => {
     const {code, id} = await organised();
     const cleo = await server.signIn();
