@@ -29,12 +29,11 @@ export async function startDevServer(environment: Environment) {
     coachModel: configuredCoach(environment, systemClock) ?? scriptedCoach,
     receiptVerifiers: [localVerifier],
   });
-  app.addHook('onClose', mailbox.close);
   app.get('/dev/mail', () => mailbox.mails);
   await app.register(autoload, {
     dir: path.join(__dirname, 'routes'),
     options: {prefix: '/dev'},
   });
   await seedDemoAccounts(app);
-  return {url: await serve(app), close: () => app.close()};
+  return {url: await serve(app), close: () => app.close().then(mailbox.close)};
 }
