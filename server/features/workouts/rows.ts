@@ -41,10 +41,14 @@ export async function insertWorkout(
     route: deflatedRoute && routeUpsert(db, workout.id, deflatedRoute),
     efforts: bestEffortsInsert(db, workout),
   };
-  const withWrites = Object.entries(writes).reduce<QueryCreator<Tables>>(
-    (query, [name, write]) => (write ? query.with(name, () => write) : query),
-    db,
-  );
+  let withWrites: QueryCreator<Tables> = db;
+  for (const [name, write] of Object.entries(writes)) {
+    if (write) {
+      // Nothing selects from these, so the type need not learn their names.
+      const extended: unknown = withWrites.with(name, () => write);
+      withWrites = extended as QueryCreator<Tables>;
+    }
+  }
   await rememberRecording(withWrites, prepared, workout.id);
   await recountAround(db, workout);
 }
