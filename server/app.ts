@@ -8,6 +8,7 @@ import {validatorCompiler} from 'fastify-type-provider-zod';
 import {openDatabase} from './db/database';
 import {migrate} from './db/migrate';
 import {answerErrors} from './http/errors';
+import {allowEmptyJsonBodies} from './http/jsonBodies';
 import {loggerOptions} from './http/logging';
 import {describeRoutes} from './http/openApi';
 import {encodeReplies} from './http/replies';
@@ -45,6 +46,7 @@ export async function buildApp(
   app.decorate('jobs', jobs);
 
   app.setValidatorCompiler(validatorCompiler);
+  allowEmptyJsonBodies(app);
   answerErrors(app);
   await describeRoutes(app);
   await app.register(helmet);

@@ -121,6 +121,15 @@ test('signing out ends that session and no other', async () => {
   expect((await tablet.get('/account')).status).toBe(200);
 });
 
+test('a JSON header without a body is refused only where a body is needed', async () => {
+  const athlete = await server.signIn();
+  const post = path =>
+    athlete.send('POST', path, undefined, {'content-type': 'application/json'});
+
+  expect((await post('/auth/link')).status).toBe(400);
+  expect((await post('/auth/sign-out')).status).toBe(204);
+});
+
 test('neither the log nor the database holds a token', async () => {
   const {token} = await askForMail('ida@example.com');
   await server.anonymous.get(`/auth/open?token=${token}`);
