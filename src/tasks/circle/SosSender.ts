@@ -128,7 +128,8 @@ export class SosSender implements CircleTask {
 
   private notice(): BackgroundNotice | null {
     const {sos, cancelling, cancelledAt} = this.state.get();
-    if (sos && this.now() < sos.activeUntil) {
+    // An unsent one stays on duty until a retry gives it up and says so.
+    if (sos && (sos.stage === 'unsent' || this.now() < sos.activeUntil)) {
       return ACTIVE;
     }
     const isRecent = this.now() < cancelledAt + SOS_GIVE_UP_MS;
