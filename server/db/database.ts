@@ -4,6 +4,7 @@ import {CamelCasePlugin, Kysely, PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
 import {StartupError} from '../StartupError';
 import {columnTypes} from './columnTypes';
+import {withNamedStatements} from './prepare';
 import type {Tables} from './tables';
 
 /** The database, or a transaction on it. */
@@ -46,7 +47,7 @@ export async function openDatabase(
 ) {
   const pool = await openPool(databaseUrl, log);
   const db: Database = new Kysely({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: withNamedStatements(pool)}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
   return {pool, db};

@@ -1,26 +1,47 @@
-import type {CompiledQuery} from 'kysely';
-import type {Pool, QueryResultRow} from 'pg';
+import type {CompiledQuery, PostgresPool, PostgresPoolClient} from 'kysely';
+import type {Pool} from 'pg';
 import {sha256} from '../secrets';
+import type {Database} from './database';
 
-export type Prepared<Slot extends string, Row> = (
-  pool: Pool,
-  values: Record<Slot, unknown>,
-) => Promise<Row[]>;
+const namesByText = new Map<string, string>();
+
+/** The pool as Kysely takes it, with the queries of `prepare` sent by name. */
+export const withNamedStatements = (pool: Pool): PostgresPool => ({
+  async connect() {
+    const client = await pool.connect();
+    const query = (text: string, values: unknown[]) =>
+      client.query({name: namesByText.get(text), text, values});
+    return {query, release: client.release} as unknown as PostgresPoolClient;
+  },
+  end: () => pool.end(),
+});
+
+const standInFor = (slot: string) => `slot:${slot}`;
 
 /**
- * For a busy query that costs more to build and plan than to run. Build it once
- * with a slot's name in place of each value; every connection then plans it once.
+ * For a busy query that costs more to build and plan than to run. It is built
+ * once, with a stand-in for each value, and planned once by each connection.
+ * So `build` may only pass its values on, and never compute with them.
  */
-export function prepare<Slot extends string, Row extends QueryResultRow>({
-  sql: text,
-  parameters,
-}: CompiledQuery): Prepared<Slot, Row> {
-  const name = sha256(text).toString('base64url');
-  return async (pool, given) => {
-    const slots = new Map<unknown, unknown>(Object.entries(given));
-    const values = parameters.map(each =>
-      slots.has(each) ? slots.get(each) : each,
+export function prepare<Values extends Record<keyof Values, string>, Row>(
+  build: (db: Database, values: Values) => CompiledQuery<Row>,
+) {
+  let compiled: CompiledQuery<Row> | undefined;
+
+  function compile(db: Database, slots: string[]) {
+    const standIns = slots.map(slot => [slot, standInFor(slot)]);
+    const query = build(db, Object.fromEntries(standIns));
+    namesByText.set(query.sql, sha256(query.sql).toString('base64url'));
+    return query;
+  }
+
+  return async (db: Database, values: Values): Promise<Row[]> => {
+    compiled ??= compile(db, Object.keys(values));
+    const given = new Map<unknown, unknown>(
+      Object.entries(values).map(([slot, value]) => [standInFor(slot), value]),
     );
-    return (await pool.query<Row>({name, text, values})).rows;
+    const parameters = compiled.parameters.map(each => given.get(each) ?? each);
+    const {rows} = await db.executeQuery({...compiled, parameters});
+    return rows;
   };
 }

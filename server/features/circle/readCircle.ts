@@ -1,28 +1,34 @@
 import type {User} from '@stridekin/core/api/account';
 import type {Circle} from '@stridekin/core/api/circle';
 import type {Database} from '../../db/database';
+import {prepare} from '../../db/prepare';
 import type {Caller} from '../auth/accessTokens';
 import {selectWatched} from '../live/liveViews';
 import type {Sender} from '../socket/Connection';
-import {presenceOfUser} from '../socket/presence';
+import {presenceOfUser, reachableSince} from '../socket/presence';
 import {contactName} from './contacts';
 import {selectInvitesTo, toSentInvite} from './invites';
 
 /** The user's members and open invites, in one query since every launch asks. */
-function listLinks(db: Database, user: User, now: number) {
-  return db
-    .selectFrom('circleLinks')
-    .leftJoin('users', 'users.id', 'circleLinks.memberId')
-    .crossJoinLateral(presenceOfUser(now).as('presence'))
-    .selectAll(['circleLinks', 'presence'])
-    .select(contactName.as('name'))
-    .where(link => link.or({ownerId: user.id, inviteEmail: user.email}))
-    .where('status', '!=', 'removed')
-    .where('users.deletedAt', 'is', null)
-    .orderBy('name')
-    .orderBy('inviteEmail')
-    .execute();
-}
+const listLinks = prepare(
+  (db, {id, email, since}: Record<'id' | 'email' | 'since', string>) =>
+    db
+      .selectFrom('circleLinks')
+      .leftJoin('users', 'users.id', 'circleLinks.memberId')
+      .crossJoinLateral(presenceOfUser(since).as('presence'))
+      .selectAll(['circleLinks', 'presence'])
+      .select(contactName.as('name'))
+      .where(link => link.or({ownerId: id, inviteEmail: email}))
+      .where('status', '!=', 'removed')
+      .where('users.deletedAt', 'is', null)
+      .orderBy('name')
+      .orderBy('inviteEmail')
+      .compile(),
+);
+
+const listWatched = prepare((db, {memberId}: {memberId: string}) =>
+  selectWatched(db, memberId).orderBy('name').compile(),
+);
 
 type Links = Awaited<ReturnType<typeof listLinks>>;
 
@@ -59,8 +65,8 @@ async function invitesAmong(
 }
 
 /** The running share, and a timer that another of the athlete's phones set. */
-async function findUnderWay(db: Database, {userId, tokenId}: Sender) {
-  const {shareId, id, dueAt} = await db
+const selectUnderWay = prepare((db, {userId, tokenId}: Sender) =>
+  db
     .selectFrom('users')
     .leftJoin('liveSessions as share', share =>
       share.on('share.userId', '=', userId).on('share.active', '=', true),
@@ -74,7 +80,12 @@ async function findUnderWay(db: Database, {userId, tokenId}: Sender) {
     .select(['share.id as shareId', 'timer.id', 'timer.dueAt'])
     .where('users.id', '=', userId)
     .orderBy('timer.dueAt')
-    .executeTakeFirstOrThrow();
+    .compile(),
+);
+
+async function findUnderWay(db: Database, sender: Sender) {
+  const [soonest] = await selectUnderWay(db, sender);
+  const {shareId = null, id, dueAt} = soonest ?? {};
   return {shareId, timerElsewhere: id && dueAt ? {id, dueAt} : null};
 }
 
@@ -84,8 +95,8 @@ export async function readCircle(
   now: number,
 ): Promise<Circle> {
   const [links, watched, underWay] = await Promise.all([
-    listLinks(db, user, now),
-    selectWatched(db, user.id).orderBy('name').execute(),
+    listLinks(db, {id: user.id, email: user.email, since: reachableSince(now)}),
+    listWatched(db, {memberId: user.id}),
     findUnderWay(db, {userId: user.id, tokenId}),
   ]);
   const active = links.filter(link => link.status === 'active');

@@ -45,11 +45,14 @@ export async function markDisconnected(db: Database, tokenIds: string[]) {
     .execute();
 }
 
+/** A phone that was last seen before this is not reachable. */
+export const reachableSince = (now: number) => isoAt(now - PRESENCE_LASTS_MS);
+
 /** One row for the outer query's `users`, over all of that user's phones. */
-export function presenceOfUser(now: number) {
+export function presenceOfUser(since: string) {
   return sql<{reachable: boolean; lastOnlineAt: string | null}>`(
     select
-      coalesce(bool_or(connected and seen_at > ${isoAt(now - PRESENCE_LASTS_MS)}), false) as reachable,
+      coalesce(bool_or(connected and seen_at > ${since}), false) as reachable,
       max(seen_at) as last_online_at
     from socket_presence join access_tokens on access_tokens.id = token_id
     where access_tokens.user_id = users.id

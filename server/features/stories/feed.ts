@@ -1,28 +1,29 @@
 import type {Page, PageQuery} from '@stridekin/core/api/paging';
 import type {Story} from '@stridekin/core/api/stories';
 import {sql} from 'kysely';
-import type {Pool} from 'pg';
 import type {Database} from '../../db/database';
 import {readCursor, toPage} from '../../db/paging';
-import {prepare, type Prepared} from '../../db/prepare';
+import {prepare} from '../../db/prepare';
 import {publicName} from '../people/lists';
 import {authorIds} from './visibility';
 
-const FROM_THE_TOP = ['infinity', '00000000-0000-0000-0000-000000000000'];
+const FROM_THE_TOP = [
+  'infinity',
+  '00000000-0000-0000-0000-000000000000',
+] as const;
 
-const SLOTS = ['viewerId', 'beforeTime', 'beforeId'] as const;
-
-const queriesByLimit = new Map<
-  number,
-  Prepared<(typeof SLOTS)[number], Story>
->();
+interface Place {
+  viewerId: string;
+  beforeTime: string;
+  beforeId: string;
+}
 
 /**
  * Reads at most a page from each author, however much they have posted. When the
  * authors' latest stories alone fill a page, nothing older than those is read.
  */
-function feedQuery(db: Database, limit: number) {
-  const [viewerId, beforeTime, beforeId] = SLOTS;
+function feedQuery(db: Database, place: Place, limit: number) {
+  const {viewerId, beforeTime, beforeId} = place;
   // Subqueries hide the values from PostgreSQL, which would plan anew for each.
   const lastTime = sql`(select ${beforeTime}::timestamptz)`;
   const lastId = sql`(select ${beforeId}::uuid)`;
@@ -44,7 +45,7 @@ function feedQuery(db: Database, limit: number) {
     (select created_at from ${newestOfAuthor(1)} offset ${sql.lit(limit)} limit 1),
     '-infinity'
   )`;
-  return sql`
+  return sql<Story>`
     with author as ${authorIds(db, viewerId)},
     page as (
       select newest.* from ${newestOfAuthor(limit + 1, oldestNeeded)}
@@ -68,15 +69,19 @@ function feedQuery(db: Database, limit: number) {
     order by page.created_at desc, page.id desc`;
 }
 
+const prepareFeed = (limit: number) =>
+  prepare((db, place: Place) => feedQuery(db, place, limit).compile(db));
+
+const feedsByLimit = new Map<number, ReturnType<typeof prepareFeed>>();
+
 export async function feedPage(
-  {db, pool}: {db: Database; pool: Pool},
+  db: Database,
   viewerId: string,
   {cursor, limit}: PageQuery,
 ): Promise<Page<Story>> {
-  const read =
-    queriesByLimit.get(limit) ?? prepare(feedQuery(db, limit).compile(db));
-  queriesByLimit.set(limit, read);
+  const read = feedsByLimit.get(limit) ?? prepareFeed(limit);
+  feedsByLimit.set(limit, read);
   const [beforeTime, beforeId] = cursor ? readCursor(cursor) : FROM_THE_TOP;
-  const rows = await read(pool, {viewerId, beforeTime, beforeId});
+  const rows = await read(db, {viewerId, beforeTime, beforeId});
   return toPage(rows, limit, story => story.createdAt);
 }

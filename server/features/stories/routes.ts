@@ -13,7 +13,7 @@ import {addStory, removeStories} from './stories';
 export default async function storyRoutes(app: FastifyInstance) {
   const {db} = app;
 
-  route(app, listStories, ({user, query}) => feedPage(app, user.id, query));
+  route(app, listStories, ({user, query}) => feedPage(db, user.id, query));
 
   route(app, postStory, ({user, body, now}) => addStory(db, user, body, now));
 
