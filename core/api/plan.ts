@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {WEEKDAYS} from '../calendar';
 import {raceTimeProblem} from '../fitness/vdot';
 import {FEWEST_WEEKLY_MIN, isRaceType, MOST_DAILY_MIN} from '../plan/goals';
+import {planSourcesSchema} from '../plan/stored';
 import {
   checkInSchema,
   GOAL_TYPES,
@@ -116,6 +117,15 @@ export const getPlan = defineEndpoint({
   summary: 'The plan as of today, from six weeks back; 404 when there is none',
   access: ['app'],
   response: planSchema,
+});
+
+export const getPlanSources = defineEndpoint({
+  method: 'GET',
+  path: '/plan/sources',
+  summary:
+    'The stored plan and its workouts, from which the app works out each day',
+  access: ['app'],
+  response: planSourcesSchema,
 });
 
 export const listPastSessions = defineEndpoint({

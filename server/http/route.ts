@@ -13,8 +13,8 @@ import type {
 } from 'fastify';
 import {z} from 'zod';
 import {findCaller, type Caller} from '../features/auth/accessTokens';
-import {Derived} from './Derived';
 import {forbidden, HttpError} from './errors';
+import {JsonText} from './JsonText';
 
 type Call<E extends Endpoint> = ParsedRequestOf<E> &
   (E['access'] extends 'public' ? unknown : Caller) & {
@@ -25,7 +25,7 @@ type Call<E extends Endpoint> = ParsedRequestOf<E> &
 
 type Answer<E extends Endpoint> = E extends {produces: string}
   ? string | Buffer | Readable
-  : ResponseOf<E> | Derived<ResponseOf<E>>;
+  : ResponseOf<E> | JsonText;
 
 const errorSchema = z.object({code: z.string(), message: z.string()});
 
@@ -97,11 +97,11 @@ export function route<E extends Endpoint>(
         ...call,
         ...callers.get(request),
       } as unknown as Call<E>);
-      if (answer instanceof Derived) {
+      if (answer instanceof JsonText) {
         reply.header('etag', answer.etag);
         return request.headers['if-none-match'] === answer.etag
           ? reply.status(304).send()
-          : reply.send(await answer.workOut());
+          : reply.type('application/json').send(answer.text);
       }
       if (endpoint.produces) {
         reply.type(endpoint.produces);

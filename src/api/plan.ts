@@ -1,23 +1,36 @@
-import {getPlan, listPastSessions} from '@stridekin/core/api/plan';
+import {getPlanSources, listPastSessions} from '@stridekin/core/api/plan';
 import type {LocalDate} from '@stridekin/core/calendar';
 import {fitnessOf, type Paces} from '@stridekin/core/fitness/paces';
 import {between} from '@stridekin/core/plan/sessions';
+import {fromSources, type PlanSources} from '@stridekin/core/plan/stored';
 import type {Plan, PlannedSession} from '@stridekin/core/plan/types';
+import memoizeOne from 'memoize-one';
 import {useMemo} from 'react';
 import {useToday} from '../hooks/useTime';
+import type {Write} from '../tasks/outbox/writes';
 import {planAfter} from './planOverlay';
 import type {Loadable} from './snapshots';
 import {useServerQuery} from './useServerQuery';
 
+// Several parts of one screen ask for the same plan.
+const workOutPlan = memoizeOne(
+  (writes: Write[], sources: PlanSources | undefined, today: LocalDate) =>
+    planAfter(writes, sources ? fromSources(sources) : null, today),
+);
+
 /** Today's plan, with unsynced changes and workouts; null without a goal. */
 export function usePlan(): Loadable<Plan | null> {
-  const {data: stored, error, refresh, writes} = useServerQuery(getPlan, {});
+  const {
+    data: sources,
+    error,
+    refresh,
+    writes,
+  } = useServerQuery(getPlanSources, {});
   const today = useToday();
   const hasNone = error?.status === 404;
   const data = useMemo(
-    () =>
-      planAfter(writes, stored ?? null, today) ?? (hasNone ? null : undefined),
-    [hasNone, stored, today, writes],
+    () => workOutPlan(writes, sources, today) ?? (hasNone ? null : undefined),
+    [hasNone, sources, today, writes],
   );
   return {data, error: hasNone ? null : error, refresh};
 }

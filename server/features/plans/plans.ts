@@ -4,13 +4,13 @@ import {EFFORT_COUNTS_DAYS, RACE_EFFORT} from '@stridekin/core/fitness/paces';
 import {planOn, splitOffArchive} from '@stridekin/core/plan/adapt/advance';
 import {linkWorkouts} from '@stridekin/core/plan/progress';
 import {inPlanOrder} from '@stridekin/core/plan/sessions';
+import {fromSources, toStored} from '@stridekin/core/plan/stored';
 import type {Plan} from '@stridekin/core/plan/types';
 import {localDateAt} from '@stridekin/core/timeZone';
 import {sql} from 'kysely';
 import {withLock, type Database} from '../../db/database';
-import {Derived} from '../../http/Derived';
+import {prepare} from '../../db/prepare';
 import {workoutsBetween} from '../workouts/queries';
-import {fromStored, toStored} from './storedPlan';
 
 /** A read stores nothing about days this recent: their workouts may yet sync. */
 const UNSETTLED_DAYS = 14;
@@ -23,34 +23,38 @@ export function withPlanLock<Result>(
   return withLock(db, `plan:${userId}`, work);
 }
 
-/** The stored plan and the workouts that bear on it, both as JSON text. */
-interface PlanSources {
-  plan: string;
-  workouts: string;
+interface Sources {
+  asOf: LocalDate;
+  /** `PlanSources` as text, which the app is sent without it being parsed. */
+  json: string;
 }
+
+const selectSources = prepare(
+  (db, {userId, effortsFrom}: {userId: string; effortsFrom: LocalDate}) =>
+    sql<Sources>`
+      select plan ->> 'asOf' as as_of, json_build_object('plan', plan, 'workouts', (
+        select coalesce(json_agg(recent order by date, "startAt", id), '[]')
+        from (
+          select id, type, date, effort, start_at as "startAt",
+            moving_s as "movingS", distance_m as "distanceM",
+            best_efforts as "bestEfforts"
+          from workouts
+          where user_id = plans.user_id
+            and date >= least(kept_from, ${effortsFrom})
+            and (date >= kept_from or (type = 'run' and effort >= ${RACE_EFFORT}))
+        ) recent
+      ))::text as json
+      from plans where user_id = ${userId}
+    `.compile(db),
+);
 
 async function readSources(db: Database, userId: string, today: LocalDate) {
   const effortsFrom = addDays(today, -EFFORT_COUNTS_DAYS);
-  const {rows} = await sql<PlanSources>`
-    select plan::text, (
-      select coalesce(json_agg(recent order by date, "startAt", id), '[]')::text
-      from (
-        select id, type, date, effort, start_at as "startAt",
-          moving_s as "movingS", distance_m as "distanceM",
-          best_efforts as "bestEfforts"
-        from workouts
-        where user_id = plans.user_id
-          and date >= least(kept_from, ${effortsFrom})
-          and (date >= kept_from or (type = 'run' and effort >= ${RACE_EFFORT}))
-      ) recent
-    ) as workouts
-    from plans where user_id = ${userId}
-  `.execute(db);
-  return rows[0];
+  const [sources] = await selectSources(db, {userId, effortsFrom});
+  return sources;
 }
 
-const parseSources = ({plan, workouts}: PlanSources) =>
-  fromStored(JSON.parse(plan), JSON.parse(workouts));
+const parseSources = ({json}: Sources) => fromSources(JSON.parse(json));
 
 export async function loadPlan(
   db: Database,
@@ -91,37 +95,31 @@ function settlePlan(db: Database, userId: string, today: LocalDate) {
       const settled = planOn(stored, addDays(today, -UNSETTLED_DAYS));
       await storePlan(transaction, userId, settled);
     }
-    return loadPlan(transaction, userId, today);
+    return readSources(transaction, userId, today);
   });
 }
 
-/** The user's plan as it stands now. Not for use inside a transaction. */
-export async function derivePlan(
+/** Not for use inside a transaction, and neither is `findPlan`. */
+export async function findSources(
   db: Database,
-  user: Pick<User, 'id' | 'timeZone'>,
-  now: number,
-): Promise<Derived<Plan> | undefined> {
-  const today = localDateAt(now, user.timeZone);
-  const sources = await readSources(db, user.id, today);
-  if (!sources) {
-    return undefined;
-  }
-  return new Derived([today, sources.plan, sources.workouts], async () => {
-    const stored = parseSources(sources);
-    const isBehind = daysBetween(stored.asOf, today) >= UNSETTLED_DAYS + 7;
-    const settled = isBehind ? await settlePlan(db, user.id, today) : null;
-    return planOn(settled ?? stored, today);
-  });
+  userId: string,
+  today: LocalDate,
+) {
+  const sources = await readSources(db, userId, today);
+  const isBehind =
+    sources && daysBetween(sources.asOf, today) >= UNSETTLED_DAYS + 7;
+  return isBehind ? settlePlan(db, userId, today) : sources;
 }
 
-/** As `derivePlan`, worked out at once. */
+/** The user's plan as it stands now. */
 export async function findPlan(
   db: Database,
   user: Pick<User, 'id' | 'timeZone'>,
   now: number,
 ): Promise<Plan | undefined> {
-  const derived = await derivePlan(db, user, now);
-  return derived?.workOut();
+  const today = localDateAt(now, user.timeZone);
+  const sources = await findSources(db, user.id, today);
+  return sources && planOn(parseSources(sources), today);
 }
 
 export async function archivedSessions(

@@ -1,6 +1,7 @@
 import {
   editPlan,
   getPlan,
+  getPlanSources,
   listPastSessions,
   saveCheckIn,
   saveRace,
@@ -10,11 +11,12 @@ import {addDays, type LocalDate} from '@stridekin/core/calendar';
 import {localDateAt} from '@stridekin/core/timeZone';
 import type {FastifyInstance} from 'fastify';
 import {badRequest, notFound} from '../../http/errors';
+import {JsonText} from '../../http/JsonText';
 import {route} from '../../http/route';
 import {changePlan, occasionOf} from './changes';
 import {recordCheckIn} from './checkIns';
 import {recordGoal, recordRace} from './goals';
-import {archivedSessions, derivePlan} from './plans';
+import {archivedSessions, findPlan, findSources} from './plans';
 
 /** Tomorrow passes, since a traveller's phone may be a day ahead of us. */
 function refuseFuture(date: LocalDate, timeZone: string, now: number) {
@@ -23,18 +25,24 @@ function refuseFuture(date: LocalDate, timeZone: string, now: number) {
   }
 }
 
+async function orNotFound<Found>(finding: Promise<Found | undefined>) {
+  const found = await finding;
+  if (!found) {
+    throw notFound('plan');
+  }
+  return found;
+}
+
 export default async function planRoutes(app: FastifyInstance) {
   const {db} = app;
 
-  async function planOf(user: {id: string; timeZone: string}, now: number) {
-    const plan = await derivePlan(db, user, now);
-    if (!plan) {
-      throw notFound('plan');
-    }
-    return plan;
-  }
+  route(app, getPlan, ({user, now}) => orNotFound(findPlan(db, user, now)));
 
-  route(app, getPlan, ({user, now}) => planOf(user, now));
+  route(app, getPlanSources, async ({user, now}) => {
+    const today = localDateAt(now, user.timeZone);
+    const {json} = await orNotFound(findSources(db, user.id, today));
+    return new JsonText(json);
+  });
 
   route(app, listPastSessions, async ({user, query}) => ({
     items: await archivedSessions(db, user.id, query),
@@ -43,8 +51,7 @@ export default async function planRoutes(app: FastifyInstance) {
   route(app, setGoal, async ({user, body, now}) => {
     const {madeAt, timeZone} = body;
     await recordGoal(db, user.id, body, occasionOf(madeAt, timeZone, now));
-    const plan = await planOf({id: user.id, timeZone}, now);
-    return plan.workOut();
+    return orNotFound(findPlan(db, {id: user.id, timeZone}, now));
   });
 
   route(app, editPlan, async ({user, body, now}) => {

@@ -1,4 +1,5 @@
 import type {LocalDate} from '@stridekin/core/calendar';
+import type {StoredPlan} from '@stridekin/core/plan/stored';
 import type {
   CheckIn,
   Goal,
@@ -6,7 +7,6 @@ import type {
   RaceResult,
 } from '@stridekin/core/plan/types';
 import type {Json, Timestamp} from '../../db/tables';
-import type {StoredPlan} from './storedPlan';
 
 type Owned<Row> = Row & {userId: string};
 

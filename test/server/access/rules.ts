@@ -78,6 +78,7 @@ const THE_APP = `
   GET /people/{list}
   GET /plan
   GET /plan/archive
+  GET /plan/sources
   POST /plan/edits
   GET /progress
   GET /progress/{year}

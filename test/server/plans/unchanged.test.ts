@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {getPlan} from '@stridekin/core/api/plan';
+import {getPlanSources} from '@stridekin/core/api/plan';
 import {DAY_MS, HOUR_MS, isoAt} from '@stridekin/core/clock';
+import {planOn} from '@stridekin/core/plan/adapt/advance';
+import {fromSources, planSourcesSchema} from '@stridekin/core/plan/stored';
 import {ApiClient} from '../../../src/api/ApiClient';
 import {Observable} from '../../../src/tasks/Observable';
 import {serverForThisFile} from '../../support/testServer';
@@ -33,15 +35,28 @@ test('the app is sent its plan again only when something has changed it', async 
     () => athlete.post('/workouts', {...run, id}),
     () => athlete.patch(`/workouts/${id}`, {effort: 8}),
     () => athlete.delete(`/workouts/${id}`),
-    () => server.clock.advance(DAY_MS),
   ];
 
   let held;
+  async function readTwice() {
+    held = await api.read(getPlanSources, {}, held);
+    held = await api.read(getPlanSources, {}, held);
+    // The reply does not pass through its schema, so this holds it to it.
+    expect(planSourcesSchema.parse(held.value)).toEqual(held.value);
+    const today = isoAt(server.clock.now()).slice(0, 10);
+    expect(planOn(fromSources(held.value), today)).toEqual(
+      (await athlete.get('/plan')).body,
+    );
+    return statuses.splice(0);
+  }
+
   for (const change of changes) {
     await change();
-    held = await api.read(getPlan, {}, held);
-    held = await api.read(getPlan, {}, held);
-    expect(statuses.splice(0)).toEqual([200, 304]);
-    expect(held.value).toEqual((await athlete.get('/plan')).body);
+    expect(await readTwice()).toEqual([200, 304]);
   }
+  server.clock.advance(DAY_MS);
+  expect(await readTwice()).toEqual([304, 304]);
+  // By now the server has caught the stored plan up with the missed weeks.
+  server.clock.advance(30 * DAY_MS);
+  expect(await readTwice()).toEqual([200, 304]);
 });

@@ -2,6 +2,7 @@ import {planAfter} from '../../../src/api/planOverlay';
 import {
   cardioOn,
   day,
+  followedUntil,
   goalOf,
   planFor,
   withWorkouts,
@@ -39,4 +40,13 @@ it('a change that the server refused is not shown as made', () => {
   expect(statusAfter([planWrite(skip, {refusal: 'No.'})], stored)).toBe(
     'planned',
   );
+});
+
+it('runs that have not synced do not count as missed weeks', () => {
+  const stored = planFor();
+  const writes = followedUntil(stored, day(13)).workouts.map(after => ({
+    workoutChange: {id: after.id, after},
+  }));
+  expect(planAfter([], stored, day(14)).version).toBeGreaterThan(1);
+  expect(planAfter(writes, stored, day(14)).version).toBe(1);
 });
