@@ -5,6 +5,7 @@ import {
 } from '@stridekin/core/api/socket';
 import type {Clock} from '@stridekin/core/clock';
 import type {FastifyBaseLogger} from 'fastify';
+import {DatabaseError} from 'pg';
 import {z} from 'zod';
 import type {Database} from '../../db/database';
 import {HttpError} from '../../http/errors';
@@ -22,6 +23,11 @@ const SERVER_ERROR = {
   code: 'server_error',
   message: 'Something went wrong on our side. Send the frame again.',
 };
+
+/** A frame may overtake the news that its session has ended. */
+const isSessionGone = (error: unknown) =>
+  error instanceof DatabaseError &&
+  !!error.constraint?.endsWith('_token_id_fkey');
 
 async function withRetries<Result>(work: () => Promise<Result>) {
   for (let tries = 1; ; tries++) {
@@ -102,6 +108,9 @@ export class FrameReader {
         connection.send(answer);
       }
     } catch (err) {
+      if (isSessionGone(err)) {
+        return connection.signOut();
+      }
       const {code, message} = err instanceof HttpError ? err : SERVER_ERROR;
       if (code === SERVER_ERROR.code) {
         this.log.error({err, frame: frame.type}, 'frame failed');

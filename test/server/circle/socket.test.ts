@@ -51,6 +51,27 @@ test('signing out closes that session’s socket on any instance, and no other',
   expect(await tablet.settle()).toMatchObject({type: 'pong'});
 });
 
+test.each([
+  {type: 'live:position', shareId: randomUUID(), lat: 52.5, lon: 13.4},
+  {type: 'live:stop', shareId: randomUUID()},
+  {type: 'timer:cancel', id: randomUUID()},
+])(
+  'a $type that overtakes the news of a sign-out closes the socket',
+  async frame => {
+    const ana = await server.signIn();
+    const phone = await connect(server.here, ana);
+    await server.app.pool.query(`
+    alter table access_tokens disable trigger user;
+    delete from access_tokens where user_id = '${ana.id}';
+    alter table access_tokens enable trigger user`);
+
+    phone.send({...frame, at: server.clock.now()});
+
+    expect(await phone.closed).toBe(CLOSED_SIGNED_OUT);
+    expect(phone.frames.filter(({type}) => type === 'error')).toEqual([]);
+  },
+);
+
 test('a bad frame is answered with an error, and an oversized one closes the socket', async () => {
   const phone = await connect(server.here, await server.signIn());
   const badFrames = [
