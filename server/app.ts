@@ -7,6 +7,7 @@ import Fastify, {type FastifyInstance} from 'fastify';
 import {validatorCompiler} from 'fastify-type-provider-zod';
 import {openDatabase} from './db/database';
 import {migrate} from './db/migrate';
+import {RouteWork} from './features/workouts/RouteWork';
 import {answerErrors} from './http/errors';
 import {allowEmptyJsonBodies} from './http/jsonBodies';
 import {loggerOptions} from './http/logging';
@@ -44,6 +45,7 @@ export async function buildApp(
   app.decorate('pool', pool);
   app.decorate('db', db);
   app.decorate('jobs', jobs);
+  app.decorate('routeWork', new RouteWork(app));
 
   app.setValidatorCompiler(validatorCompiler);
   allowEmptyJsonBodies(app);

@@ -1,6 +1,7 @@
 import type {Clock} from '@stridekin/core/clock';
 import type {Pool} from 'pg';
 import type {Database} from './db/database';
+import type {RouteWork} from './features/workouts/RouteWork';
 import type {Jobs} from './jobs/Jobs';
 import type {Mailer} from './mail/Mailer';
 import type {ServerSettings} from './settings';
@@ -23,5 +24,6 @@ declare module 'fastify' {
     pool: Pool;
     db: Database;
     jobs: Jobs;
+    routeWork: RouteWork;
   }
 }

@@ -2,8 +2,6 @@ import type {SessionStep, StepEffort} from '@stridekin/core/plan/types';
 import type {Route} from '@stridekin/core/track/types';
 import {parkLoop} from '../parkLoop';
 
-const POINTS = 120;
-
 /** Speed at each effort, against the athlete's easy one. */
 const BRISKNESS: Partial<Record<StepEffort, number>> = {
   jog: 0.92,
@@ -23,6 +21,7 @@ interface Lap {
   /** Without one, no heart rate is recorded. */
   bpm?: number;
   indoors?: boolean;
+  points?: number;
 }
 
 function brisknessAt(seconds: number, steps: SessionStep[]): number {
@@ -34,11 +33,12 @@ function brisknessAt(seconds: number, steps: SessionStep[]): number {
 /** One lap of the park, slower uphill, with a heart rate that follows the work. */
 export function demoRoute(lap: Lap): Route {
   const {start, durationS, speedMps, steps = [], bpm, indoors} = lap;
-  const stepS = durationS / POINTS;
+  const {points = 120} = lap;
+  const stepS = durationS / points;
   let distanceM = 0;
-  const readings = Array.from({length: POINTS + 1}, (_, index) => {
+  const readings = Array.from({length: points + 1}, (_, index) => {
     const movingS = index * stepS;
-    const turn = (2 * Math.PI * index) / POINTS;
+    const turn = (2 * Math.PI * index) / points;
     const uphill = Math.sin(turn) + 0.6 * Math.cos(3 * turn);
     const surge = brisknessAt(movingS, steps) - 1;
     const wobble = 0.02 * Math.sin(10 * turn + start) * Math.sin(4 * turn);

@@ -41,7 +41,7 @@ export function prepare<Values extends Record<keyof Values, string>, Row>(
       Object.entries(values).map(([slot, value]) => [standInFor(slot), value]),
     );
     const parameters = compiled.parameters.map(each => given.get(each) ?? each);
-    const {rows} = await db.executeQuery({...compiled, parameters});
+    const {rows} = await db.executeQuery<Row>({...compiled, parameters});
     return rows;
   };
 }

@@ -1,8 +1,7 @@
 import {userSchema, type User} from '@stridekin/core/api/account';
-import {fittedRoute} from '@stridekin/core/workout/routed';
 import type {Database} from '../../db/database';
-import {toGpx} from '../imports/toGpx';
-import {withRoute} from '../workouts/queries';
+import {withRoute} from '../workouts/routeStorage';
+import type {RouteWork} from '../workouts/RouteWork';
 import {recordFiles} from './records/recordFiles';
 import {allPhotos} from './records/social';
 import {allWorkouts} from './records/training';
@@ -25,12 +24,12 @@ async function* jsonArray(batches: AsyncIterable<object[]>) {
   yield '\n]\n';
 }
 
-async function* gpxFiles(db: Database, userId: string) {
+async function* gpxFiles(db: Database, routeWork: RouteWork, userId: string) {
   for await (const workouts of allWorkouts(db, userId)) {
     for (const workout of workouts.filter(({routeId}) => routeId)) {
-      const route = fittedRoute(await withRoute(db, workout));
+      const content = await routeWork.toGpx(await withRoute(db, workout));
       const name = `routes/${workout.date}-${workout.type}-${workout.id}.gpx`;
-      yield {name, content: toGpx(workout, route)};
+      yield {name, content};
     }
   }
 }
@@ -52,6 +51,7 @@ async function* photoFiles(db: Database, userId: string) {
 
 export async function* exportedFiles(
   db: Database,
+  routeWork: RouteWork,
   user: User,
 ): AsyncGenerator<ZipMember> {
   const account = JSON.stringify(accountSchema.parse(user), null, 2);
@@ -61,6 +61,6 @@ export async function* exportedFiles(
   for (const {name, batches} of recordFiles(db, user.id)) {
     yield {name: `records/${name}.json`, content: jsonArray(batches)};
   }
-  yield* gpxFiles(db, user.id);
+  yield* gpxFiles(db, routeWork, user.id);
   yield* photoFiles(db, user.id);
 }

@@ -14,6 +14,6 @@ export default async function accountExportRoutes(app: FastifyInstance) {
   route(app, exportAccount, async ({user, reply, now}) => {
     await enforceLimit(app.db, EXPORTS, user.id, now);
     offerDownload(reply, exportFileName(localDateAt(now, user.timeZone)));
-    return zipStream(exportedFiles(app.db, user), new Date(now));
+    return zipStream(exportedFiles(app.db, app.routeWork, user), new Date(now));
   });
 }

@@ -2,13 +2,16 @@ import {exportGpx, gpxFileName} from '@stridekin/core/api/imports';
 import type {FastifyInstance} from 'fastify';
 import {offerDownload} from '../../http/files';
 import {route} from '../../http/route';
-import {openWorkoutWithRoute} from '../workouts/historyLock';
-import {toGpx} from './toGpx';
+import {openWorkout} from '../workouts/historyLock';
+import {withRoute} from '../workouts/routeStorage';
 
 export default async function exportRoutes(app: FastifyInstance) {
+  const {db, routeWork} = app;
+
   route(app, exportGpx, async ({user, params, reply, now}) => {
-    const opened = await openWorkoutWithRoute(app.db, user, params.id, now);
-    offerDownload(reply, gpxFileName(opened.workout));
-    return toGpx(opened.workout, opened.route);
+    const workout = await openWorkout(db, user, params.id, now);
+    const gpx = await routeWork.toGpx(await withRoute(db, workout));
+    offerDownload(reply, gpxFileName(workout));
+    return gpx;
   });
 }

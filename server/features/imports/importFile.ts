@@ -2,6 +2,7 @@ import type {User} from '@stridekin/core/api/account';
 import type {FileOutcome} from '@stridekin/core/api/imports';
 import type {Database} from '../../db/database';
 import type {PreparedWorkout} from '../workouts/prepare';
+import type {RouteWork} from '../workouts/RouteWork';
 import {withWorkoutsLocked} from '../workouts/rows';
 import {admitWorkout} from '../workouts/store';
 import type {FileParser} from './FileParser';
@@ -12,6 +13,7 @@ const DELETED_EARLIER = 'You deleted this workout, so it was not brought back.';
 export interface Importer {
   db: Database;
   parser: FileParser;
+  routeWork: RouteWork;
   user: User;
   now: number;
 }
@@ -24,12 +26,13 @@ export interface FileEnding {
 
 async function admitAll(
   db: Database,
+  routeWork: RouteWork,
   workouts: PreparedWorkout[],
 ): Promise<FileEnding> {
   const outcomes = new Set<string>();
   const workoutIds: string[] = [];
   for (const workout of workouts) {
-    const {outcome, workoutId} = await admitWorkout(db, workout);
+    const {outcome, workoutId} = await admitWorkout(db, routeWork, workout);
     outcomes.add(outcome);
     if (workoutId) {
       workoutIds.push(workoutId);
@@ -49,13 +52,13 @@ async function admitAll(
  * Throws a `Refusal` if the file has none.
  */
 export async function importFile<Logged>(
-  {db, parser, user}: Importer,
+  {db, parser, routeWork, user}: Importer,
   file: WorkoutFile,
   log: (transaction: Database, ending: FileEnding) => Promise<Logged>,
 ): Promise<Logged> {
   const {id: userId, timeZone} = user;
   const workouts = await parser.parse({...file, userId, timeZone});
   return withWorkoutsLocked(db, userId, async transaction =>
-    log(transaction, await admitAll(transaction, workouts)),
+    log(transaction, await admitAll(transaction, routeWork, workouts)),
   );
 }

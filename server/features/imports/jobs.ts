@@ -8,12 +8,15 @@ import {
 } from './zip/zipImports';
 
 export default async function importJobs(app: FastifyInstance) {
-  const {db, jobs, services} = app;
+  const {db, jobs, routeWork, services} = app;
   // A thread of its own, so that a history never delays today's run.
   const parser = new FileParser(app, {threads: 1});
 
   jobs.handle(importZipJob, ({importId}) =>
-    advanceZipImport({db, parser, now: services.clock.now()}, importId),
+    advanceZipImport(
+      {db, parser, routeWork, now: services.clock.now()},
+      importId,
+    ),
   );
   jobs.everyMinute('resume_zip_imports', () => resumeZipImports(db));
   jobs.hourly('forget_broken_uploads', () =>

@@ -64,13 +64,13 @@ async function importUpload(
 }
 
 export default async function importRoutes(app: FastifyInstance) {
-  const {db} = app;
+  const {db, routeWork} = app;
   const threads = clamp(availableParallelism() - 2, 1, 4);
   const parser = new FileParser(app, {threads});
 
   route(app, uploadImport, async ({user, tokenKind, query, reply, now}) => {
     await enforceLimit(db, UPLOADS, user.id, now);
-    const importer = {db, parser, user, now};
+    const importer = {db, parser, routeWork, user, now};
     const upload = await receiveUpload(importer, reply);
     const logged = await importUpload(importer, upload, query.externalId);
     if (tokenKind === 'app') {

@@ -1,19 +1,15 @@
-import path from 'node:path';
-import {MINUTE_MS} from '@stridekin/core/clock';
 import type {FastifyInstance} from 'fastify';
-import {Piscina} from 'piscina';
-import type {Contents} from './print';
+import {ThreadPool} from '../../threads/ThreadPool';
+import type * as Print from './print';
 
-/** Lays documents out in a worker thread, so that no request or SOS waits. */
+/** Lays documents out in a worker thread. */
 export function createPrinter(app: FastifyInstance) {
-  const pool = new Piscina<Contents, Uint8Array>({
-    filename: path.join(__dirname, 'printThread.js'),
-    minThreads: 0,
-    maxThreads: 2,
-    idleTimeout: 10 * MINUTE_MS,
-  });
-  pool.on('error', err => app.log.error({err}, 'PDF thread failed'));
-  app.addHook('onClose', () => pool.close());
-
-  return async (contents: Contents) => Buffer.from(await pool.run(contents));
+  const size = {minThreads: 0, maxThreads: 2};
+  const threads = new ThreadPool<typeof Print>(
+    app,
+    require.resolve('./print'),
+    size,
+  );
+  return async (contents: Print.Contents) =>
+    Buffer.from(await threads.run('print', contents));
 }

@@ -1,21 +1,23 @@
 import type {WorkoutEdit} from '@stridekin/core/api/workouts';
 import {isOverTwiceAsLong} from '@stridekin/core/workout/duplicates';
-import {applyEdit, editRefusal} from '@stridekin/core/workout/edit';
 import type {Database} from '../../db/database';
 import {isFirstArrival} from '../../db/once';
-import {badRequest, notFound} from '../../http/errors';
-import {findWorkout, withRoute} from './queries';
+import {notFound} from '../../http/errors';
+import {findWorkout} from './queries';
 import {
   buryRecordings,
   buryUnseen,
   findRecording,
   longestRecordingOf,
 } from './recordings';
+import {withRoute} from './routeStorage';
+import type {RouteWork} from './RouteWork';
 import {removeWorkout, updateWorkout, withWorkoutsLocked} from './rows';
 
 /** An edit that was queued before its workout was deleted succeeds, idly. */
 export function changeWorkout(
   database: Database,
+  routeWork: RouteWork,
   userId: string,
   id: string,
   edit: WorkoutEdit,
@@ -31,12 +33,8 @@ export function changeWorkout(
     if (!(await isFirstArrival(db, userId, edit.editId))) {
       return;
     }
-    const before = await withRoute(db, workout);
-    const refusal = editRefusal(before, edit);
-    if (refusal) {
-      throw badRequest(refusal);
-    }
-    await updateWorkout(db, workout, applyEdit(before, edit));
+    const edited = await routeWork.edit(await withRoute(db, workout), edit);
+    await updateWorkout(db, workout, edited);
   });
 }
 

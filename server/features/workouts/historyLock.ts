@@ -4,10 +4,9 @@ import type {LocalDate} from '@stridekin/core/calendar';
 import {isDateLocked, oldestOpenDate} from '@stridekin/core/tiers';
 import {localDateAt} from '@stridekin/core/timeZone';
 import {lockExplanation} from '@stridekin/core/workout/lock';
-import {fittedRoute, type RoutedWorkout} from '@stridekin/core/workout/routed';
 import type {Database} from '../../db/database';
 import {notFound, upgradeNeeded} from '../../http/errors';
-import {findWorkout, withRoute, workoutsBetween} from './queries';
+import {findWorkout, workoutsBetween} from './queries';
 
 /** Null when the athlete's tier opens every date. */
 export function oldestOpenDateFor(user: User, now: number): LocalDate | null {
@@ -30,17 +29,6 @@ export async function openWorkout(
     throw upgradeNeeded(lockExplanation(workout.date, user.tier, today));
   }
   return workout;
-}
-
-/** The route comes fitted to the workout's distance, as it is shown. */
-export async function openWorkoutWithRoute(
-  db: Database,
-  user: User,
-  id: string,
-  now: number,
-): Promise<RoutedWorkout> {
-  const workout = await openWorkout(db, user, id, now);
-  return {workout, route: fittedRoute(await withRoute(db, workout))};
 }
 
 /** Leaves out the workouts that are locked. */

@@ -1,15 +1,8 @@
-import type {Workout} from '@stridekin/core/api/workouts';
 import {workoutFrom, type Arrival} from '@stridekin/core/workout/arrival';
-import {deflateRoute} from './routeStorage';
+import {deflateRoute, type PackedWorkout} from './routeStorage';
 
-/** Plain data, so that it can come from a worker thread. */
-export interface PreparedWorkout extends Pick<
-  Arrival,
-  'byHand' | 'statedType'
-> {
-  workout: Workout;
-  deflatedRoute: Uint8Array | null;
-}
+export type PreparedWorkout = PackedWorkout &
+  Pick<Arrival, 'byHand' | 'statedType'>;
 
 /** Does the work per point, which needs neither the database nor its lock. */
 export function prepareWorkout(arrival: Arrival): PreparedWorkout {

@@ -1,8 +1,6 @@
 import {workoutSchema, type Workout} from '@stridekin/core/api/workouts';
 import type {LocalDate} from '@stridekin/core/calendar';
-import type {RoutedWorkout} from '@stridekin/core/workout/routed';
 import type {Database} from '../../db/database';
-import {findRoute} from './routeStorage';
 
 // These ignore the history lock. To show a workout, go through historyLock.ts.
 
@@ -40,12 +38,4 @@ export function workoutsBetween(
     .orderBy('date')
     .orderBy('startAt')
     .execute();
-}
-
-export async function withRoute(
-  db: Database,
-  workout: Workout,
-): Promise<RoutedWorkout> {
-  const route = workout.routeId ? await findRoute(db, workout.id) : [];
-  return {workout, route};
 }

@@ -1,4 +1,6 @@
 import {constants, deflateRawSync, inflateRawSync} from 'node:zlib';
+import type {Workout} from '@stridekin/core/api/workouts';
+import {sum} from '@stridekin/core/numbers';
 import {
   decodeRoute,
   encodeRoute,
@@ -6,6 +8,12 @@ import {
 } from '@stridekin/core/track/routeCodec';
 import type {Route} from '@stridekin/core/track/types';
 import type {Database} from '../../db/database';
+
+/** Plain data, so that it can go to and from a worker thread. */
+export interface PackedWorkout {
+  workout: Workout;
+  deflatedRoute: Uint8Array | null;
+}
 
 // Twice as quick as the default level, for 7% more bytes.
 const QUICKLY = {level: constants.Z_BEST_SPEED};
@@ -22,19 +30,25 @@ const inflate = (deflated: Uint8Array): EncodedRoute =>
 export const inflateRoute = (deflated: Uint8Array): Route =>
   decodeRoute(inflate(deflated));
 
-export async function findEncodedRoute(db: Database, workoutId: string) {
+export const encodedRouteOf = ({deflatedRoute}: PackedWorkout) =>
+  deflatedRoute && inflate(deflatedRoute);
+
+export const pointCount = (packed: PackedWorkout) =>
+  sum(encodedRouteOf(packed)?.stretches ?? []);
+
+export async function withRoute(
+  db: Database,
+  workout: Workout,
+): Promise<PackedWorkout> {
+  if (!workout.routeId) {
+    return {workout, deflatedRoute: null};
+  }
   const row = await db
     .selectFrom('routes')
     .select('deflated')
-    .where('workoutId', '=', workoutId)
+    .where('workoutId', '=', workout.id)
     .executeTakeFirst();
-  return row ? inflate(row.deflated) : null;
-}
-
-/** Empty when the workout has none. */
-export async function findRoute(db: Database, workoutId: string) {
-  const encoded = await findEncodedRoute(db, workoutId);
-  return encoded ? decodeRoute(encoded) : [];
+  return {workout, deflatedRoute: row?.deflated ?? null};
 }
 
 export function routeUpsert(

@@ -7,33 +7,30 @@ import {
   listWorkoutsBetween,
   uploadWorkout,
 } from '@stridekin/core/api/workouts';
-import {splitsOf, zonesOf} from '@stridekin/core/workout/analysis';
 import type {FastifyInstance} from 'fastify';
 import {MEGABYTE} from '../../http/files';
 import {route} from '../../http/route';
 import {changeWorkout, discardWorkout} from './changes';
 import {historyBetween, historyPage} from './history';
 import {openWorkout} from './historyLock';
-import {prepareWorkout} from './prepare';
-import {withRoute} from './queries';
-import {findEncodedRoute} from './routeStorage';
+import {encodedRouteOf, withRoute} from './routeStorage';
 import {storeWorkout} from './store';
-import {arrivalOf} from './upload';
 
 const UPLOAD_LIMIT_BYTES = 8 * MEGABYTE;
 
 export default async function workoutRoutes(app: FastifyInstance) {
-  const {db} = app;
+  const {db, routeWork} = app;
 
   route(
     app,
     uploadWorkout,
-    async call => storeWorkout(db, prepareWorkout(arrivalOf(call.body, call))),
+    async call =>
+      storeWorkout(db, routeWork, await routeWork.prepare(call.body, call)),
     {bodyLimit: UPLOAD_LIMIT_BYTES},
   );
 
   route(app, editWorkout, ({user, params, body}) =>
-    changeWorkout(db, user.id, params.id, body),
+    changeWorkout(db, routeWork, user.id, params.id, body),
   );
 
   route(app, deleteWorkout, ({user, params, now}) =>
@@ -50,16 +47,12 @@ export default async function workoutRoutes(app: FastifyInstance) {
 
   route(app, getWorkout, async ({user, params, now}) => {
     const workout = await openWorkout(db, user, params.id, now);
-    const routed = await withRoute(db, workout);
-    return {
-      ...workout,
-      splits: splitsOf(routed, user.units),
-      hrZonesS: zonesOf(routed, user).seconds,
-    };
+    const packed = await withRoute(db, workout);
+    return {...workout, ...(await routeWork.analyse(packed, user))};
   });
 
   route(app, getWorkoutRoute, async ({user, params, now}) => {
     const workout = await openWorkout(db, user, params.id, now);
-    return {route: await findEncodedRoute(db, workout.id)};
+    return {route: encodedRouteOf(await withRoute(db, workout))};
   });
 }

@@ -1,12 +1,11 @@
 import type {Workout} from '@stridekin/core/api/workouts';
-import type {RoutedWorkout} from '@stridekin/core/workout/routed';
 import type {QueryCreator} from 'kysely';
 import {withLock, type Database} from '../../db/database';
 import type {Tables} from '../../db/tables';
 import type {PreparedWorkout} from './prepare';
 import {rememberRecording} from './recordings';
 import {bestEffortsInsert, recountAround, replaceBestEfforts} from './rollups';
-import {deflateRoute, routeUpsert} from './routeStorage';
+import {routeUpsert, type PackedWorkout} from './routeStorage';
 
 /** Every write below runs inside this, one at a time for each athlete. */
 export function withWorkoutsLocked<Result>(
@@ -53,20 +52,19 @@ export async function insertWorkout(
   await recountAround(db, workout);
 }
 
+/** Without a route, the stored one stays. */
 export async function updateWorkout(
   db: Database,
   before: Workout,
-  {workout, route}: RoutedWorkout,
+  {workout, deflatedRoute}: PackedWorkout,
 ): Promise<void> {
   await db
     .updateTable('workouts')
     .set(toRow(workout))
     .where('id', '=', before.id)
     .execute();
-  const changedRoute =
-    workout.routeId !== before.routeId && deflateRoute(route);
-  if (changedRoute) {
-    await routeUpsert(db, workout.id, changedRoute).execute();
+  if (deflatedRoute) {
+    await routeUpsert(db, workout.id, deflatedRoute).execute();
   }
   await replaceBestEfforts(db, workout);
   await recountAround(db, workout);

@@ -1,24 +1,24 @@
-import {isDeepStrictEqual} from 'node:util';
 import type {ResponseOf} from '@stridekin/core/api/endpoint';
 import type {uploadWorkout} from '@stridekin/core/api/workouts';
 import {findMatch, type Match} from '@stridekin/core/workout/duplicates';
-import {mergeWorkouts} from '@stridekin/core/workout/merge';
-import {haveSameRoute, revise} from '@stridekin/core/workout/routed';
+import {haveSameRoute} from '@stridekin/core/workout/routed';
 import type {Database} from '../../db/database';
 import type {PreparedWorkout} from './prepare';
-import {findWorkout, withRoute} from './queries';
+import {findWorkout} from './queries';
 import {
   longestRecordingOf,
   recordingsLike,
   rememberRecording,
 } from './recordings';
-import {inflateRoute} from './routeStorage';
+import {withRoute} from './routeStorage';
+import type {RouteWork} from './RouteWork';
 import {insertWorkout, updateWorkout, withWorkoutsLocked} from './rows';
 
 export type Stored = ResponseOf<typeof uploadWorkout>;
 
 async function joinMatch(
   db: Database,
+  routeWork: RouteWork,
   {workoutId, isRepeat}: Match,
   {workout, deflatedRoute}: PreparedWorkout,
 ): Promise<Stored['outcome']> {
@@ -30,16 +30,16 @@ async function joinMatch(
   if (isRepeat) {
     return 'duplicate';
   }
-  // Unpacking a long route holds up other requests, so a copy is left packed.
-  const needsRoutes = !haveSameRoute(stored, workout);
-  const before = needsRoutes
-    ? await withRoute(db, stored)
-    : {workout: stored, route: []};
-  const route = needsRoutes && deflatedRoute ? inflateRoute(deflatedRoute) : [];
-  const longest = await longestRecordingOf(db, stored.id);
-  const merged = mergeWorkouts(before, {workout, route}, longest);
-  // A stored route is rounded, so what is read off it again may differ a little.
-  if (isDeepStrictEqual(merged.workout, revise(before, {}).workout)) {
+  // A copy of the stored route has nothing to add, so both are left packed.
+  const isCopy = haveSameRoute(stored, workout);
+  const merged = await routeWork.merge(
+    isCopy
+      ? {workout: stored, deflatedRoute: null}
+      : await withRoute(db, stored),
+    {workout, deflatedRoute: isCopy ? null : deflatedRoute},
+    await longestRecordingOf(db, stored.id),
+  );
+  if (!merged) {
     return 'duplicate';
   }
   await updateWorkout(db, stored, merged);
@@ -52,6 +52,7 @@ async function joinMatch(
  */
 export async function admitWorkout(
   db: Database,
+  routeWork: RouteWork,
   prepared: PreparedWorkout,
 ): Promise<Stored> {
   const {workout, byHand, statedType} = prepared;
@@ -61,7 +62,7 @@ export async function admitWorkout(
     await insertWorkout(db, prepared);
     return {outcome: 'imported', workoutId: workout.id};
   }
-  const outcome = await joinMatch(db, match, prepared);
+  const outcome = await joinMatch(db, routeWork, match, prepared);
   if (!known.some(({id}) => id === workout.id)) {
     await rememberRecording(db, prepared, match.workoutId);
   }
@@ -70,9 +71,10 @@ export async function admitWorkout(
 
 export function storeWorkout(
   database: Database,
+  routeWork: RouteWork,
   prepared: PreparedWorkout,
 ): Promise<Stored> {
   return withWorkoutsLocked(database, prepared.workout.userId, db =>
-    admitWorkout(db, prepared),
+    admitWorkout(db, routeWork, prepared),
   );
 }

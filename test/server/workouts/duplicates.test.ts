@@ -24,7 +24,8 @@ async function importRun(fields = {}) {
     ...at('07:01:10'),
     ...fields,
   });
-  return (await storeWorkout(server.db, prepareWorkout(arrival))).outcome;
+  const {db, routeWork} = server.app;
+  return (await storeWorkout(db, routeWork, prepareWorkout(arrival))).outcome;
 }
 
 const history = async () => (await ana.get('/workouts')).body.items;

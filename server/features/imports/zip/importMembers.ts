@@ -103,7 +103,7 @@ async function importMember(
 
 /** False when none is left. Each file is settled alone, so a step can resume. */
 async function importNextMembers(
-  {db, parser, now}: Omit<Importer, 'user'>,
+  {db, parser, routeWork, now}: Omit<Importer, 'user'>,
   importId: string,
 ): Promise<boolean> {
   const members = await nextMembers(db, importId);
@@ -116,7 +116,7 @@ async function importNextMembers(
   let bytesLeft = PACKED_BYTES_PER_STEP;
   for (const member of members) {
     if (member.archiveId === first.archiveId && bytesLeft > 0) {
-      await importMember({db, parser, user, now}, zip, member);
+      await importMember({db, parser, routeWork, user, now}, zip, member);
       bytesLeft -= member.entry.compressedSize;
     }
   }

@@ -1,4 +1,4 @@
 // A worker thread does not inherit the TypeScript loader.
 require('tsx/cjs');
 
-module.exports = require('./print').print;
+module.exports = require('./task').carryOut;

@@ -1,4 +1,0 @@
-// A worker thread does not inherit the TypeScript loader.
-require('tsx/cjs');
-
-module.exports = require('./parseFile').parseFile;
