@@ -15,6 +15,7 @@ export const inboxItemSchema = z.object({
     'timerFired',
     'invite',
     'joined',
+    'left',
     'message',
   ]),
   from: contactSchema,

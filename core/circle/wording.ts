@@ -13,6 +13,7 @@ const HEADLINES: Record<InboxKind, (name: string) => string> = {
   timerFired: () => 'Your back-by time has passed',
   invite: name => `${name} invited you to their circle`,
   joined: name => `${name} joined your circle`,
+  left: name => `${name} left your circle`,
   message: name => name,
 };
 
@@ -28,6 +29,7 @@ const DETAILS: Record<InboxKind, string> = {
   timerFired: 'Your timer has raised an alert. Cancel it if you are safe.',
   invite: 'Accept to see their live location and get their alerts.',
   joined: 'They now get your alerts.',
+  left: 'They no longer get your alerts.',
   message: '',
 };
 

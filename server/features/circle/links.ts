@@ -58,8 +58,16 @@ export async function accept(
   });
 }
 
-/** Either side may end a link. The member loses the athlete's alerts with it. */
-export async function endLink(db: Database, user: Account, linkId: string) {
+/**
+ * Either side may end a link. The member loses the athlete's alerts with it.
+ * With `tellAt`, an athlete hears of a member who leaves; a block stays silent.
+ */
+export async function endLink(
+  db: Database,
+  user: Account,
+  linkId: string,
+  {tellAt}: {tellAt?: number} = {},
+) {
   const link = await db
     .selectFrom('circleLinks')
     .select('ownerId')
@@ -90,6 +98,16 @@ export async function endLink(db: Database, user: Account, linkId: string) {
         .where('userId', '=', ended.memberId)
         .where('alertId', 'is not', null)
         .execute();
+    }
+    if (tellAt && ended?.memberId === user.id) {
+      await postItems(transaction, [
+        {
+          kind: 'left',
+          userId: link.ownerId,
+          senderId: user.id,
+          createdAt: isoAt(tellAt),
+        },
+      ]);
     }
     await signalChange(transaction, 'circle', [...affected]);
     await signalChange(transaction, 'alerts', [...affected]);

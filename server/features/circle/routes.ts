@@ -26,5 +26,7 @@ export default async function circleRoutes(app: FastifyInstance) {
     return {id, status: 'active' as const};
   });
 
-  route(app, endCircleLink, ({user, params}) => endLink(db, user, params.id));
+  route(app, endCircleLink, ({user, params, now}) =>
+    endLink(db, user, params.id, {tellAt: now}),
+  );
 }

@@ -57,6 +57,7 @@ export function itemNotification(item: InboxItem): SystemNotification | null {
     case 'invite':
       return leadingTo('circle?pane=pending');
     case 'joined':
+    case 'left':
       return leadingTo('circle?pane=members');
   }
 }

@@ -120,6 +120,20 @@ test('after declining, leaving or removal, the old invite is useless', async () 
   expect((await circleAs(ana)).members).toMatchObject([{name: 'Ben'}]);
 });
 
+test('the athlete is told once of a member who leaves, and never of a block', async () => {
+  const [ana, ben, cleo, dev] = await circleOf(server, 'Ben', 'Cleo', 'Dev');
+
+  await ben.delete(`/circle/links/${ben.linkId}`);
+  await ben.delete(`/circle/links/${ben.linkId}`);
+  await ana.delete(`/circle/links/${cleo.linkId}`);
+  await dev.put(`/blocks/${ana.id}`);
+
+  expect((await circleAs(ana)).members).toEqual([]);
+  expect((await ana.get('/inbox')).body.items).toMatchObject([
+    {kind: 'left', from: {name: 'Ben'}},
+  ]);
+});
+
 test('oneself and a member cannot be invited, and no one can be pestered', async () => {
   const [ana, ben] = await circleOf(server, 'Ben');
   expect((await invite(ana, ana.email)).status).toBe(400);

@@ -20,6 +20,7 @@ const LOOKS: Record<InboxKind, Pick<ListRowProps, 'icon' | 'iconColor'>> = {
   responding: {icon: 'hands-helping', iconColor: 'green'},
   invite: {icon: 'envelope'},
   joined: {icon: 'user-check'},
+  left: {icon: 'user-minus'},
   message: {icon: 'comment'},
 };
 

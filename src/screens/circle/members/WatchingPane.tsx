@@ -52,7 +52,8 @@ export function WatchingPane({circle}: {circle: Circle}) {
           }
           parting={{
             title: `Leave ${athlete.name}'s circle?`,
-            message: 'You stop seeing their location and getting their alerts.',
+            message:
+              'You stop seeing their location and getting their alerts. They are told, so that they do not count on you.',
             confirmLabel: 'Leave circle',
           }}
         />
