@@ -13,6 +13,7 @@ import {colors, radius, shadow, space} from '../theme';
 import {useProvided} from './useProvided';
 
 type Tone = 'done' | 'problem';
+/** An empty message takes the present one down. */
 type ShowNotice = (message: string, tone?: Tone) => void;
 
 const SHOWN_MS: Record<Tone, number> = {done: 3500, problem: 8000};
@@ -25,13 +26,13 @@ export function NoticeProvider({children}: PropsWithChildren) {
   const {top} = useSafeAreaInsets();
 
   const show = useCallback<ShowNotice>((message, tone = 'done') => {
-    setNotice({message, tone});
-    AccessibilityInfo.announceForAccessibility(message);
+    setNotice(message ? {message, tone} : undefined);
   }, []);
 
   // Reading takes real time, whatever the app's clock is doing.
   useEffect(() => {
     if (notice) {
+      AccessibilityInfo.announceForAccessibility(notice.message);
       const hide = () => setNotice(undefined);
       const timer = setTimeout(hide, SHOWN_MS[notice.tone]);
       return () => clearTimeout(timer);

@@ -4,8 +4,8 @@ import {useNotice} from '../contexts/NoticeContext';
 import {Failure, messageOf} from '../tasks/Failure';
 
 /**
- * Runs what the athlete asked for and shows a failure as a notice. A second tap
- * while it is under way is ignored, unless runs may `overlap`.
+ * Runs what the athlete asked for and shows a failure as a notice, until they try
+ * again. A second tap while it is under way is ignored, unless runs may `overlap`.
  */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => unknown,
@@ -15,6 +15,7 @@ export function useAction<Args extends unknown[]>(
   const {crashReports} = useRecordingDevice();
   const [isBusy, setIsBusy] = useState(false);
   const isRunning = useRef(false);
+  const hasFailed = useRef(false);
   const latestAction = useRef(action);
   latestAction.current = action;
 
@@ -22,6 +23,10 @@ export function useAction<Args extends unknown[]>(
     async (...args: Args) => {
       if (isRunning.current && !overlap) {
         return;
+      }
+      if (hasFailed.current) {
+        hasFailed.current = false;
+        showNotice('');
       }
       try {
         const result = latestAction.current(...args);
@@ -31,6 +36,7 @@ export function useAction<Args extends unknown[]>(
           await result;
         }
       } catch (error) {
+        hasFailed.current = true;
         showNotice(messageOf(error), 'problem');
         if (!(error instanceof Failure)) {
           crashReports.record(error);
