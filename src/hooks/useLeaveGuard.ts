@@ -6,7 +6,10 @@ import {useDialogs} from '../contexts/DialogContext';
  * Asks before the athlete leaves typed text behind. After saving, call the
  * returned function and then navigate.
  */
-export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
+export function useLeaveGuard(
+  hasUnsavedChanges: boolean,
+  onLeave?: () => void,
+): () => void {
   const navigation = useNavigation();
   const {confirm} = useDialogs();
   const isSaved = useRef(false);
@@ -21,6 +24,7 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
         destructive: true,
       }));
     if (mayLeave) {
+      onLeave?.();
       navigation.dispatch(data.action);
     }
   });

@@ -8,6 +8,7 @@ import {Observable} from './Observable';
 import {Outbox} from './outbox/Outbox';
 import {SharedBackground} from './SharedBackground';
 import {SharedLocation} from './SharedLocation';
+import {KeptState} from './storage/KeptState';
 import {Shelf} from './storage/Shelf';
 
 export type SessionDevice = RecordingDevice &
@@ -28,6 +29,8 @@ export class Session {
   readonly isOnline = new Observable(true);
   /** This user's part of the device's storage. */
   readonly shelf: Shelf;
+  /** What the athlete has typed and not sent, by where they typed it. */
+  readonly drafts: KeptState<Record<string, unknown>>;
   readonly api: ApiClient;
   readonly outbox: Outbox;
   readonly queries: QueryClient;
@@ -45,6 +48,7 @@ export class Session {
     const {clock, files, permissions} = device;
     this.shelf = new Shelf(device.storage).within('users').within(userId);
     this.cacheShelf = this.shelf.within('cache');
+    this.drafts = new KeptState(this.shelf, 'drafts', {});
     this.api = new ApiClient(device, this.token);
     this.location = new SharedLocation(device.location);
     this.background = new SharedBackground(device.background, permissions);

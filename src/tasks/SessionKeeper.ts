@@ -69,7 +69,7 @@ export class SessionKeeper<Person extends {id: string}> {
 
   private async open(user: Person, token: string | null): Promise<void> {
     const session = new Session(this.device, user.id);
-    await session.outbox.load();
+    await Promise.all([session.outbox.load(), session.drafts.load()]);
     session.token.set(token);
     let previous = token;
     this.stopFollowingToken = session.token.subscribe(current => {

@@ -2,6 +2,7 @@ import type {LocalDate} from '@stridekin/core/calendar';
 import {goalFromToday} from '@stridekin/core/fitness/alternatives';
 import type {Plan} from '@stridekin/core/plan/types';
 import type {Units} from '@stridekin/core/units';
+import {useState} from 'react';
 import {usePlan} from '../../api/plan';
 import {usePlanWrites} from '../../api/planWrites';
 import {NotLoaded} from '../../components/Loaded';
@@ -11,7 +12,7 @@ import {useNotice} from '../../contexts/NoticeContext';
 import {useToday} from '../../hooks/useTime';
 import type {ScreenProps} from '../../navigation/routes';
 import {answersFor, emptyDraft, goalOf, type Draft} from './draft';
-import {Questionnaire} from './Questionnaire';
+import {Questionnaire, type Progress} from './Questionnaire';
 import {distanceQuestion, goalQuestion} from './questions/goal';
 import {previewQuestion} from './questions/preview';
 import {dateQuestion} from './questions/raceDate';
@@ -55,9 +56,10 @@ export function ChangeGoalScreen({
   const {setGoal} = usePlanWrites();
   const showNotice = useNotice();
   const today = useToday();
+  const [progress, setProgress] = useState<Progress>();
 
-  async function finish(draft: Draft) {
-    const goal = goalOf(draft, today);
+  async function finish(answers: Draft) {
+    const goal = goalOf(answers, today);
     if (goal) {
       await setGoal(goal);
       showNotice('Your plan is ready.');
@@ -72,13 +74,15 @@ export function ChangeGoalScreen({
       </Screen>
     );
   }
+  const draft = {
+    ...emptyDraft(displayName, units),
+    ...(plan && presentAnswers(plan, part, today, units)),
+  };
   return (
     <Questionnaire
       questions={QUESTIONS[part]}
-      initial={{
-        ...emptyDraft(displayName, units),
-        ...(plan && presentAnswers(plan, part, today, units)),
-      }}
+      progress={progress ?? {draft, page: 0}}
+      onProgress={setProgress}
       plan={plan}
       finishLabel="Use this plan"
       onFinish={finish}

@@ -1,9 +1,10 @@
 import {cleanText} from '@stridekin/core/text';
 import {usePlanWrites} from '../../api/planWrites';
 import {useAthlete, useChangeSettings} from '../../contexts/AthleteContext';
+import {useDraft} from '../../hooks/useDraft';
 import {useToday} from '../../hooks/useTime';
 import {emptyDraft, goalOf, type Draft} from './draft';
-import {Questionnaire} from './Questionnaire';
+import {Questionnaire, type Progress} from './Questionnaire';
 import {nameQuestion, unitsQuestion} from './questions/aboutYou';
 import {distanceQuestion, optionalGoalQuestion} from './questions/goal';
 import {locationQuestion} from './questions/location';
@@ -28,6 +29,8 @@ export function OnboardingScreen() {
   const changeSettings = useChangeSettings();
   const {setGoal} = usePlanWrites();
   const today = useToday();
+  // Granting location in the phone's settings can restart the app.
+  const [progress, setProgress] = useDraft<Progress>('onboarding');
 
   async function finish(draft: Draft) {
     const goal = goalOf(draft, today);
@@ -39,12 +42,14 @@ export function OnboardingScreen() {
       units: draft.units,
       onboarded: true,
     });
+    setProgress(undefined);
   }
 
   return (
     <Questionnaire
       questions={QUESTIONS}
-      initial={emptyDraft(displayName, units)}
+      progress={progress ?? {draft: emptyDraft(displayName, units), page: 0}}
+      onProgress={setProgress}
       plan={null}
       finishLabel="Finish"
       onFinish={finish}

@@ -14,9 +14,15 @@ import type {Question} from './questions/Question';
 
 const CONTROL = {disc: 'orange', color: 'text', size: 60} as const;
 
+export interface Progress {
+  draft: Draft;
+  page: number;
+}
+
 interface QuestionnaireProps {
   questions: Question[];
-  initial: Draft;
+  progress: Progress;
+  onProgress(progress: Progress): void;
   plan: Plan | null;
   finishLabel: string;
   onFinish(draft: Draft): Promise<void>;
@@ -45,13 +51,12 @@ function useSystemBack(goBack?: () => void) {
 /** Asks one question a page. */
 export function Questionnaire(props: QuestionnaireProps) {
   const today = useToday();
-  const [draft, setDraft] = useState(props.initial);
-  const [page, setPage] = useState(0);
+  const {draft, page} = props.progress;
   const [hasTried, setHasTried] = useState(false);
 
   function turnTo(next: number) {
     setHasTried(false);
-    setPage(next);
+    props.onProgress({draft, page: next});
   }
   const goBack = page > 0 ? () => turnTo(page - 1) : props.onLeave;
   useSystemBack(goBack);
@@ -119,7 +124,9 @@ export function Questionnaire(props: QuestionnaireProps) {
         <question.Answer
           {...situation}
           error={error}
-          onChange={answers => setDraft({...draft, ...answers})}
+          onChange={answers =>
+            props.onProgress({draft: {...draft, ...answers}, page})
+          }
           onNext={goOn}
         />
       </ScrollBody>

@@ -10,6 +10,7 @@ import {saveWorkoutEdit} from '../../api/workoutWrites';
 import {Button} from '../../components/Button';
 import {FormText} from '../../components/forms/TextField';
 import {useFormValue} from '../../components/forms/useFormValue';
+import {useKeptField} from '../../components/forms/useKeptField';
 import {NotLoaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
@@ -33,14 +34,15 @@ function EditForm({routed, startsAtNotes}: EditFormProps) {
   const navigation = useNavigation();
   const {outbox} = useSession();
   const {units} = useAthlete();
-  const {title, type, notes, distanceM} = routed.workout;
+  const {id, title, type, notes, distanceM} = routed.workout;
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(editForm),
     defaultValues: {title, type, notes},
   });
   const chosenType = useFormValue(control, 'type');
   const {isDirty, dirtyFields} = formState;
-  const allowLeaving = useLeaveGuard(isDirty);
+  const forgetNotes = useKeptField(control, 'notes', `notes/${id}`);
+  const allowLeaving = useLeaveGuard(isDirty, forgetNotes);
 
   const save = handleSubmit(async form => {
     if (isDirty) {

@@ -12,7 +12,7 @@ import {BackByReminder} from './BackByReminder';
 import type {CircleSocket} from './CircleSocket';
 import {without, type CircleTask} from './CircleTask';
 import {Duty} from './Duty';
-import {KeptState} from './KeptState';
+import {KeptState} from '../storage/KeptState';
 
 export interface Timer {
   id: string;

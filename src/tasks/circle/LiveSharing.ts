@@ -13,7 +13,7 @@ import type {Session} from '../Session';
 import type {CircleSocket} from './CircleSocket';
 import {without, type CircleTask} from './CircleTask';
 import {Duty} from './Duty';
-import {KeptState} from './KeptState';
+import {KeptState} from '../storage/KeptState';
 
 export interface RunningWorkout {
   id: string;

@@ -10,7 +10,7 @@ import type {Session} from '../Session';
 import type {CircleSocket} from './CircleSocket';
 import type {CircleTask} from './CircleTask';
 import {alarmNotification, itemNotification} from './inboxNotifications';
-import {KeptState} from './KeptState';
+import {KeptState} from '../storage/KeptState';
 
 const IDS_REMEMBERED = 500;
 const ALARM_BUZZES = 5;

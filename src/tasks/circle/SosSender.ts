@@ -14,7 +14,7 @@ import type {Session} from '../Session';
 import type {CircleSocket} from './CircleSocket';
 import {without, type CircleTask} from './CircleTask';
 import {Duty, recentFix} from './Duty';
-import {KeptState} from './KeptState';
+import {KeptState} from '../storage/KeptState';
 
 export interface OwnSos {
   id: string;

@@ -7,11 +7,12 @@ import {
 } from '@stridekin/core/api/coach';
 import {SECOND_MS, type Cancel} from '@stridekin/core/clock';
 import {referralFor} from '@stridekin/core/coach/referral';
-import {KeptState} from '../circle/KeptState';
 import {messageOf} from '../Failure';
 import {newId} from '../newId';
-import {Observable} from '../Observable';
 import type {Session, Task} from '../Session';
+import {KeptState} from '../storage/KeptState';
+
+export const QUESTION_DRAFT = 'coach';
 
 const TIMEOUT_MS = (LONGEST_ANSWER_S + 10) * SECOND_MS;
 const INTERRUPTED = 'The app closed before the coach had answered.';
@@ -30,7 +31,6 @@ const isUnderWay = ({reply, problem}: OpenQuestion) => !reply && !problem;
 
 /** Keeps each question until it is answered, whatever screen is in front. */
 export class CoachChat implements Task {
-  readonly draft = new Observable('');
   readonly state: KeptState<{questions: OpenQuestion[]}>;
   readonly ready: Promise<void>;
   readonly stop: Cancel;
@@ -80,7 +80,9 @@ export class CoachChat implements Task {
 
   /** Moves a question that failed back into the input. */
   takeBack({id, text}: OpenQuestion): void {
-    this.draft.set(`${text} ${this.draft.get()}`.trim());
+    const {drafts} = this.session;
+    const typed = drafts.get()[QUESTION_DRAFT] ?? '';
+    drafts.change({[QUESTION_DRAFT]: `${text} ${typed}`.trim()});
     this.forget([id]);
   }
 

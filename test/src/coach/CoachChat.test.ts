@@ -6,8 +6,14 @@ const ANSWERED = {status: 200, body: {reply: {text: 'Keep it easy.'}}};
 
 function chatWith(answer, overrides = {}) {
   const device = createTestDevice({network: testNetwork(answer), ...overrides});
-  const chat = new Session(device, 'ana').task(createCoachChat);
-  return {...device, chat, questions: () => chat.state.get().questions};
+  const session = new Session(device, 'ana');
+  const chat = session.task(createCoachChat);
+  return {
+    ...device,
+    session,
+    chat,
+    questions: () => chat.state.get().questions,
+  };
 }
 
 test('a question cut off by a restart waits for a retry under the same id', async () => {
@@ -37,13 +43,16 @@ test('a double tap asks once', async () => {
 
 test('a failed question can go back into the input, beside what is there', async () => {
   const failure = {code: 'coach_failed', message: 'Not counted.'};
-  const {chat, questions} = chatWith(() => ({status: 503, body: failure}));
+  const {session, chat, questions} = chatWith(() => ({
+    status: 503,
+    body: failure,
+  }));
   await chat.ask('How far?');
   expect(questions()[0].problem).toBe('Not counted.');
 
-  chat.draft.set('And how fast?');
+  session.drafts.change({coach: 'And how fast?'});
   chat.takeBack(questions()[0]);
-  expect(chat.draft.get()).toBe('How far? And how fast?');
+  expect(session.drafts.get().coach).toBe('How far? And how fast?');
   expect(questions()).toEqual([]);
 });
 

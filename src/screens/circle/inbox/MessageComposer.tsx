@@ -1,14 +1,12 @@
 import type {Contact} from '@stridekin/core/api/circle';
 import {sendCircleMessage} from '@stridekin/core/api/inbox';
-import {useState} from 'react';
 import {useSendMessage} from '../../../api/inbox';
 import {Composer} from '../../../components/chat/Composer';
-import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
+import {useDraft} from '../../../hooks/useDraft';
 
 export function MessageComposer({to}: {to: Contact}) {
-  const [draft, setDraft] = useState('');
+  const [draft = '', setDraft] = useDraft<string>(`message/${to.id}`);
   const sendMessage = useSendMessage();
-  useLeaveGuard(draft.trim() !== '');
   return (
     <Composer
       placeholder="Write a short note"

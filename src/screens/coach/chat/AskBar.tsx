@@ -7,8 +7,9 @@ import {Composer} from '../../../components/chat/Composer';
 import {Icon} from '../../../components/Icon';
 import {Tappable} from '../../../components/Tappable';
 import {useIsOnline} from '../../../contexts/SessionContext';
+import {useDraft} from '../../../hooks/useDraft';
 import {useIsTyping} from '../../../hooks/useIsTyping';
-import {useObservable} from '../../../hooks/useObservable';
+import {QUESTION_DRAFT} from '../../../tasks/coach/CoachChat';
 import {colors, radius, space, TOUCH_SIZE} from '../../../theme';
 import {Suggestions} from './Suggestions';
 
@@ -28,7 +29,7 @@ function StopAdvice() {
 
 export function AskBar({usage}: {usage: CoachAccess | undefined}) {
   const chat = useCoachChat();
-  const draft = useObservable(chat.draft);
+  const [draft = '', setDraft] = useDraft<string>(QUESTION_DRAFT);
   const isOnline = useIsOnline();
   const isTyping = useIsTyping() || draft !== '';
   const isLocked = usage?.remaining === 0;
@@ -48,7 +49,7 @@ export function AskBar({usage}: {usage: CoachAccess | undefined}) {
         rule={questionField}
         draft={draft}
         isLocked={isLocked}
-        onChange={chat.draft.set}
+        onChange={setDraft}
         onSend={ask}
       />
       {usage && (

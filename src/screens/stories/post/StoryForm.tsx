@@ -10,6 +10,7 @@ import {saveStory} from '../../../api/storyWrites';
 import {Button} from '../../../components/Button';
 import {FormText} from '../../../components/forms/TextField';
 import {ToggleRow} from '../../../components/forms/ToggleRow';
+import {useKeptField} from '../../../components/forms/useKeptField';
 import {Screen} from '../../../components/Screen';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useSession} from '../../../contexts/SessionContext';
@@ -51,7 +52,15 @@ export function StoryForm({routed, firstPhoto}: StoryFormProps) {
     mode: 'onChange',
   });
   const length = countCharacters(watch('caption') ?? '');
-  const allowLeaving = useLeaveGuard(length > 0 || photo !== firstPhoto);
+  const forgetCaption = useKeptField(
+    control,
+    'caption',
+    `caption/${routed?.workout.id ?? ''}`,
+  );
+  const allowLeaving = useLeaveGuard(
+    length > 0 || photo !== firstPhoto,
+    forgetCaption,
+  );
   const lacksPhoto = formState.isSubmitted && !photo && !routed;
 
   async function post({caption}: {caption: string}) {

@@ -1,5 +1,5 @@
 import {Observable} from '../Observable';
-import type {Shelf} from '../storage/Shelf';
+import type {Shelf} from './Shelf';
 
 /** State that survives a restart. It changes at once, and is stored behind. */
 export class KeptState<State extends object> extends Observable<State> {
