@@ -29,7 +29,7 @@ export const DEMO_PEOPLE = {
     tier: 'free',
     units: 'km',
     birthYear: 1961,
-    about: 'No goal · watches over Ana',
+    about: 'No goal · watches over Ana and Leo',
   },
 } as const;
 

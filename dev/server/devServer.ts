@@ -9,6 +9,7 @@ import {serve} from '../../server/serve';
 import {readSettings} from '../../server/settings';
 import {localVerifier} from '../billing/localVerifier';
 import {scriptedCoach} from '../coach/scriptedCoach';
+import {startLiveRunner} from '../demo/liveRunner';
 import {seedDemoAccounts} from '../demo/seedDemoAccounts';
 import {openMailbox} from './mailbox';
 
@@ -35,5 +36,13 @@ export async function startDevServer(environment: Environment) {
     options: {prefix: '/dev'},
   });
   await seedDemoAccounts(app);
-  return {url: await serve(app), close: () => app.close().then(mailbox.close)};
+  const stopLiveRunner = await startLiveRunner(app);
+  return {
+    url: await serve(app),
+    async close() {
+      stopLiveRunner();
+      await app.close();
+      await mailbox.close();
+    },
+  };
 }

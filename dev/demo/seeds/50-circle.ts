@@ -7,7 +7,12 @@ import {cancelAlert, raiseAlert} from '../../../server/features/alerts/alerts';
 import {recordAnswer} from '../../../server/features/alerts/reports';
 import {accept} from '../../../server/features/circle/links';
 import {sendMessage} from '../../../server/features/inbox/messages';
-import type {DemoAccount, DemoWorld} from '../DemoAccount';
+import {
+  createDemoAccount,
+  type DemoAccount,
+  type DemoWorld,
+} from '../DemoAccount';
+import {LIVE_RUNNER} from '../liveRunner';
 
 const invite = (athlete: DemoAccount, {user: {email}}: DemoAccount) =>
   athlete.call(inviteToCircle, {body: {email}});
@@ -40,6 +45,10 @@ export default async function seedCircles(world: DemoWorld) {
   await join(ana, rosa, now - 40 * DAY_MS);
   await join(ana, ben, now - 23 * DAY_MS);
   await join(ben, ana, now - 22 * DAY_MS);
+  const leo = await createDemoAccount(world.app, LIVE_RUNNER, world.timeZone);
+  for (const member of [rosa, ana, ben]) {
+    await join(leo, member, now - 20 * DAY_MS);
+  }
   await comeHomeLate(
     momentOfWallTime(`${addDays(world.today, -9)}T09:00`, world.timeZone),
   );
