@@ -2,7 +2,13 @@ import type {Workout} from '../api/workouts';
 import {addDays, daysBetween} from '../calendar';
 import {formatDateRange} from '../dateText';
 import {formatForecast, OUTLOOK_NAMES, outlookOf} from '../fitness/outlook';
-import {describeEvidence, fitnessOf, type Paces} from '../fitness/paces';
+import {
+  describeEvidence,
+  fitnessOf,
+  PACE_NAMES,
+  type Paces,
+  type PaceZone,
+} from '../fitness/paces';
 import {canBeEased} from '../plan/edits';
 import {between, isCardio, isOpen} from '../plan/sessions';
 import type {Plan, PlannedSession} from '../plan/types';
@@ -59,7 +65,8 @@ function briefPlan(plan: Plan, training: Training) {
     forecast: forecast && formatForecast(forecast),
     paces: fitness && {
       ranges: Object.entries(fitness.paces).map(
-        ([zone, range]) => `${zone} ${formatPaceRange(range, units)}`,
+        ([zone, range]) =>
+          `${PACE_NAMES[zone as PaceZone]} ${formatPaceRange(range, units)}`,
       ),
       source: describeEvidence(fitness, units),
     },

@@ -27,6 +27,13 @@ const ZONE_SHARES = {
 
 export type PaceZone = keyof typeof ZONE_SHARES;
 
+export const PACE_NAMES: Record<PaceZone, string> = {
+  easy: 'Easy',
+  marathon: 'Steady',
+  threshold: 'Tempo',
+  interval: 'Intervals',
+};
+
 export interface SpeedRange {
   slowMps: number;
   fastMps: number;

@@ -1,6 +1,6 @@
 import type {Brief} from '@stridekin/core/coach/brief';
 import {INJURY_NOTICE} from '@stridekin/core/readiness/score';
-import {capitalise, listInWords} from '@stridekin/core/text';
+import {listInWords} from '@stridekin/core/text';
 import {ALL_TIPS} from '@stridekin/core/tips/choose';
 import type {Tip} from '@stridekin/core/tips/types';
 import {daysNamed, phraseFor, sessionMeant, when, type Asked} from './reading';
@@ -35,7 +35,7 @@ export const readiness = ({plan}: Asked) =>
 
 export const paces = ({plan}: Asked) =>
   plan.paces
-    ? `Your paces come from ${plan.paces.source}.\n${bullets(plan.paces.ranges.map(capitalise))}`
+    ? `Your paces come from ${plan.paces.source}.\n${bullets(plan.paces.ranges)}`
     : 'Go by effort for now: on easy days you should be able to talk in whole sentences. Enter a recent race under Plan to get paces of your own.';
 
 export function whyChanged({plan, today}: Asked) {

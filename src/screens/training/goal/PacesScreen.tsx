@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {
   describeEvidence,
   fitnessOf,
+  PACE_NAMES,
   RACE_EFFORT,
   type PaceZone,
 } from '@stridekin/core/fitness/paces';
@@ -16,27 +17,11 @@ import {useAthlete} from '../../../contexts/AthleteContext';
 import {useToday} from '../../../hooks/useTime';
 import {WithPlan} from '../WithPlan';
 
-const ZONES: {zone: PaceZone; name: string; use: string}[] = [
-  {
-    zone: 'easy',
-    name: 'Easy',
-    use: 'Easy runs, long runs and warm-ups. You can chat.',
-  },
-  {
-    zone: 'marathon',
-    name: 'Steady',
-    use: 'A marathon effort. You can speak in sentences.',
-  },
-  {
-    zone: 'threshold',
-    name: 'Tempo',
-    use: 'Comfortably hard. You manage a few words.',
-  },
-  {
-    zone: 'interval',
-    name: 'Intervals',
-    use: 'Hard but controlled, for a few minutes at a time.',
-  },
+const ZONES: {zone: PaceZone; use: string}[] = [
+  {zone: 'easy', use: 'Easy runs, long runs and warm-ups. You can chat.'},
+  {zone: 'marathon', use: 'A marathon effort. You can speak in sentences.'},
+  {zone: 'threshold', use: 'Comfortably hard. You manage a few words.'},
+  {zone: 'interval', use: 'Hard but controlled, for a few minutes at a time.'},
 ];
 
 function PaceZones({plan}: {plan: Plan}) {
@@ -59,10 +44,10 @@ function PaceZones({plan}: {plan: Plan}) {
   }
   return (
     <>
-      {ZONES.map(({zone, name, use}) => (
+      {ZONES.map(({zone, use}) => (
         <Card
           key={zone}
-          title={name}
+          title={PACE_NAMES[zone]}
           aside={
             <AppText variant="heading" color="navy">
               {formatPaceRange(fitness.paces[zone], units)}
