@@ -8,6 +8,8 @@ import {Tappable} from './Tappable';
 
 export interface ListRowProps {
   title: string;
+  /** A name that does not fit is cut short, since it must not be split. */
+  isName?: boolean;
   detail?: string;
   icon?: IconName;
   iconColor?: ColorName;
@@ -32,7 +34,9 @@ export function ListRow(props: ListRowProps) {
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant="strong" numberOfLines={props.isName ? 1 : undefined}>
+          {title}
+        </AppText>
         {!!detail && <AppText variant="caption">{detail}</AppText>}
       </View>
       {trailing}

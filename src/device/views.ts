@@ -51,6 +51,7 @@ export interface ServerImageProps {
   url: string;
   headers: Record<string, string>;
   label: string;
+  onLoad(): void;
   onError(): void;
 }
 

@@ -7,7 +7,7 @@ import {useIsTyping} from '../hooks/useIsTyping';
 import {CircleStrips} from '../screens/circle/CircleStrips';
 import {RecordingStrip} from '../screens/record/RecordingStrip';
 import {SyncStrip} from '../screens/sync/SyncStrip';
-import {colors, radius, shadow, space} from '../theme';
+import {colors, radius, shadow, space, TOUCH_SIZE} from '../theme';
 import {TABS} from './tabs';
 
 /** It takes its own room in the layout, so no content can hide behind it. */
@@ -57,7 +57,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tabBar,
     ...shadow,
   },
-  tab: {flex: 1, alignItems: 'center', paddingVertical: 6, gap: 1},
+  // With large text on a small phone, a longer label needs more than a sixth.
+  tab: {
+    flexGrow: 1,
+    minWidth: TOUCH_SIZE,
+    alignItems: 'center',
+    paddingVertical: 6,
+    gap: 1,
+  },
   disc: {
     width: 36,
     height: 36,

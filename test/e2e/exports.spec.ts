@@ -51,6 +51,7 @@ test('a Free athlete exports everything, locked history included', async ({
 
   await phone.setOnline(true);
   await phone.tap('Prepare my export');
+  expect(await phone.text(/cannot be reached/).count()).toBe(0);
   const {name, bytes} = await fileSharedBy(phone, 'Save or share');
   await phone.inspect('export-ready');
 

@@ -49,13 +49,13 @@ test('a workout added by hand offline counts everywhere, and once', async ({
   await phone.tap('History');
   await phone.tap('Progress');
   await phone.openTab('Year');
-  await expect(phone.text('No workouts in this year.')).toBeVisible();
+  await expect(phone.text('No workouts for this year.')).toBeVisible();
   await expect(phone.text('No streak yet')).toBeVisible();
   await phone.inspect('progress-empty');
   await phone.setOnline(false);
   await phone.openTab('Month');
   await phone.tap('Previous month');
-  await expect(phone.text('No workouts in this month.')).toBeVisible();
+  await expect(phone.text('No workouts for this month.')).toBeVisible();
   await phone.tap('Back');
 
   await phone.tap('Add a workout');

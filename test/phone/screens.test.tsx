@@ -10,8 +10,8 @@ import {App} from '../../src/App';
 import {createPhoneDevice} from '../../src/device/native/phoneDevice';
 import {MAIN_SCREENS} from '../../src/navigation/mainScreens';
 import {SignedInApp} from '../../src/navigation/SignedInApp';
-import {TABS} from '../../src/navigation/tabs';
 import {TabsScreen} from '../../src/navigation/TabsScreen';
+import {everyScreen} from '../support/everyScreen';
 import {createTestDevice} from '../support/testDevice';
 import {nativeFaults} from './nativeFaults';
 
@@ -104,55 +104,20 @@ async function startRun(navigation) {
   await screen.findByLabelText('Finish', {}, {timeout: 30_000});
 }
 
-async function everyRoute(get) {
-  const workout = (await get('/workouts')).items.find(
-    each => each.type === 'run',
-  );
-  const [event] = (await get('/events')).items;
-  const [story] = (await get('/stories')).items;
-  const [routine] = (await get('/yoga/routines')).items;
-  const file = {uri: 'file:///app/Caches/plan.pdf', name: 'plan.pdf'};
-  const params = {
-    Alert: {id: story.id},
-    Conversation: {contactId: story.userId},
-    EditWorkout: {id: workout.id},
-    Event: {id: event.id},
-    EventForm: {event},
-    EventMembers: {id: event.id},
-    LiveView: {athleteId: story.userId},
-    NewStory: {workoutId: workout.id},
-    PdfPreview: {title: 'Plan', file},
-    PlanDay: {date: workout.date},
-    Policy: {name: 'privacy'},
-    ShareStudio: {workoutId: workout.id},
-    Sos: {id: story.id},
-    StoryPhoto: story,
-    TrimWorkout: {id: workout.id},
-    Workout: {id: workout.id},
-    YogaRoutine: {id: routine.id},
-    ZipFiles: {zipId: story.id, fileName: 'history.zip'},
-  };
-  return [
-    ...TABS.map(({name}) => ['Tabs', {screen: name}]),
-    ...['coach', 'tips', 'yoga'].map(section => [
-      'Tabs',
-      {screen: 'Training', params: {section}},
-    ]),
-    ...Object.keys(MAIN_SCREENS).map(name => [name, params[name]]),
-  ];
-}
-
 test("every screen renders with React Native's components and the phone's views", async () => {
   const {get, crashes} = await signIn(DEMO_PEOPLE.ben);
   const {navigation} = screen.UNSAFE_getByType(TabsScreen).props;
   await startRun(navigation);
 
   const faults = [];
-  for (const [name, params] of await everyRoute(get)) {
-    await act(async () => navigation.reset({routes: [{name, params}]}));
+  for (const {title, route} of await everyScreen(
+    Object.keys(MAIN_SCREENS),
+    get,
+  )) {
+    await act(async () => navigation.reset({routes: [route]}));
     await load();
     const found = [...nativeFaults(screen.toJSON()), ...crashes.splice(0)];
-    faults.push(...found.map(fault => `${name}: ${fault}`));
+    faults.push(...found.map(fault => `${title}: ${fault}`));
   }
   expect(faults).toEqual([]);
 }, 400_000);

@@ -1,13 +1,22 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {ContainedImage} from '../../../src/components/ContainedImage';
+import {useIsOnline} from '../../../src/contexts/SessionContext';
 import type {ServerImageProps} from '../../../src/device/views';
 
 /** A browser's images send no headers, so the picture is fetched first. */
-export function FetchedImage({url, headers, label, onError}: ServerImageProps) {
+export function FetchedImage(props: ServerImageProps) {
+  const {url, headers, label} = props;
+  const isOnline = useIsOnline();
   const [objectUrl, setObjectUrl] = useState<string>();
-  const reportError = useEffectEvent(onError);
+  const reportError = useEffectEvent(props.onError);
+  const show = useEffectEvent((fetchedUrl: string) => {
+    setObjectUrl(fetchedUrl);
+    props.onLoad();
+  });
   const fetchImage = useEffectEvent(async (address: string) => {
-    const response = await fetch(address, {headers});
+    const response = isOnline
+      ? await fetch(address, {headers})
+      : Response.error();
     if (!response.ok) {
       throw new Error(response.statusText);
     }
@@ -16,7 +25,10 @@ export function FetchedImage({url, headers, label, onError}: ServerImageProps) {
 
   useEffect(() => {
     const fetched = fetchImage(url);
-    fetched.then(setObjectUrl, () => reportError());
+    fetched.then(
+      fetchedUrl => show(fetchedUrl),
+      () => reportError(),
+    );
     return () => {
       Promise.allSettled([fetched.then(URL.revokeObjectURL)]);
     };

@@ -1,6 +1,7 @@
 import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {ScrollView} from 'react-native';
+import {Spinner} from '../../../src/components/Loaded';
 import type {PdfViewProps} from '../../../src/device/views';
 
 async function drawPages(url: string): Promise<string[]> {
@@ -30,6 +31,7 @@ export function PdfPages({uri, onError}: PdfViewProps) {
   }, [uri]);
   return (
     <ScrollView tabIndex={0}>
+      {pages.length === 0 && <Spinner />}
       {pages.map((page, index) => (
         <img key={index} src={page} alt={`Page ${index + 1}`} style={PAGE} />
       ))}

@@ -80,7 +80,9 @@ export function CircleTab() {
         }
         footer={pane === 'members' && <SosPanel screenHeight={height} />}>
         {pane === 'members' && <SharingToggle />}
-        <Loaded query={circle}>{data => <Pane circle={data} />}</Loaded>
+        <Loaded query={circle} part="Your circle">
+          {data => <Pane circle={data} />}
+        </Loaded>
         {pane === 'members' && <BackByRow />}
       </Screen>
     </View>

@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Inline} from '../../components/Inline';
+import {Loaded} from '../../components/Loaded';
 import {Pill} from '../../components/Pill';
 import {useDialogs} from '../../contexts/DialogContext';
 import {useNow} from '../../hooks/useTime';
@@ -64,18 +65,14 @@ function PairingControls({status, name, lastSyncAt}: Companion) {
 }
 
 export function CompanionCard() {
-  const {data: companion, error} = useCompanion();
+  const companion = useCompanion();
   return (
     <Card
       title="Wear OS watch"
-      aside={companion && <Pill {...PILLS[companion.status]} />}>
-      {companion ? (
-        <PairingControls {...companion} />
-      ) : (
-        <AppText variant="caption">
-          {error?.message ?? 'Checking your watch…'}
-        </AppText>
-      )}
+      aside={companion.data && <Pill {...PILLS[companion.data.status]} />}>
+      <Loaded query={companion} part="Its status">
+        {pairing => <PairingControls {...pairing} />}
+      </Loaded>
     </Card>
   );
 }

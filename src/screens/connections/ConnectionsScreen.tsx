@@ -1,5 +1,6 @@
 import {useImports} from '../../api/imports';
 import {Heading} from '../../components/Heading';
+import {NeedsConnection} from '../../components/NeedsConnection';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {CompanionCard} from './CompanionCard';
@@ -15,6 +16,7 @@ export function ConnectionsScreen() {
         renderRow={arrival => <ImportRow arrival={arrival} />}
         header={
           <>
+            <NeedsConnection to="link a watch or import files" />
             <CompanionCard />
             <SportsWatchCard />
             <FilesCard />

@@ -7,6 +7,7 @@ import {useCompanionChanges} from '../../api/companion';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {FormText} from '../../components/forms/TextField';
+import {NeedsConnection} from '../../components/NeedsConnection';
 import {Screen} from '../../components/Screen';
 import {useNotice} from '../../contexts/NoticeContext';
 import {messageOf} from '../../tasks/Failure';
@@ -34,6 +35,7 @@ export function PairWatchScreen() {
 
   return (
     <Screen title="Pair a watch">
+      <NeedsConnection to="pair your watch" />
       <AppText center>
         Open Stridekin on your Wear OS watch, and type the code that it shows.
       </AppText>

@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Inline} from '../../components/Inline';
+import {Loaded} from '../../components/Loaded';
 import {Pill} from '../../components/Pill';
 import {useAthlete} from '../../contexts/AthleteContext';
 import {useDialogs} from '../../contexts/DialogContext';
@@ -98,16 +99,14 @@ function LinkControls({link}: {link: SportsWatchLink}) {
 }
 
 export function SportsWatchCard() {
-  const {data: link, error} = useSportsWatchLink(WATCHING);
+  const read = useSportsWatchLink(WATCHING);
   return (
-    <Card title="Sports watch" aside={link && <Pill {...PILLS[link.status]} />}>
-      {link ? (
-        <LinkControls link={link} />
-      ) : (
-        <AppText variant="caption">
-          {error?.message ?? 'Checking your link…'}
-        </AppText>
-      )}
+    <Card
+      title="Sports watch"
+      aside={read.data && <Pill {...PILLS[read.data.status]} />}>
+      <Loaded query={read} part="Its status">
+        {link => <LinkControls link={link} />}
+      </Loaded>
     </Card>
   );
 }

@@ -18,6 +18,7 @@ import {SelectField} from '../../components/forms/SelectField';
 import {FormText} from '../../components/forms/TextField';
 import {ToggleRow} from '../../components/forms/ToggleRow';
 import {useFormValue} from '../../components/forms/useFormValue';
+import {NeedsConnection} from '../../components/NeedsConnection';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
@@ -66,7 +67,15 @@ export function EventFormScreen({navigation, route}: ScreenProps<'EventForm'>) {
   });
 
   return (
-    <Screen title={event ? 'Edit event' : 'New event'}>
+    <Screen
+      title={event ? 'Edit event' : 'New event'}
+      footer={
+        <Button
+          label={event ? 'Save changes' : 'Create event'}
+          onPress={save}
+        />
+      }>
+      <NeedsConnection to="save an event" />
       <FormText
         control={control}
         name="name"
@@ -93,7 +102,6 @@ export function EventFormScreen({navigation, route}: ScreenProps<'EventForm'>) {
         }
         {...teamBased}
       />
-      <Button label={event ? 'Save changes' : 'Create event'} onPress={save} />
     </Screen>
   );
 }

@@ -40,6 +40,7 @@ export function EventMembersScreen({route}: ScreenProps<'EventMembers'>) {
         }}
         renderRow={member => (
           <ListRow
+            isName
             leading={<Avatar name={member.displayName} />}
             title={member.displayName}
             controls={

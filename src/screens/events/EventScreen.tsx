@@ -8,6 +8,7 @@ import {useEvent, useStandings} from '../../api/events';
 import {AppText} from '../../components/AppText';
 import {Heading} from '../../components/Heading';
 import {NotLoaded} from '../../components/Loaded';
+import {NeedsConnection} from '../../components/NeedsConnection';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../contexts/AthleteContext';
@@ -49,6 +50,7 @@ function Scores({event, standings}: ScoresProps) {
       renderRow={standing => <StandingRow standing={standing} scale={scale} />}
       header={
         <>
+          <NeedsConnection to="see the latest totals" />
           <TeamTotal event={event} scale={scale} />
           {!event.joined && event.status !== 'ended' && (
             <JoinCard event={event} />

@@ -5,6 +5,7 @@ import {useJoinByCode} from '../../api/events';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {FormText} from '../../components/forms/TextField';
+import {NeedsConnection} from '../../components/NeedsConnection';
 import {Screen} from '../../components/Screen';
 import type {ScreenProps} from '../../navigation/routes';
 import {messageOf} from '../../tasks/Failure';
@@ -26,6 +27,7 @@ export function JoinEventScreen({navigation}: ScreenProps<'JoinEvent'>) {
 
   return (
     <Screen title="Join by code">
+      <NeedsConnection to="join an event" />
       <FormText
         control={control}
         name="code"

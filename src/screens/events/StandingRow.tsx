@@ -20,6 +20,7 @@ export function StandingRow({
   const isOwn = id === useAthlete().id;
   return (
     <ListRow
+      isName
       leading={
         <Inline>
           <AppText variant="strong">{bestDate ? rank : '–'}</AppText>

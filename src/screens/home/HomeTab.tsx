@@ -18,6 +18,7 @@ import {GoalTile, useGoalLine} from '../training/goal/GoalSummary';
 import {ActivityMonth} from '../workouts/progress/ActivityMonth';
 import {StreakTile} from '../workouts/progress/StreakTile';
 import {greeting} from './greeting';
+import {RecordButton} from './RecordButton';
 import {TrainingDay} from './TrainingDay';
 import {WithoutGoal} from './WithoutGoal';
 
@@ -49,7 +50,7 @@ export function HomeTab() {
           </>
         }>
         <ReconnectBanner />
-        <Loaded query={plan}>
+        <Loaded query={plan} part="Your plan">
           {data =>
             data ? (
               <TrainingDay plan={data} isCompact={isCompact} />
@@ -58,6 +59,7 @@ export function HomeTab() {
             )
           }
         </Loaded>
+        {plan.data === undefined && plan.error && <RecordButton />}
         <Inline gap="m">
           <StreakTile />
           {plan.data !== undefined && <GoalTile plan={plan.data} />}

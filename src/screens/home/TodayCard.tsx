@@ -12,6 +12,7 @@ import {useToday} from '../../hooks/useTime';
 import {space} from '../../theme';
 import {useIsRecording} from '../record/useIsRecording';
 import {useStartWorkout} from '../record/useStartWorkout';
+import {RecordButton} from './RecordButton';
 import {SessionSummary} from './SessionSummary';
 
 function NextUp({plan}: {plan: Plan}) {
@@ -41,15 +42,7 @@ function StartButton({sessions}: {sessions: PlannedSession[]}) {
     );
   }
   if (!session) {
-    return (
-      <Button
-        label="Record a workout"
-        kind="outline"
-        onPress={() =>
-          navigate('Tabs', {screen: 'Record', params: {pane: 'start'}})
-        }
-      />
-    );
+    return <RecordButton kind="outline" />;
   }
   const name =
     session === sessions[0] ? 'session' : titleOf(session).toLowerCase();

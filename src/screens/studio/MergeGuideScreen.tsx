@@ -32,7 +32,7 @@ function Overlay({workoutId, design}: {workoutId: string; design: Design}) {
   }
 
   return (
-    <Loaded query={useWorkout(workoutId)}>
+    <Loaded query={useWorkout(workoutId)} part="The workout">
       {routed => (
         <>
           <View style={styles.preview}>

@@ -72,7 +72,7 @@ export function SubscriptionScreen({route}: ScreenProps<'Subscription'>) {
         />
       )}
       {subscription && <SubscriptionCard subscription={subscription} />}
-      {sale.status === 'loading' && <NotLoaded {...state} />}
+      {sale.status === 'loading' && <NotLoaded {...state} part="Prices" />}
       {sale.status === 'unavailable' && (
         <Banner
           tone="warning"

@@ -61,7 +61,7 @@ export function PausedFace({recording, onFinish, onDiscard}: PausedFaceProps) {
   }
   if (question === 'discard') {
     return (
-      <DiscardPrompt loss={progress} onDiscard={onDiscard} onBack={back} />
+      <DiscardPrompt loss="This workout" onDiscard={onDiscard} onBack={back} />
     );
   }
   if (question === 'keep') {

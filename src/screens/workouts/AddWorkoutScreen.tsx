@@ -63,7 +63,9 @@ export function AddWorkoutScreen({
   });
 
   return (
-    <Screen title="Add a workout">
+    <Screen
+      title="Add a workout"
+      footer={<Button label="Save workout" onPress={save} />}>
       <TypeField
         value={type.value}
         onChange={chosen => {
@@ -86,7 +88,6 @@ export function AddWorkoutScreen({
         />
       )}
       <FormText control={control} name="title" label="Title (optional)" />
-      <Button label="Save workout" onPress={save} />
     </Screen>
   );
 }

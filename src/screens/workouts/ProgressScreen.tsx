@@ -67,7 +67,7 @@ export function ProgressScreen() {
         />
         <PeriodTotals period={period} type={type} onOpen={setPeriod} />
       </Card>
-      <Loaded query={useRecords()}>
+      <Loaded query={useRecords()} part="Your best efforts">
         {({streakWeeks, bestEfforts}) => (
           <>
             <StreakRow weeks={streakWeeks} />

@@ -8,11 +8,11 @@ import type {BackgroundNotice} from '../../device/background';
 import type {Notifications} from '../../device/notifications';
 import {newId} from '../newId';
 import type {Session} from '../Session';
+import {KeptState} from '../storage/KeptState';
 import {BackByReminder} from './BackByReminder';
 import type {CircleSocket} from './CircleSocket';
 import {without, type CircleTask} from './CircleTask';
 import {Duty} from './Duty';
-import {KeptState} from '../storage/KeptState';
 
 export interface Timer {
   id: string;

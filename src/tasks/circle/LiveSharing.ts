@@ -10,10 +10,10 @@ import type {BackgroundNotice} from '../../device/background';
 import {newId} from '../newId';
 import {Observable} from '../Observable';
 import type {Session} from '../Session';
+import {KeptState} from '../storage/KeptState';
 import type {CircleSocket} from './CircleSocket';
 import {without, type CircleTask} from './CircleTask';
 import {Duty} from './Duty';
-import {KeptState} from '../storage/KeptState';
 
 export interface RunningWorkout {
   id: string;

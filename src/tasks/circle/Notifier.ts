@@ -7,10 +7,10 @@ import type {
 } from '../../device/notifications';
 import {Observable} from '../Observable';
 import type {Session} from '../Session';
+import {KeptState} from '../storage/KeptState';
 import type {CircleSocket} from './CircleSocket';
 import type {CircleTask} from './CircleTask';
 import {alarmNotification, itemNotification} from './inboxNotifications';
-import {KeptState} from '../storage/KeptState';
 
 const IDS_REMEMBERED = 500;
 const ALARM_BUZZES = 5;

@@ -11,10 +11,10 @@ import type {BackgroundNotice} from '../../device/background';
 import type {Notifications} from '../../device/notifications';
 import {newId} from '../newId';
 import type {Session} from '../Session';
+import {KeptState} from '../storage/KeptState';
 import type {CircleSocket} from './CircleSocket';
 import {without, type CircleTask} from './CircleTask';
 import {Duty, recentFix} from './Duty';
-import {KeptState} from '../storage/KeptState';
 
 export interface OwnSos {
   id: string;

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 
-const NARROWEST = {width: 320, height: 568};
+export const NARROWEST = {width: 320, height: 568};
 const WIDEST = {width: 430, height: 932};
 
 /** One simulated phone in a browser tab. */

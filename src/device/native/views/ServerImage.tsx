@@ -1,7 +1,12 @@
 import {Image, StyleSheet} from 'react-native';
 import type {ServerImageProps} from '../../views';
 
-export function ServerImage({url, headers, label, onError}: ServerImageProps) {
+export function ServerImage({
+  url,
+  headers,
+  label,
+  ...events
+}: ServerImageProps) {
   return (
     <Image
       accessible
@@ -10,7 +15,7 @@ export function ServerImage({url, headers, label, onError}: ServerImageProps) {
       // Android sends a source's headers only when it comes in a list.
       source={[{uri: url, headers}]}
       resizeMode="contain"
-      onError={onError}
+      {...events}
       style={StyleSheet.absoluteFill}
     />
   );

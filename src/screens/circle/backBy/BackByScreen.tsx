@@ -5,6 +5,7 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Screen} from '../../../components/Screen';
 import {useCircleTasks} from '../../../contexts/CircleContext';
+import {useIsOnline} from '../../../contexts/SessionContext';
 import {usePermission} from '../../../hooks/usePermission';
 import {PermissionBanner} from '../PermissionBanner';
 import {useOpenCircle} from '../useOpenCircle';
@@ -16,6 +17,7 @@ import {useBackBy} from './useBackBy';
 export function BackByScreen() {
   const {backBy} = useCircleTasks();
   const {timer} = useBackBy();
+  const isOnline = useIsOnline();
   const members = useCircle().data?.members;
   const openCircle = useOpenCircle();
   const location = usePermission('location');
@@ -46,6 +48,13 @@ export function BackByScreen() {
             label: 'Invite someone',
             onPress: () => openCircle('members'),
           }}
+        />
+      )}
+      {!isOnline && !timer && (
+        <Banner
+          tone="warning"
+          icon="wifi"
+          message="You are offline. A timer protects you only after this phone reconnects."
         />
       )}
       <CancellationState />

@@ -47,7 +47,11 @@ export function ConversationScreen({route}: ScreenProps<'Conversation'>) {
             <EmptyState
               icon="comment"
               title="No messages yet"
-              message="Send a cheer, or say where you are heading."
+              message={
+                contact
+                  ? 'Send a cheer, or say where you are heading.'
+                  : 'Notes go between an athlete and their circle.'
+              }
             />
           )
         }

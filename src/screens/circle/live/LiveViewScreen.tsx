@@ -12,13 +12,15 @@ import {OpenAlertRows} from '../alerts/OpenAlertRows';
 import {PositionMap} from '../PositionMap';
 import {Cheers} from './Cheers';
 
-function Whereabouts({view: {athlete, sharing, position}}: {view: LiveView}) {
+function Whereabouts({view, onWrite}: {view: LiveView; onWrite(): void}) {
+  const {athlete, sharing, position} = view;
   if (!sharing) {
     return (
       <EmptyState
         icon="eye-slash"
         title="Not sharing now"
         message={`The map appears here when ${athlete.name} shares their location.`}
+        action={{label: 'Write to them', onPress: onWrite}}
       />
     );
   }
@@ -50,6 +52,8 @@ export function LiveViewScreen({route, navigation}: ScreenProps<'LiveView'>) {
   const {athleteId} = route.params;
   const live = useLiveView(athleteId);
   const isConnected = useIsConnected();
+  const write = () =>
+    navigation.navigate('Conversation', {contactId: athleteId});
 
   if (live.error?.status === 404) {
     return (
@@ -58,6 +62,7 @@ export function LiveViewScreen({route, navigation}: ScreenProps<'LiveView'>) {
           icon="user-slash"
           title="You are no longer in this circle"
           message="Ask for a new invite to see their location again."
+          action={{label: 'Go back', onPress: navigation.goBack}}
         />
       </Screen>
     );
@@ -68,13 +73,7 @@ export function LiveViewScreen({route, navigation}: ScreenProps<'LiveView'>) {
       subtitle={live.data && activityLine(live.data)}
       onRefresh={live.refresh}
       actions={
-        <IconButton
-          icon="comment"
-          label="Send a message"
-          onPress={() =>
-            navigation.navigate('Conversation', {contactId: athleteId})
-          }
-        />
+        <IconButton icon="comment" label="Send a message" onPress={write} />
       }>
       <Loaded query={live}>
         {view => (
@@ -87,7 +86,7 @@ export function LiveViewScreen({route, navigation}: ScreenProps<'LiveView'>) {
                 message="You have no connection, so there may be a newer position."
               />
             )}
-            <Whereabouts view={view} />
+            <Whereabouts view={view} onWrite={write} />
           </>
         )}
       </Loaded>

@@ -43,6 +43,7 @@ export function ContactRow({contact, parting, ...row}: ContactRowProps) {
 
   return (
     <ListRow
+      isName
       {...row}
       title={contact.name}
       leading={<Avatar name={contact.name} />}

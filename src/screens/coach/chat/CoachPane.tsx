@@ -11,7 +11,7 @@ export function CoachPane() {
   const isClosed = usage && (!usage.isAvailable || usage.remaining === 0);
   return (
     <View style={styles.pane}>
-      <AppText variant="caption" center>
+      <AppText variant="caption" center style={styles.caveat}>
         Fitness guidance, not medical advice.
       </AppText>
       <Messages notice={isClosed ? <ClosedNotice {...usage} /> : null} />
@@ -22,4 +22,5 @@ export function CoachPane() {
 
 const styles = StyleSheet.create({
   pane: {flex: 1, gap: space.xs},
+  caveat: {paddingHorizontal: space.s},
 });

@@ -7,6 +7,7 @@ import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {NeedsConnection} from '../../../components/NeedsConnection';
 import {Screen} from '../../../components/Screen';
 import {useAccount} from '../../../contexts/AccountContext';
 import {useAthlete} from '../../../contexts/AthleteContext';
@@ -14,7 +15,6 @@ import {useDialogs} from '../../../contexts/DialogContext';
 import {useNotice} from '../../../contexts/NoticeContext';
 import {useSession} from '../../../contexts/SessionContext';
 import type {ScreenProps} from '../../../navigation/routes';
-import {NeedsConnection} from '../NeedsConnection';
 import {ExportRow} from './ExportRow';
 import {useUnfinished} from './useUnfinished';
 

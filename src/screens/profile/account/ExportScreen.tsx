@@ -7,12 +7,12 @@ import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {NeedsConnection} from '../../../components/NeedsConnection';
 import {Screen} from '../../../components/Screen';
 import {useDevice} from '../../../contexts/DeviceContext';
 import type {LocalFile} from '../../../device/files';
 import {useToday} from '../../../hooks/useTime';
 import {Points} from '../../coach/Points';
-import {NeedsConnection} from '../NeedsConnection';
 
 const CONTENTS = [
   'Every workout in a spreadsheet (CSV), locked history too',

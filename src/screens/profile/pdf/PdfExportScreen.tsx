@@ -4,11 +4,11 @@ import {usePlan} from '../../../api/plan';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {NeedsConnection} from '../../../components/NeedsConnection';
 import {Screen} from '../../../components/Screen';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {UpgradePrompt} from '../../subscription/UpgradePrompt';
 import {ExportRow} from '../account/ExportRow';
-import {NeedsConnection} from '../NeedsConnection';
 import {ReportCard} from './ReportCard';
 import {usePdfPreview} from './usePdfPreview';
 

@@ -3,8 +3,10 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {FeedStory} from '../../../api/storyOverlay';
 import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
 import {ContainedImage} from '../../../components/ContainedImage';
 import {Icon} from '../../../components/Icon';
+import {Spinner} from '../../../components/Loaded';
 import {useDevice} from '../../../contexts/DeviceContext';
 import {useIsOnline, useSession} from '../../../contexts/SessionContext';
 import {space} from '../../../theme';
@@ -22,27 +24,40 @@ function StoredPhoto({mediaKey: key, size, label}: StoredPhotoProps) {
     query: {size},
   });
   const isOnline = useIsOnline();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [state, setState] = useState<'loading' | 'shown' | 'failed'>('loading');
   useEffect(() => {
     if (isOnline) {
-      setHasFailed(false);
+      setState(before => (before === 'failed' ? 'loading' : before));
     }
   }, [isOnline]);
+  // In the feed the frame holds the place, and a tap opens the photo anyway.
+  const isAlone = size === 'full';
 
-  if (hasFailed) {
+  if (state === 'failed') {
     return (
-      <View style={styles.missing}>
+      <View style={styles.frame}>
         <Icon name="image" size={32} color="muted" />
         <AppText variant="caption" center>
           {isOnline
             ? 'This photo could not be loaded.'
             : 'This photo loads once you are online.'}
         </AppText>
+        {isAlone && (
+          <Button label="Try again" onPress={() => setState('loading')} />
+        )}
       </View>
     );
   }
   return (
-    <ServerImage {...source} label={label} onError={() => setHasFailed(true)} />
+    <View style={styles.frame}>
+      {isAlone && state === 'loading' && <Spinner />}
+      <ServerImage
+        {...source}
+        label={label}
+        onLoad={() => setState('shown')}
+        onError={() => setState('failed')}
+      />
+    </View>
   );
 }
 
@@ -62,7 +77,7 @@ export function StoryPhoto({story, size}: StoryPhotoProps) {
 }
 
 const styles = StyleSheet.create({
-  missing: {
+  frame: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

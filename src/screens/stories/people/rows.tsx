@@ -45,6 +45,7 @@ export function PersonRow({
   }
   return (
     <ListRow
+      isName
       title={name}
       detail={words?.state}
       leading={<Avatar name={name} size={32} />}
@@ -109,6 +110,7 @@ export function BlockedRow({person: {id, name}}: RowProps) {
   const change = usePeopleChange();
   return (
     <ListRow
+      isName
       title={name}
       leading={<Avatar name={name} />}
       controls={

@@ -14,6 +14,7 @@ import type {Units} from '@stridekin/core/units';
 import {usePlan} from '../../../api/plan';
 import {ListRow} from '../../../components/ListRow';
 import {StatTile} from '../../../components/StatTile';
+import {unbroken} from '../../../components/unbroken';
 import {useAthlete} from '../../../contexts/AthleteContext';
 import {useToday} from '../../../hooks/useTime';
 import {cardSurface} from '../../../theme';
@@ -46,7 +47,7 @@ export function useGoalLine(): string | undefined {
   const plan = usePlan().data;
   const {units} = useAthlete();
   const today = useToday();
-  return plan ? goalLine(plan, today, units) : undefined;
+  return plan ? unbroken(goalLine(plan, today, units)) : undefined;
 }
 
 /** One of Home's pair of tiles. */

@@ -95,7 +95,7 @@ function PlanCalendar({plan}: {plan: Plan}) {
           isLast={monthEnd >= planEnd && monthEnd >= today}
           onStep={stepMonth}
         />
-        <Loaded query={sessions}>
+        <Loaded query={sessions} part="This month">
           {() => (
             <MonthGrid
               month={month}

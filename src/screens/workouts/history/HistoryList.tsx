@@ -95,7 +95,11 @@ export function HistoryList() {
           ? `No ${ACTIVITY_NAMES[type].toLowerCase()} workouts yet`
           : 'No workouts yet',
         message:
-          'Record one, or add one that you did without your phone, and it will appear here.',
+          'Record one, add one by hand, or bring them from a watch or another app.',
+        action: {
+          label: 'Import workouts',
+          onPress: () => navigation.navigate('Connections'),
+        },
       }}
     />
   );

@@ -59,7 +59,7 @@ export function PeriodChart({
   if (activeReadings.length === 0) {
     return (
       <AppText color="muted" center style={styles.empty}>
-        No workouts in this {span}.
+        No workouts for this {span}.
       </AppText>
     );
   }

@@ -32,7 +32,7 @@ const ofType = <Item extends {type: Activity}>(
 function TotalsByDay({period, type}: PeriodTotalsProps) {
   const read = useWorkoutsBetween(period.from, period.to);
   if (!read.data) {
-    return <NotLoaded {...read} />;
+    return <NotLoaded {...read} part="Your totals" />;
   }
   const workouts = ofType(read.data, type);
   const lockedCount = workouts.filter(workout => workout.locked).length;
@@ -67,7 +67,7 @@ function TotalsByMonth({period, type, onOpen}: PeriodTotalsProps) {
     />
   );
   return (
-    <Loaded query={useYearTallies(period)}>
+    <Loaded query={useYearTallies(period)} part="Your totals">
       {tallies => (
         <TotalsChart
           span="year"

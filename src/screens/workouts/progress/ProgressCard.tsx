@@ -27,7 +27,7 @@ export function ProgressCard() {
           onPress={() => navigation.navigate('Progress')}
         />
       }>
-      <Loaded query={{...read, data: read.data?.map(tallyOf)}}>
+      <Loaded query={{...read, data: read.data?.map(tallyOf)}} part="Your week">
         {tallies => (
           <>
             {tallies.length > 0 && (

@@ -1,5 +1,5 @@
-import {Banner} from '../../components/Banner';
-import {useIsOnline} from '../../contexts/SessionContext';
+import {useIsOnline} from '../contexts/SessionContext';
+import {Banner} from './Banner';
 
 /** Shows while the phone is offline. `to` is what cannot be done until then. */
 export function NeedsConnection({to}: {to: string}) {
