@@ -7,6 +7,7 @@ import {
 } from './support/circle';
 import {expect, test} from './support/fixtures';
 import {finishRecording, startRecording} from './support/recording';
+import {storedOn} from './support/storage';
 
 async function invite(phone, email) {
   await phone.tap(/^Invite by email/);
@@ -172,9 +173,7 @@ test('a member’s phone stores no one else’s position', async ({
   await ben.tap("I'm on it");
   await expect(ben.text('You answered that you are on it.')).toBeVisible();
 
-  const stored = JSON.stringify(
-    await ben.page.context().storageState({indexedDB: true}),
-  );
+  const stored = await storedOn(ben);
   expect(stored).toContain('watching');
   expect(stored).not.toMatch(/\blat\b/);
 });
