@@ -9,7 +9,12 @@ export const openWebSocket: Network['openSocket'] = (url, listener) => {
   socket.onmessage = event => listener.onMessage(String(event.data));
   socket.onclose = event => listener.onClose(event.code ?? CLOSED_ABNORMALLY);
   return {
-    send: text => socket.send(text),
+    send(text) {
+      // It is closing for a moment before the listener hears of that.
+      if (socket.readyState === WebSocket.OPEN) {
+        socket.send(text);
+      }
+    },
     close() {
       socket.onopen = null;
       socket.onmessage = null;
