@@ -146,3 +146,18 @@ test('someone who watches over a runner needs no goal', async ({
   await phone.tap('Set a goal');
   await expect(phone.heading('What are you training for?')).toBeVisible();
 });
+
+test('someone who signed in with the wrong email can go back', async ({
+  newAthlete,
+  openPhone,
+}) => {
+  const athlete = await newAthlete({onboarded: false});
+  const phone = await openPhone(athlete);
+
+  await phone.tap('Back');
+  await expect(phone.text(`signed in as ${athlete.email}`)).toBeVisible();
+  await phone.inspect('onboarding-leave');
+  await phone.answer('Sign out');
+
+  await expect(phone.field('Email')).toHaveValue('');
+});

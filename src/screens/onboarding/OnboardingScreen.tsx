@@ -1,6 +1,8 @@
 import {cleanText} from '@stridekin/core/text';
 import {usePlanWrites} from '../../api/planWrites';
+import {useAccount} from '../../contexts/AccountContext';
 import {useAthlete, useChangeSettings} from '../../contexts/AthleteContext';
+import {useDialogs} from '../../contexts/DialogContext';
 import {useDraft} from '../../hooks/useDraft';
 import {useToday} from '../../hooks/useTime';
 import {emptyDraft, goalOf, type Draft} from './draft';
@@ -25,7 +27,9 @@ const QUESTIONS = [
 ];
 
 export function OnboardingScreen() {
-  const {displayName, units} = useAthlete();
+  const account = useAccount();
+  const {confirm} = useDialogs();
+  const {displayName, email, units} = useAthlete();
   const changeSettings = useChangeSettings();
   const {setGoal} = usePlanWrites();
   const today = useToday();
@@ -45,6 +49,17 @@ export function OnboardingScreen() {
     setProgress(undefined);
   }
 
+  async function leave() {
+    const isSure = await confirm({
+      title: 'Use another email?',
+      message: `You are signed in as ${email}.`,
+      confirmLabel: 'Sign out',
+    });
+    if (isSure) {
+      await account.signOut();
+    }
+  }
+
   return (
     <Questionnaire
       questions={QUESTIONS}
@@ -53,6 +68,7 @@ export function OnboardingScreen() {
       plan={null}
       finishLabel="Finish"
       onFinish={finish}
+      onLeave={leave}
     />
   );
 }

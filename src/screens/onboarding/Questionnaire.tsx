@@ -26,8 +26,8 @@ interface QuestionnaireProps {
   plan: Plan | null;
   finishLabel: string;
   onFinish(draft: Draft): Promise<void>;
-  /** Where going back from the first page leads, if anywhere. */
-  onLeave?(): void;
+  /** Where going back from the first page leads. */
+  onLeave(): unknown;
 }
 
 /** Android's back button turns the page back before it leaves the screen. */
@@ -59,7 +59,7 @@ export function Questionnaire(props: QuestionnaireProps) {
     props.onProgress({draft, page: next});
   }
   const goBack = page > 0 ? () => turnTo(page - 1) : props.onLeave;
-  useSystemBack(goBack);
+  useSystemBack(page > 0 ? goBack : undefined);
 
   const asked = props.questions.filter(each => !each.isSkipped?.(draft));
   const question = asked[page];
@@ -86,14 +86,12 @@ export function Questionnaire(props: QuestionnaireProps) {
         </AppText>
       )}
       <Inline gap="m">
-        {goBack && (
-          <IconButton
-            {...CONTROL}
-            icon="arrow-left"
-            label="Back"
-            onPress={goBack}
-          />
-        )}
+        <IconButton
+          {...CONTROL}
+          icon="arrow-left"
+          label="Back"
+          onPress={goBack}
+        />
         <AppText aria-hidden variant="strong" fill style={styles.finish}>
           {isLast && props.finishLabel}
         </AppText>

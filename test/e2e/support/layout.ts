@@ -1,6 +1,8 @@
 /** Scales what is on screen as a phone's setting would; the browser has none. */
 export function enlargeText(phone, factor) {
-  const texts = phone.page.locator('#app [dir=auto]:not([data-enlarged])');
+  const texts = phone.page.locator(
+    'body > :not(#panel) [dir=auto]:not([data-enlarged])',
+  );
   return texts.evaluateAll((elements, wanted) => {
     for (const element of elements) {
       const key = Object.keys(element).find(name =>
@@ -29,7 +31,9 @@ export function layoutFaults(phone) {
   return phone.page.evaluate(() => {
     const TOUCH_SIZE = 44;
     const shown = selector =>
-      [...document.querySelectorAll(`#app :is(${selector})`)].filter(
+      [
+        ...document.querySelectorAll(`body > :not(#panel) :is(${selector})`),
+      ].filter(
         each => each.checkVisibility() && !each.closest('[aria-hidden=true]'),
       );
     const scrollsSideways = element =>
