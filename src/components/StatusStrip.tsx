@@ -23,7 +23,7 @@ export function StatusStrip({
       onPress={onPress}
       style={[styles.strip, {backgroundColor: colors[color]}]}>
       <Icon name={icon} size={14} color="white" />
-      <AppText variant="label" color="white" numberOfLines={2} fill>
+      <AppText variant="label" color="white" numberOfLines={3} fill>
         {label}
       </AppText>
       <Icon name="chevron-right" size={12} color="white" />
