@@ -138,8 +138,10 @@ test('someone who watches over a runner needs no goal', async ({
   await phone.tap('Next');
   await phone.tap('Finish');
   await expect(phone.button('Record a workout')).toBeVisible();
-  await expect(phone.button(/^Here for someone/)).toBeVisible();
+  await expect(phone.heading('Invites to you')).toBeVisible();
   await phone.inspect('home-no-goal');
+  await phone.tap("Accept Sam's invite");
+  await expect(phone.button(/^Sam Not sharing now/)).toBeVisible();
   await phone.openTab('Training');
   await expect(phone.heading('No goal yet')).toBeVisible();
   await phone.inspect('training-no-goal');

@@ -3,6 +3,7 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Heading} from '../../components/Heading';
 import {ListRow} from '../../components/ListRow';
+import {ReceivedInvites} from '../circle/members/ReceivedInvites';
 import {WatchingPane} from '../circle/members/WatchingPane';
 import {useOpenCircle} from '../circle/useOpenCircle';
 import {RecordButton} from './RecordButton';
@@ -12,8 +13,10 @@ export function WithoutGoal() {
   const openCircle = useOpenCircle();
   const circle = useCircle().data;
   const isWatching = !!circle?.watching.length;
+  const invites = circle?.receivedInvites ?? [];
   return (
     <>
+      <ReceivedInvites invites={invites} />
       {isWatching && (
         <>
           <Heading title="You watch over" />
@@ -27,12 +30,12 @@ export function WithoutGoal() {
         </AppText>
         <RecordButton />
       </Card>
-      {circle && !isWatching && (
+      {circle && !isWatching && invites.length === 0 && (
         <ListRow
           icon="user-friends"
           title="Here for someone?"
-          detail="Accept their invite to see them live and get their alerts."
-          onPress={() => openCircle('pending')}
+          detail="Ask for an invite to see them live and get their alerts."
+          onPress={() => openCircle('watching')}
         />
       )}
     </>
