@@ -21,7 +21,8 @@ const standInFor = (slot: string) => `slot:${slot}`;
 /**
  * For a busy query that costs more to build and plan than to run. It is built
  * once, with a stand-in for each value, and planned once by each connection.
- * So `build` may only pass its values on, and never compute with them.
+ * So `build` may only pass its values on, and never compute with them. It must
+ * name its columns: a `*` would fail once a newer instance has added one.
  */
 export function prepare<Values extends Record<keyof Values, string>, Row>(
   build: (db: Database, values: Values) => CompiledQuery<Row>,
