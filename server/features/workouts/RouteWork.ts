@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import type {User} from '@stridekin/core/api/account';
 import type {WorkoutEdit, WorkoutUpload} from '@stridekin/core/api/workouts';
 import {sum} from '@stridekin/core/numbers';
@@ -11,6 +12,15 @@ type PointWork = typeof pointWork;
 
 /** Two hours at a point a second. Fewer are done in a few dozen milliseconds. */
 const MOST_ON_MAIN_THREAD = 7200;
+
+const PIECE_BYTES = 256 * 1024;
+
+/** A GPX can be 50 MB, which is too much to copy or checksum in one go. */
+function* inPieces(bytes: Uint8Array) {
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    yield bytes.subarray(start, start + PIECE_BYTES);
+  }
+}
 
 /** Works on a short route at once, and on a long one in a worker thread. */
 export class RouteWork {
@@ -47,9 +57,9 @@ export class RouteWork {
     return this.run(pointCount(stored), 'analysePacked', stored, user);
   }
 
-  async toGpx(stored: PackedWorkout): Promise<Buffer> {
+  async toGpx(stored: PackedWorkout): Promise<Readable> {
     const bytes = await this.run(pointCount(stored), 'packedToGpx', stored);
-    return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    return Readable.from(inPieces(bytes), {objectMode: false});
   }
 
   private async run<Name extends keyof PointWork>(
