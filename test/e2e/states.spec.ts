@@ -1,7 +1,7 @@
 import {DEMO_PEOPLE} from '../../dev/demo/people';
 import {subscribe} from './support/coach';
 import {expect, test} from './support/fixtures';
-import {enlargeText, layoutFaults} from './support/layout';
+import {enlargeText, layoutFaults, setInRoboto} from './support/layout';
 import {walkEveryScreen} from './support/navigation';
 import {NARROWEST} from './support/Phone';
 
@@ -139,6 +139,7 @@ test('every screen of a full account fits the smallest phone at 130% text', asyn
   await phone.page.route('**/api/**', withLongSurnames);
   await signIn(phone, athlete);
   await phone.resize(NARROWEST);
+  await setInRoboto(phone);
 
   for await (const title of walkEveryScreen(phone, athlete)) {
     await expect(spinners(phone).first()).not.toBeInViewport();

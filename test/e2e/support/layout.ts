@@ -1,3 +1,19 @@
+import {readFile} from 'node:fs/promises';
+
+const ROBOTO =
+  require.resolve('@fontsource-variable/roboto/files/roboto-latin-wght-normal.woff2');
+
+/** What fits depends on the typeface, which must not be whatever is installed. */
+export async function setInRoboto({page}) {
+  const source = `data:font/woff2;base64,${await readFile(ROBOTO, 'base64')}`;
+  await page.addStyleTag({
+    content: `
+      @font-face {font-family: Phone; font-weight: 100 900; src: url(${source})}
+      body [dir=auto] {font-family: Phone}`,
+  });
+  await page.evaluate(() => document.fonts.load('1em Phone'));
+}
+
 /** Scales what is on screen as a phone's setting would; the browser has none. */
 export function enlargeText(phone, factor) {
   const texts = phone.page.locator(
