@@ -20,7 +20,7 @@ interface StackProps extends ViewProps {
 }
 
 /** A column or row, spaced in pixels of the saved image. */
-export function Stack({
+export function Strip({
   gap = 0,
   pad = 0,
   row,
@@ -49,13 +49,13 @@ export function Page({children}: PropsWithChildren) {
   const {px, isTall} = useCanvas();
   const paddingVertical = px(isTall ? TALL_MARGIN_PX : MARGIN_PX);
   return (
-    <Stack
+    <Strip
       fill
       gap={isTall ? 56 : 28}
       pad={MARGIN_PX}
       style={{paddingVertical}}>
       {children}
-    </Stack>
+    </Strip>
   );
 }
 

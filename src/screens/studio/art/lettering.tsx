@@ -3,7 +3,7 @@ import {StyleSheet, Text, type TextProps} from 'react-native';
 import {BrandMark} from '../../../components/BrandMark';
 import {colors, type ColorName} from '../../../theme';
 import {useCanvas} from './canvas';
-import {Stack} from './layout';
+import {Strip} from './layout';
 
 interface WordsProps extends TextProps {
   size: number;
@@ -44,12 +44,12 @@ export interface Inks {
 export function Brand({ink}: Pick<Inks, 'ink'>) {
   const {px} = useCanvas();
   return (
-    <Stack row center gap={14}>
+    <Strip row center gap={14}>
       <BrandMark size={px(56)} />
       <Words size={34} color={ink}>
         Stridekin
       </Words>
-    </Stack>
+    </Strip>
   );
 }
 
@@ -57,8 +57,8 @@ export function Brand({ink}: Pick<Inks, 'ink'>) {
 export function Masthead({ink, accent}: Inks) {
   const {title, date} = useCanvas();
   return (
-    <Stack row center gap={32}>
-      <Stack fill gap={6}>
+    <Strip row center gap={32}>
+      <Strip fill gap={6}>
         {!!title && (
           <Words
             size={clamp(60 - title.length / 2, 28, 50)}
@@ -72,9 +72,9 @@ export function Masthead({ink, accent}: Inks) {
             {date}
           </Caps>
         )}
-      </Stack>
+      </Strip>
       <Brand ink={ink} />
-    </Stack>
+    </Strip>
   );
 }
 

@@ -2,7 +2,7 @@ import {clamp, sum} from '@stridekin/core/numbers';
 import type {CardStat} from '@stridekin/core/workout/shareCard';
 import {StyleSheet} from 'react-native';
 import {useCanvas} from './canvas';
-import {INNER_WIDTH_PX, Stack} from './layout';
+import {INNER_WIDTH_PX, Strip} from './layout';
 import {Caps, Words, type Inks} from './lettering';
 
 const UNIT_SCALE = 0.42;
@@ -35,13 +35,13 @@ function Stat({stat, size, bare, center, ink, accent}: StatProps) {
   const snug = {marginVertical: px(8 - size / 8)};
   const leaning = [styles.figure, {paddingRight: px(size / 10)}];
   return (
-    <Stack center={center}>
+    <Strip center={center}>
       {!bare && (
         <Caps size={Math.min(28, size * 0.44)} color={accent}>
           {stat.label}
         </Caps>
       )}
-      <Stack row style={[styles.reading, snug]}>
+      <Strip row style={[styles.reading, snug]}>
         <Words size={size} color={ink} style={leaning}>
           {stat.figure}
         </Words>
@@ -50,8 +50,8 @@ function Stat({stat, size, bare, center, ink, accent}: StatProps) {
             {stat.unit}
           </Words>
         )}
-      </Stack>
-    </Stack>
+      </Strip>
+    </Strip>
   );
 }
 
@@ -83,7 +83,7 @@ export function StatRow({
   );
   const fitted = clamp(room / sum(widths), SMALLEST_FIGURE_PX, size);
   return (
-    <Stack
+    <Strip
       row
       gap={GAP_PX}
       center={look.center}
@@ -91,7 +91,7 @@ export function StatRow({
       {stats.map(stat => (
         <Stat key={stat.id} {...look} stat={stat} size={fitted} />
       ))}
-    </Stack>
+    </Strip>
   );
 }
 

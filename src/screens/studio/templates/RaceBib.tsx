@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Circle} from 'react-native-svg';
 import {colors} from '../../../theme';
 import {useCanvas} from '../art/canvas';
-import {INNER_WIDTH_PX, Page, Scenery, Stack, Wash} from '../art/layout';
+import {INNER_WIDTH_PX, Page, Scenery, Strip, Wash} from '../art/layout';
 import {Masthead} from '../art/lettering';
 import {Motif} from '../art/Motif';
 import {paints} from '../art/paints';
@@ -16,10 +16,10 @@ function PinHoles() {
   const {px} = useCanvas();
   const hole = {width: px(30), height: px(30), borderRadius: px(15)};
   return (
-    <Stack row style={styles.holes}>
+    <Strip row style={styles.holes}>
       <View style={[styles.hole, hole]} />
       <View style={[styles.hole, hole]} />
-    </Stack>
+    </Strip>
   );
 }
 
@@ -44,12 +44,12 @@ export function RaceBib() {
         ))}
       </Scenery>
       <Page>
-        {isTall ? <Motif color="white" weight={16} /> : <Stack fill />}
+        {isTall ? <Motif color="white" weight={16} /> : <Strip fill />}
         <View style={[styles.bib, {borderRadius: px(36)}]}>
-          <Stack pad={PADDING_PX} style={styles.band}>
+          <Strip pad={PADDING_PX} style={styles.band}>
             <Masthead ink="white" accent="aqua" />
-          </Stack>
-          <Stack pad={32}>
+          </Strip>
+          <Strip pad={32}>
             <PinHoles />
             <LeadStat size={280} ink="text" {...print} />
             {!isTall && (
@@ -58,12 +58,12 @@ export function RaceBib() {
               </View>
             )}
             <PinHoles />
-          </Stack>
-          <Stack pad={PADDING_PX} style={styles.tearOff}>
+          </Strip>
+          <Strip pad={PADDING_PX} style={styles.tearOff}>
             <StatRow afterLead size={80} ink="navy" {...print} />
-          </Stack>
+          </Strip>
         </View>
-        {!isTall && <Stack fill />}
+        {!isTall && <Strip fill />}
       </Page>
     </>
   );

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../../theme';
 import {useCanvas} from '../art/canvas';
-import {INNER_WIDTH_PX, Page, Stack, Wash} from '../art/layout';
+import {INNER_WIDTH_PX, Page, Strip, Wash} from '../art/layout';
 import {Masthead, Words, type Inks} from '../art/lettering';
 import {Motif} from '../art/Motif';
 import {paints} from '../art/paints';
@@ -16,7 +16,7 @@ function Columns({tallest}: {tallest: number}) {
   const topSpeed = Math.max(...speeds);
   const slot = INNER_WIDTH_PX / splits.length;
   return (
-    <Stack row fill gap={Math.min(20, slot / 5)} style={styles.columns}>
+    <Strip row fill gap={Math.min(20, slot / 5)} style={styles.columns}>
       {splits.map(({speedMps, figure}, index) => {
         const isFastest = index === speeds.indexOf(topSpeed);
         const column = {
@@ -26,7 +26,7 @@ function Columns({tallest}: {tallest: number}) {
           backgroundColor: isFastest ? colors.orange : colors.navy,
         };
         return (
-          <Stack key={index} fill gap={10}>
+          <Strip key={index} fill gap={10}>
             {splits.length <= MOST_LABELLED && (
               <Words
                 size={Math.min(36, slot * 0.28)}
@@ -36,10 +36,10 @@ function Columns({tallest}: {tallest: number}) {
               </Words>
             )}
             <View style={column} />
-          </Stack>
+          </Strip>
         );
       })}
-    </Stack>
+    </Strip>
   );
 }
 

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Circle, Path} from 'react-native-svg';
 import {useCanvas} from '../art/canvas';
-import {Page, Scenery, Stack, Wash} from '../art/layout';
+import {Page, Scenery, Strip, Wash} from '../art/layout';
 import {Masthead, type Inks} from '../art/lettering';
 import {Motif} from '../art/Motif';
 import {paints} from '../art/paints';
@@ -56,9 +56,9 @@ export function Sunrise() {
       </View>
       <Page>
         <Masthead {...INKS} />
-        <Stack fill>
+        <Strip fill>
           <LeadStat center size={isTall ? 300 : 190} {...INKS} />
-        </Stack>
+        </Strip>
         <StatRow center afterLead size={isTall ? 96 : 72} {...INKS} />
       </Page>
     </>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../../theme';
 import {useCanvas} from '../art/canvas';
-import {INNER_WIDTH_PX, Page, Stack} from '../art/layout';
+import {INNER_WIDTH_PX, Page, Strip} from '../art/layout';
 import {Brand, Masthead, Words, type Inks} from '../art/lettering';
 import {Motif} from '../art/Motif';
 import {LeadStat, StatRow} from '../art/stats';
@@ -14,13 +14,13 @@ export function Headline() {
   return (
     <Page>
       <Masthead {...ON_PHOTO} />
-      <Stack fill />
-      <Stack row style={styles.spread}>
+      <Strip fill />
+      <Strip row style={styles.spread}>
         <LeadStat size={220} within={660} {...ON_PHOTO} />
         <View style={{width: px(250), height: px(250)}}>
           <Motif color="white" weight={9} />
         </View>
-      </Stack>
+      </Strip>
       <View style={[styles.rule, {height: px(6)}]} />
       <StatRow afterLead size={isTall ? 88 : 72} {...ON_PHOTO} />
     </Page>
@@ -32,9 +32,9 @@ export function Trace() {
   return (
     <Page>
       <Brand ink="white" />
-      <Stack fill pad={isTall ? 80 : 24}>
+      <Strip fill pad={isTall ? 80 : 24}>
         <Motif color="white" weight={14} />
-      </Stack>
+      </Strip>
       <StatRow center size={120} {...ON_PHOTO} />
       <Words size={34} color="white" numberOfLines={2} style={styles.caption}>
         {[title, date].filter(Boolean).join(' · ')}
@@ -47,18 +47,18 @@ export function Ticket() {
   const {px} = useCanvas();
   return (
     <Page>
-      <Stack fill />
-      <Stack pad={40} gap={16} style={[styles.ticket, {borderRadius: px(36)}]}>
+      <Strip fill />
+      <Strip pad={40} gap={16} style={[styles.ticket, {borderRadius: px(36)}]}>
         <Masthead {...ON_PAPER} />
-        <Stack row center gap={24}>
-          <Stack fill>
+        <Strip row center gap={24}>
+          <Strip fill>
             <StatRow size={88} within={INNER_WIDTH_PX - 230} {...ON_PAPER} />
-          </Stack>
+          </Strip>
           <View style={{width: px(130), height: px(130)}}>
             <Motif color="orange" weight={7} />
           </View>
-        </Stack>
-      </Stack>
+        </Strip>
+      </Strip>
     </Page>
   );
 }
