@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
   strip: {
     minHeight: TOUCH_SIZE,
     paddingHorizontal: space.m,
+    paddingVertical: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
