@@ -67,14 +67,7 @@ export function EventFormScreen({navigation, route}: ScreenProps<'EventForm'>) {
   });
 
   return (
-    <Screen
-      title={event ? 'Edit event' : 'New event'}
-      footer={
-        <Button
-          label={event ? 'Save changes' : 'Create event'}
-          onPress={save}
-        />
-      }>
+    <Screen title={event ? 'Edit event' : 'New event'}>
       <NeedsConnection to="save an event" />
       <FormText
         control={control}
@@ -102,6 +95,7 @@ export function EventFormScreen({navigation, route}: ScreenProps<'EventForm'>) {
         }
         {...teamBased}
       />
+      <Button label={event ? 'Save changes' : 'Create event'} onPress={save} />
     </Screen>
   );
 }

@@ -63,9 +63,7 @@ export function AddWorkoutScreen({
   });
 
   return (
-    <Screen
-      title="Add a workout"
-      footer={<Button label="Save workout" onPress={save} />}>
+    <Screen title="Add a workout">
       <TypeField
         value={type.value}
         onChange={chosen => {
@@ -88,6 +86,7 @@ export function AddWorkoutScreen({
         />
       )}
       <FormText control={control} name="title" label="Title (optional)" />
+      <Button label="Save workout" onPress={save} />
     </Screen>
   );
 }
