@@ -4,6 +4,9 @@ import {expect, test} from './support/fixtures';
 import {storedOn} from './support/storage';
 import {recordWorkout} from './support/workouts';
 
+/** A draft is stored a moment after it changes. */
+const expectStored = phone => expect.poll(() => storedOn(phone));
+
 test('onboarding goes on where a kill cut it off', async ({
   newAthlete,
   openPhone,
@@ -14,6 +17,7 @@ test('onboarding goes on where a kill cut it off', async ({
   await phone.choose('10K');
   await phone.tap('Next');
   await phone.field('Minutes a week').fill('75');
+  await expectStored(phone).toMatch(/"minutes\\":\\"75/);
 
   await phone.relaunch();
 
@@ -57,9 +61,10 @@ test('typed text survives a kill, until it is sent, saved or discarded', async (
       field: 'Notes',
       async open() {
         await phone.openLink(`stridekin://workout/${workoutId}`);
-        await phone.tap(/Add a note/);
+        await phone.tap(/Add a note|Half a thought/);
       },
       finish: () => phone.tap('Save'),
+      saved: 'Half a thought',
     },
   ];
 
@@ -69,17 +74,17 @@ test('typed text survives a kill, until it is sent, saved or discarded', async (
     await open();
   }
 
-  // A draft is stored a moment after it changes.
-  const stored = () => expect.poll(() => storedOn(phone));
   const draft = /"(coach|\w+\/[\w-]*)\\":\\"Half a thought/;
 
-  for (const {field, open, finish} of places) {
+  for (const {field, open, finish, saved = ''} of places) {
     await reopen(open);
     await phone.field(field).fill('Half a thought');
-    await stored().toMatch(draft);
+    await expectStored(phone).toMatch(draft);
     await reopen(open);
     await expect(phone.field(field)).toHaveValue('Half a thought');
     await finish();
-    await stored().not.toMatch(draft);
+    await expectStored(phone).not.toMatch(draft);
+    await reopen(open);
+    await expect(phone.field(field)).toHaveValue(saved);
   }
 });

@@ -118,7 +118,7 @@ test('a beginner who takes every suggestion gets a starter week and time enough'
   await phone.tap('Next');
   await phone.tap('Finish');
 
-  await expect(phone.text('6.5 km race on')).toBeVisible();
+  await expect(phone.text(/^6.5\skm race on/)).toBeVisible();
   await phone.openTab('Training');
   await phone.tap('Next week');
   await expect(phone.text(/^Run\/walk · /)).toHaveCount(2);

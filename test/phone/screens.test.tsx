@@ -10,8 +10,9 @@ import {App} from '../../src/App';
 import {createPhoneDevice} from '../../src/device/native/phoneDevice';
 import {MAIN_SCREENS} from '../../src/navigation/mainScreens';
 import {SignedInApp} from '../../src/navigation/SignedInApp';
+import {TABS} from '../../src/navigation/tabs';
 import {TabsScreen} from '../../src/navigation/TabsScreen';
-import {everyScreen} from '../support/everyScreen';
+import {everyScreen, TAB_PANES} from '../support/everyScreen';
 import {createTestDevice} from '../support/testDevice';
 import {nativeFaults} from './nativeFaults';
 
@@ -121,6 +122,11 @@ test("every screen renders with React Native's components and the phone's views"
   }
   expect(faults).toEqual([]);
 }, 400_000);
+
+test('the walk through every screen leaves out no tab', () => {
+  const walked = new Set(TAB_PANES.map(([name]) => name));
+  expect([...walked]).toEqual(TABS.map(({name}) => name));
+});
 
 test('a bare string, an unknown role and a size that is no number are faults', () => {
   const props = {role: 'textbox', style: [{width: NaN}]};

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-const TABS = [
+export const TAB_PANES = [
   ['Home'],
   ...['plan', 'coach', 'tips', 'yoga'].map(section => ['Training', {section}]),
   ...['start', 'history'].map(pane => ['Record', {pane}]),
@@ -49,7 +49,7 @@ async function paramsFor(get) {
 /** A route to each pane of each tab, and to every other screen of the stack. */
 export async function everyScreen(routeNames, get) {
   const params = await paramsFor(get);
-  const tabs = TABS.map(([screen, pane = {}]) => ({
+  const tabs = TAB_PANES.map(([screen, pane = {}]) => ({
     title: [screen, ...Object.values(pane)].join('-'),
     route: {name: 'Tabs', params: {screen, params: pane}},
   }));
